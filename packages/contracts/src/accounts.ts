@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { done, endpoint } from './endpoint';
+import { id, name, timestamp } from './fields';
+
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+
+const badEmail = 'Enter an email address, like you@example.com.';
+export const email = z
+  .string(badEmail)
+  .trim()
+  .toLowerCase()
+  .max(254, { error: badEmail, abort: true })
+  .check(z.email(badEmail));
+
+export const signInCode = z
+  .string()
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `Enter the ${CODE_DIGITS} digits from the email.`);
+
+export const displayName = name(40);
+export const deviceName = name(80);
+
+export const user = z.object({
+  id,
+  displayName: z.string(),
+  avatarKey: z.string().nullable(),
+  /** Null for a shared device. */
+  email: z.string().nullable(),
+  /** A kiosk: it belongs to one hub, and has no account of its own to manage. */
+  shared: z.boolean(),
+  createdAt: timestamp,
+});
+export type User = z.infer<typeof user>;
+
+export const session = z.object({ token: z.string(), user });
+export type Session = z.infer<typeof session>;
+
+export const requestCode = endpoint({
+  method: 'POST',
+  path: '/auth/code',
+  summary: 'Email a sign-in code',
+  open: true,
+  body: z.object({ email }),
+  response: done,
+});
+
+export const verifyCode = endpoint({
+  method: 'POST',
+  path: '/auth/verify',
+  summary: 'Trade a code for a session. With a display name, a new address gets an account',
+  open: true,
+  body: z.object({
+    email,
+    code: signInCode,
+    displayName: displayName.optional(),
+    deviceName: deviceName.optional(),
+  }),
+  response: session,
+});
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End this session',
+  response: done,
+});
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in user',
+  response: user,
+});

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { channel } from './channels';
+import { endpoint, listOf } from './endpoint';
+import { byId, clientId, id, name, timestamp } from './fields';
+import { member, role } from './members';
+import { plan } from './plans';
+import { templateId } from './templates';
+
+export const hubName = name(60);
+
+/** A hub as one member sees it. */
+export const hub = z.object({
+  id,
+  name: z.string(),
+  ownerId: id,
+  plan,
+  trialEndsAt: timestamp.nullable(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  templateId: templateId.nullable(),
+  createdAt: timestamp,
+  /** The reader's own. */
+  role,
+  /** Only those that the reader may open, in dial order. */
+  channels: z.array(channel),
+  members: z.array(member),
+});
+export type Hub = z.infer<typeof hub>;
+
+const hubSummary = hub
+  .pick({ id: true, name: true, plan: true, role: true, templateId: true })
+  .extend({ memberCount: z.int() });
+export type HubSummary = z.infer<typeof hubSummary>;
+
+export const listHubs = endpoint({
+  method: 'GET',
+  path: '/hubs',
+  summary: 'The hubs that the user belongs to',
+  response: listOf(hubSummary),
+});
+
+export const createHub = endpoint({
+  method: 'POST',
+  path: '/hubs',
+  summary: 'Create a hub, with as many of its template’s channels as the plan allows',
+  body: z.object({ clientId, name: hubName, templateId: templateId.optional() }),
+  response: hub,
+});
+
+export const getHub = endpoint({
+  method: 'GET',
+  path: '/hubs/:id',
+  summary: 'A hub with its plan, channels and members',
+  params: byId,
+  response: hub,
+});

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { id } from './fields';
+import { refusalBody } from './refusals';
+
+export const REALTIME_PATH = '/v1/realtime';
+
+/** The close code for a token that is no longer good. After any other, a client reconnects. */
+export const CLOSE_SIGNED_OUT = 4401;
+
+export const linkClientEvents = [
+  /** Without a hub, or with one that the user is not in, the socket carries no radio. */
+  z.object({ type: z.literal('hello'), token: z.string().max(200), hubId: id.nullish() }),
+  z.object({ type: z.literal('ping') }),
+] as const;
+
+export const linkServerEvents = [
+  z.object({ type: z.literal('ready'), connectionId: id, userId: id, hubId: id.nullable() }),
+  z.object({ type: z.literal('pong') }),
+  /** Its name, place, plan, channels or members changed, or it is gone: read it again. */
+  z.object({ type: z.literal('hub.changed'), hubId: id }),
+  /** An event was refused. `clientId` is that event's, if it had one. */
+  refusalBody.extend({ type: z.literal('error'), clientId: id.optional() }),
+] as const;

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { floorClientEvents, floorServerEvents } from './floor';
+import { linkClientEvents, linkServerEvents } from './link';
+
+export const clientEvent = z.discriminatedUnion('type', [
+  ...linkClientEvents,
+  ...floorClientEvents,
+]);
+
+export const serverEvent = z.discriminatedUnion('type', [
+  ...linkServerEvents,
+  ...floorServerEvents,
+]);
+
+type AnyClientEvent = z.infer<typeof clientEvent>;
+type AnyServerEvent = z.infer<typeof serverEvent>;
+
+export type ClientEvent<T extends AnyClientEvent['type'] = AnyClientEvent['type']> = Extract<
+  AnyClientEvent,
+  { type: T }
+>;
+export type ServerEvent<T extends AnyServerEvent['type'] = AnyServerEvent['type']> = Extract<
+  AnyServerEvent,
+  { type: T }
+>;
