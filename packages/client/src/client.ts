@@ -1,0 +1,82 @@
+import { session, signOut, type Session } from '@goodcheck/contracts/accounts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApi, type Api } from './core/api';
+import { createNotices, type Notices } from './core/notices';
+import { preferences as preferencesSchema, type Preferences } from './core/preferences';
+import { erasePrivateStorage } from './core/storage';
+import { openSavedStore, type Store } from './core/store';
+import type { ClientPorts } from './ports';
+import { openStation, type Station } from './station/station';
+
+export const SESSION_KEY = 'session';
+
+export interface Client {
+  /** For the routes that need no session. */
+  api: Api;
+  preferences: StoreApi<Preferences>;
+  notices: Notices;
+  /** `station` is null while nobody is signed in. */
+  state: Store<{ station: Station | null }>;
+  /** Begins a session on this device, in place of any other. */
+  signIn: (session: Session) => Promise<void>;
+  /** Ends the session and erases its private data, whether or not the server can be told. */
+  signOut: () => Promise<void>;
+  /** Stops all work and keeps all data, as closing the app does. */
+  close: () => void;
+}
+
+/** Opens the client on a device. A stored session resumes without asking the server. */
+export async function openClient(ports: ClientPorts): Promise<Client> {
+  const preferences = await openSavedStore(ports.storage, 'preferences', preferencesSchema);
+  const notices = createNotices(ports.clock);
+  const state = createStore<{ station: Station | null }>(() => ({ station: null }));
+
+  async function forget() {
+    const { station } = state.getState();
+    state.setState({ station: null });
+    station?.stop();
+    await ports.secrets.removeItem(SESSION_KEY);
+    await (station ? station.erase() : erasePrivateStorage(ports.storage));
+  }
+
+  function onRejected() {
+    if (!state.getState().station) return;
+    notices.show({ tone: 'warning', text: 'You have been signed out.' });
+    void forget();
+  }
+
+  async function begin(next: Session) {
+    state.setState({
+      station: await openStation({ ports, preferences, notices, onRejected }, next),
+    });
+  }
+
+  async function end() {
+    // Offline, the session stays in the user's list of devices, where it can be ended later.
+    state
+      .getState()
+      .station?.api.call(signOut)
+      .catch(() => undefined);
+    await forget();
+  }
+
+  const stored = await ports.secrets.getItem(SESSION_KEY);
+  if (stored) await begin(session.parse(JSON.parse(stored)));
+
+  return {
+    api: createApi(ports.serverUrl),
+    preferences,
+    notices,
+    state,
+    async signIn(next) {
+      await end();
+      await ports.secrets.setItem(SESSION_KEY, JSON.stringify(next));
+      await begin(next);
+    },
+    signOut: end,
+    close() {
+      state.getState().station?.stop();
+      notices.dismiss();
+    },
+  };
+}

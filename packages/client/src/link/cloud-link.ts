@@ -1,0 +1,50 @@
+import { REALTIME_PATH } from '@goodcheck/contracts/link';
+import type { ServerEvent } from '@goodcheck/contracts/realtime';
+import { createStore } from 'zustand/vanilla';
+import { byType, createSignal } from '../core/signal';
+import type { Store } from '../core/store';
+import type { Base } from '../station/base';
+import type { Link, NetworkMode } from './link';
+
+/** The link over our server's socket, which follows the chosen hub. */
+export function createCloudLink(base: Base, chosen: Store<{ hubId: string | null }>): Link {
+  const { transceiver, serverUrl, onForeground } = base.ports;
+  const state = createStore<{ mode: NetworkMode }>(() => ({ mode: 'offline' }));
+  const events = createSignal<ServerEvent>();
+
+  const setMode = (mode: NetworkMode) => {
+    if (state.getState().mode !== mode) state.setState({ mode });
+  };
+  const connect = () =>
+    transceiver.command({
+      type: 'connect',
+      url: serverUrl.replace(/^http/, 'ws') + REALTIME_PATH,
+      hello: { type: 'hello', token: base.token, hubId: chosen.getState().hubId },
+    });
+
+  const onReport = byType(transceiver.onReport);
+  base.onStart(connect);
+  base.onStop(
+    onReport('event', ({ event }) => {
+      if (event.type === 'ready') setMode('cloud');
+      events.emit(event);
+    }),
+    onReport('down', ({ signedOut }) => {
+      setMode('offline');
+      if (signedOut) base.onRejected();
+    }),
+    chosen.subscribe((next, previous) => {
+      if (next.hubId !== previous.hubId) connect();
+    }),
+    onForeground((inFront) => {
+      if (inFront) transceiver.command({ type: 'retry' });
+    }),
+    () => transceiver.command({ type: 'disconnect' }),
+  );
+
+  return {
+    state,
+    send: (event) => transceiver.command({ type: 'send', event }),
+    on: byType(events.listen),
+  };
+}

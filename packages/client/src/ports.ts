@@ -1,0 +1,25 @@
+import type { Clock } from '@goodcheck/rules/clock';
+import type { Listen } from './core/signal';
+import type { DeviceStorage, KeyValueStore } from './core/storage';
+import type { SoundDevices, Transceiver } from './voice/ports';
+
+/** All that the client needs from the device it runs on. */
+export interface ClientPorts {
+  /** The server's origin, with no trailing slash. */
+  serverUrl: string;
+  /** How this device is listed among the user's signed-in devices. */
+  deviceName: string;
+  clock: Clock;
+  /** A new random UUID. */
+  newId: () => string;
+  /** From a cryptographic source. */
+  randomBytes: (length: number) => Uint8Array;
+  storage: DeviceStorage;
+  secrets: KeyValueStore;
+  /** Fires with true when the app comes to the front, and false when it leaves. */
+  onForeground: Listen<boolean>;
+  /** Milliseconds on, off, on, and so forth. */
+  vibrate: (pattern: number[]) => void;
+  transceiver: Transceiver;
+  sound: SoundDevices;
+}

@@ -1,0 +1,18 @@
+import { openSavedStore } from '../core/store';
+import { chosenHub, createLiveHub } from '../hubs/live-hub';
+import { createCloudLink } from '../link/cloud-link';
+import type { Base } from './base';
+
+export type Parts = Awaited<ReturnType<typeof openParts>>;
+
+/** A station's table of contents. Each part is handed the parts that it depends on. */
+export async function openParts(base: Base) {
+  const chosen = await openSavedStore(base.storage, 'hub', chosenHub);
+  const link = createCloudLink(base, chosen);
+  const liveHub = createLiveHub(base, chosen, link);
+
+  // Anything may have changed while the socket was down.
+  base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
+
+  return { link, liveHub };
+}
