@@ -1,0 +1,53 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Context, Services } from './context';
+import { createMemoryBus } from './lib/bus/memory-bus';
+import { openDatabase } from './lib/db/database';
+import { startUpkeep } from './lib/upkeep/upkeep';
+import { loggerOptions } from './plugins/logging';
+import { publishOpenApi } from './plugins/openapi';
+import { protect } from './plugins/protection';
+import { sendRefusal } from './plugins/refusals';
+import { createRouter } from './plugins/router';
+import { serveWebApp } from './plugins/web-app';
+import { accountRoutes } from './routes/accounts';
+import { healthRoutes } from './routes/health';
+import { hubRoutes } from './routes/hubs';
+import { inviteRoutes } from './routes/invites';
+import type { Settings } from './settings';
+
+const JSON_BODY_BYTES = 256 * 1024;
+
+export async function assembleApp(
+  settings: Settings,
+  services: Services,
+): Promise<{ app: FastifyInstance; ctx: Context }> {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: JSON_BODY_BYTES,
+    routerOptions: { maxParamLength: 3000 },
+    frameworkErrors: sendRefusal,
+  });
+  const db = openDatabase(settings.DATABASE_URL, app.log);
+  const bus = createMemoryBus();
+  const ctx: Context = { ...services, settings, db, bus, log: app.log };
+  const stopUpkeep = startUpkeep(ctx);
+  // Close hooks run in reverse, so what is added below can still use these while it stops.
+  app.addHook('onClose', async () => {
+    stopUpkeep();
+    await Promise.all([bus.close(), db.close()]);
+  });
+
+  app.setErrorHandler(sendRefusal);
+  await protect(app, ctx);
+  await publishOpenApi(app);
+
+  const router = createRouter(app, ctx);
+  healthRoutes(router);
+  accountRoutes(router);
+  hubRoutes(router);
+  inviteRoutes(router);
+
+  await serveWebApp(app, services.webRoot);
+  return { app, ctx };
+}

@@ -1,0 +1,81 @@
+import { randomInt, timingSafeEqual } from 'node:crypto';
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  type Session,
+  type verifyCode,
+} from '@goodcheck/contracts/accounts';
+import type { Parsed } from '@goodcheck/contracts/endpoint';
+import { Refusal } from '@goodcheck/contracts/refusals';
+import { DAY, MINUTE } from '@goodcheck/rules/clock';
+import { createTransport } from 'nodemailer';
+import { dateIn, type Context } from '../../context';
+import { refundAttempt, spendAttempt } from './attempts';
+import { keyedHash } from './keyed-hash';
+import { startSession } from './sessions';
+
+const GUESSES_PER_CODE = 5;
+const guessesPerAddress = { name: 'code guess', max: 30, windowMs: DAY };
+const sendsPerAddress = { name: 'code send', max: 5, windowMs: 10 * MINUTE };
+
+export async function sendCode(ctx: Context, email: string): Promise<void> {
+  await spendAttempt(ctx, sendsPerAddress, email);
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  await ctx.db.rows(
+    `insert into sign_in_codes (email, code_hash, expires_at) values ($1, $2, $3)
+     on conflict (email) do update set code_hash = $2, expires_at = $3, guesses = 0`,
+    [email, keyedHash(ctx, email, code), dateIn(ctx, CODE_MINUTES * MINUTE)],
+  );
+  try {
+    await createTransport(ctx.settings.SMTP_URL).sendMail({
+      from: ctx.settings.MAIL_FROM,
+      to: email,
+      subject: `${code} is your Goodcheck code`,
+      text: `Your Goodcheck code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, you can ignore this email.\n`,
+    });
+  } catch (error) {
+    // A mail server's own words may quote the address, so only its codes are logged.
+    const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
+    ctx.log.error({ reason, responseCode }, 'A sign-in code could not be mailed');
+    throw new Refusal('mail_failed', undefined, 'email');
+  }
+}
+
+async function checkCode(ctx: Context, email: string, guess: Buffer): Promise<void> {
+  const [pending] = await ctx.db.rows<{ hash: Buffer }>(
+    `update sign_in_codes set guesses = guesses + (code_hash <> $2)::int
+     where email = $1 and expires_at > $3 and guesses < $4
+     returning code_hash as hash`,
+    [email, guess, dateIn(ctx), GUESSES_PER_CODE],
+  );
+  if (!pending) throw new Refusal('code_expired', undefined, 'code');
+  await spendAttempt(ctx, guessesPerAddress, email);
+  if (!timingSafeEqual(pending.hash, guess)) throw new Refusal('wrong_code', undefined, 'code');
+  await refundAttempt(ctx, guessesPerAddress, email);
+}
+
+export async function redeemCode(
+  ctx: Context,
+  { email, code, displayName, deviceName }: Parsed<typeof verifyCode>['body'],
+): Promise<Session> {
+  const guess = keyedHash(ctx, email, code);
+  await checkCode(ctx, email, guess);
+  return ctx.db.transaction(async (tx) => {
+    const [unused] = await tx.rows(
+      'delete from sign_in_codes where email = $1 and code_hash = $2 returning 1',
+      [email, guess],
+    );
+    if (!unused) throw new Refusal('code_expired', undefined, 'code');
+    if (displayName !== undefined) {
+      await tx.rows(
+        `insert into users (email, display_name, created_at) values ($1, $2, $3)
+         on conflict (email) do nothing`,
+        [email, displayName, dateIn(ctx)],
+      );
+    }
+    const [user] = await tx.rows<{ id: string }>('select id from users where email = $1', [email]);
+    // The rollback keeps the code usable for the step that creates the account.
+    if (!user) throw new Refusal('no_account');
+    return startSession(ctx, tx, user.id, deviceName);
+  });
+}

@@ -1,0 +1,56 @@
+import type { Hub, HubSummary } from '@goodcheck/contracts/hubs';
+import type { Entitlement } from '@goodcheck/contracts/plans';
+import { Refusal } from '@goodcheck/contracts/refusals';
+import { channelsOpenTo } from '@goodcheck/rules/access';
+import { planAt } from '@goodcheck/rules/plans';
+import type { Caller, Context } from '../../context';
+import { ENTITLEMENT_OF_U } from '../plans/entitlement';
+import { readRoster, requireRole } from './roster';
+
+type HubRow = Pick<Hub, 'id' | 'name' | 'ownerId' | 'lat' | 'lon' | 'templateId' | 'createdAt'>;
+
+export async function readHub(
+  { db, clock }: Context,
+  { userId }: Caller,
+  hubId: string,
+): Promise<Hub> {
+  const [roster, [row]] = await Promise.all([
+    readRoster(db, hubId),
+    db.rows<HubRow>(
+      `select h.id, name, lat, lon, template_id as "templateId", created_at as "createdAt",
+         o.user_id as "ownerId"
+       from hubs h join memberships o on o.hub_id = h.id and o.role = 'owner' where h.id = $1`,
+      [hubId],
+    ),
+  ]);
+  if (!row) throw new Refusal('not_found');
+  const { trialEndsAt } = roster.entitlement;
+  return {
+    ...row,
+    role: requireRole(roster, userId, 'member').role,
+    plan: planAt(roster.entitlement, clock.now()),
+    trialEndsAt: trialEndsAt === null ? null : new Date(trialEndsAt).toISOString(),
+    channels: channelsOpenTo(roster, userId, clock.now()),
+    members: roster.members,
+  };
+}
+
+export async function readHubList(
+  { db, clock }: Context,
+  { userId }: Caller,
+): Promise<HubSummary[]> {
+  const rows = await db.rows<Omit<HubSummary, 'plan'> & { entitlement: Entitlement }>(
+    `select h.id, h.name, h.template_id as "templateId", m.role, ${ENTITLEMENT_OF_U} as entitlement,
+       (select count(*)::int from memberships where hub_id = h.id) as "memberCount"
+     from memberships m
+     join hubs h on h.id = m.hub_id
+     join memberships o on o.hub_id = h.id and o.role = 'owner'
+     join users u on u.id = o.user_id
+     where m.user_id = $1 order by m.joined_at desc`,
+    [userId],
+  );
+  return rows.map(({ entitlement, ...row }) => ({
+    ...row,
+    plan: planAt(entitlement, clock.now()),
+  }));
+}

@@ -1,0 +1,43 @@
+import type { Member, Role } from '@goodcheck/contracts/members';
+import { Refusal } from '@goodcheck/contracts/refusals';
+import type { Roster } from '@goodcheck/contracts/roster';
+import { findMember, isAdmin } from '@goodcheck/rules/access';
+import type { Sql } from '../db/database';
+import { ENTITLEMENT_OF_U } from '../plans/entitlement';
+
+/** Reads a roster in one statement, so that its parts agree. Refuses if the hub is gone. */
+export async function readRoster(sql: Sql, hubId: string): Promise<Roster> {
+  const [roster] = await sql.rows<Roster>(
+    `select h.id as "hubId", h.version,
+       (select ${ENTITLEMENT_OF_U} from memberships m join users u on u.id = m.user_id
+        where m.hub_id = h.id and m.role = 'owner') as entitlement,
+       array(
+         select json_build_object(
+           'userId', u.id, 'displayName', u.display_name, 'avatarKey', u.avatar_key,
+           'role', m.role, 'shared', u.shared,
+           'joinedAt', to_char(m.joined_at at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+         from memberships m join users u on u.id = m.user_id
+         where m.hub_id = h.id order by m.joined_at, u.id) as members,
+       array(
+         select json_build_object(
+           'id', c.id, 'hubId', c.hub_id, 'name', c.name, 'colour', c.colour,
+           'order', c.position, 'restricted', c.restricted,
+           'memberIds', array(select user_id from channel_access where channel_id = c.id order by 1))
+         from channels c where c.hub_id = h.id order by c.position) as channels
+     from hubs h where h.id = $1`,
+    [hubId],
+  );
+  if (!roster) throw new Refusal('not_found');
+  return roster;
+}
+
+/** Refuses a user below the role `least`. To a stranger, the hub does not exist. */
+export function requireRole(roster: Roster, userId: string, least: Role): Member {
+  const member = findMember(roster, userId);
+  if (!member) throw new Refusal('not_found');
+  if (least === 'admin' && !isAdmin(member.role)) throw new Refusal('admins_only');
+  if (least === 'owner' && member.role !== 'owner') throw new Refusal('owner_only');
+  return member;
+}
+
+export const memberIdsOf = ({ members }: Roster): string[] => members.map(({ userId }) => userId);

@@ -1,0 +1,15 @@
+import type { Entitlement } from '@goodcheck/contracts/plans';
+import type { Sql } from '../db/database';
+
+/** SQL for the {@link Entitlement} of the `users` row named `u`. */
+export const ENTITLEMENT_OF_U = `json_build_object(
+  'trialEndsAt', floor(extract(epoch from u.trial_ends_at) * 1000),
+  'proUntil', floor(extract(epoch from u.pro_until) * 1000))`;
+
+export async function readEntitlement(sql: Sql, userId: string): Promise<Entitlement> {
+  const row = await sql.one<{ entitlement: Entitlement }>(
+    `select ${ENTITLEMENT_OF_U} as entitlement from users u where id = $1`,
+    [userId],
+  );
+  return row.entitlement;
+}

@@ -1,0 +1,14 @@
+import { every, HOUR, type Cancel } from '@goodcheck/rules/clock';
+import { dateIn, type Context } from '../../context';
+
+/** Each job clears away what has outlived its use, and is safe to run on several servers at once. */
+const jobs: ((ctx: Context) => Promise<unknown>)[] = [
+  (ctx) => ctx.db.rows('delete from sign_in_codes where expires_at < $1', [dateIn(ctx)]),
+  (ctx) => ctx.db.rows('delete from attempts where resets_at < $1', [dateIn(ctx)]),
+];
+
+export const startUpkeep = (ctx: Context): Cancel =>
+  every(ctx.clock, HOUR, () => {
+    for (const job of jobs)
+      job(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'An upkeep job failed'));
+  });

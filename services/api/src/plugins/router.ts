@@ -1,0 +1,57 @@
+import { API_PREFIX, type Endpoint, type Output, type Parsed } from '@goodcheck/contracts/endpoint';
+import { refusalBody } from '@goodcheck/contracts/refusals';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Caller, Context } from '../context';
+import { identify } from '../lib/accounts/sessions';
+
+type Request<E extends Endpoint> = Parsed<E> &
+  (E extends { open: true } ? unknown : { caller: Caller });
+/** A handler whose endpoint answers `done` returns nothing. */
+type Answer<E extends Endpoint> =
+  Output<E> extends Record<string, never> ? Promise<void> : Promise<Output<E>>;
+
+export interface Router {
+  app: FastifyInstance;
+  ctx: Context;
+  /** Serves an endpoint of the contracts: session check, validation, and typed answer. */
+  serve: <E extends Endpoint>(endpoint: E, handle: (request: Request<E>) => Answer<E>) => void;
+}
+
+export const callerOf = (ctx: Context, { headers }: FastifyRequest): Promise<Caller> =>
+  identify(ctx, headers.authorization?.replace(/^bearer +/i, '') ?? '');
+
+export function createRouter(app: FastifyInstance, ctx: Context): Router {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.decorateRequest('caller', null);
+
+  const authenticate = async (request: FastifyRequest) => {
+    request.setDecorator('caller', await callerOf(ctx, request));
+  };
+
+  function serve<E extends Endpoint>(
+    endpoint: E,
+    handle: (request: Request<E>) => Promise<unknown>,
+  ) {
+    const { method, path, open, query, response, ...described }: Endpoint = endpoint;
+    app.route({
+      method,
+      url: API_PREFIX + path,
+      schema: {
+        ...described,
+        ...(query && { querystring: query }),
+        security: open ? [] : [{ session: [] }],
+        response: { 200: response, default: refusalBody },
+      },
+      onRequest: open ? [] : [authenticate],
+      async handler(request) {
+        const { params, query, body } = request;
+        const caller = request.getDecorator<Caller | null>('caller');
+        return (await handle({ params, query, body, caller } as unknown as Request<E>)) ?? {};
+      },
+    });
+  }
+
+  return { app, ctx, serve };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+const address = (protocol: RegExp, example: string) =>
+  z.string(`must be set, like ${example}`).regex(protocol, `must look like ${example}`);
+
+const schema = z.object({
+  DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/goodcheck'),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be the address that crews open, like https://radio.example.com',
+    })
+    .transform((url) => new URL(url).origin),
+  APP_SECRET: z
+    .string('must be set: try `openssl rand -hex 32`')
+    .min(32, 'must have at least 32 characters'),
+  SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.com'),
+  MAIL_FROM: address(/@/, 'Goodcheck <radio@example.com>'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = z.infer<typeof schema>;
+
+/** Throws one line for each setting that is missing or wrong. An empty value counts as missing. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env).flatMap(([key, value]) =>
+    value?.trim() ? [[key, value.trim()]] : [],
+  );
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (data) return data;
+  throw new Error(error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'));
+}
