@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './src/App';
+import { createPlatform } from './src/platform/platform';
+
+registerRootComponent(createApp(createPlatform()));

@@ -1,0 +1,18 @@
+import { cp } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+const ownPublic = resolve(import.meta.dirname, '../public');
+
+/** Keeps Expo's command line from calling out or opening a browser. */
+export const expoEnv = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+/** Fills an Expo project's `public/` with the web files that Metro does not build. */
+export async function preparePublic(project: string): Promise<void> {
+  const folder = join(project, 'public');
+  if (folder !== ownPublic) await cp(ownPublic, folder, { recursive: true });
+}

@@ -1,0 +1,52 @@
+import { openClient, type Client } from '@goodcheck/client/client';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Suspense, use, type ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ThemeProvider } from './design-system';
+import { SignInScreen } from './features/sign-in/SignInScreen';
+import { Navigation } from './navigation/Navigation';
+import type { Platform } from './platform/platform';
+import { ClientContext, PlatformContext, StationContext } from './shell/context';
+import { NoticeHost } from './shell/NoticeHost';
+
+function Root({ opening }: { opening: Promise<Client> }) {
+  const client = use(opening);
+  const { station } = useStore(client.state);
+  const { theme, layout } = useStore(client.preferences);
+  return (
+    <ClientContext value={client}>
+      <ThemeProvider theme={theme} layout={layout}>
+        {station ? (
+          <StationContext key={station.userId} value={station}>
+            <QueryClientProvider client={station.queries.client}>
+              <Navigation />
+            </QueryClientProvider>
+          </StationContext>
+        ) : (
+          <SignInScreen />
+        )}
+        <NoticeHost />
+      </ThemeProvider>
+    </ClientContext>
+  );
+}
+
+/** The client opens here, outside React, so that the radio runs on when a phone drops its screens. */
+export function createApp(platform: Platform): ComponentType {
+  const opening = openClient(platform);
+  return function App() {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <PlatformContext value={platform}>
+            <Suspense>
+              <Root opening={opening} />
+            </Suspense>
+          </PlatformContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

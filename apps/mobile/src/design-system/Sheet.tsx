@@ -1,0 +1,108 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './Button';
+import { Text } from './Text';
+import { InlineError } from './TextField';
+import { useTheme } from './theme';
+import { radius, space } from './tokens';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+}
+
+/** A dialog at the bottom of the screen, within a thumb's reach. Mount it to show it. */
+export function Sheet({ title, onClose, children }: PropsWithChildren<Props>) {
+  const { colours, wide } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, wide && styles.centred, { backgroundColor: colours.scrim }]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colours.page,
+              borderColor: colours.divider,
+              marginTop: insets.top + space.sm,
+              marginBottom: insets.bottom + space.sm,
+            },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Props {
+  /** What will happen. */
+  text: string;
+  confirmLabel: string;
+  /** From `useAction`. */
+  action: { run: () => void; busy: boolean; error?: string };
+}
+
+/** Asks before something that cannot be undone. */
+export function Confirm({ text, confirmLabel, action, ...sheet }: ConfirmProps) {
+  return (
+    <Sheet {...sheet}>
+      <Text colour="quiet" style={styles.text}>
+        {text}
+      </Text>
+      <InlineError message={action.error} />
+      <View style={styles.buttons}>
+        <Button
+          look="danger"
+          label={confirmLabel}
+          busy={action.busy}
+          onPress={() => action.run()}
+        />
+        <Button look="plain" label="Cancel" onPress={sheet.onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.sm },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    paddingBottom: space.xs,
+  },
+  title: { flex: 1, paddingLeft: space.sm },
+  content: { gap: space.md, padding: space.md, paddingTop: space.sm },
+  text: { paddingHorizontal: space.sm },
+  buttons: { gap: space.sm },
+});

@@ -1,0 +1,63 @@
+import type { PropsWithChildren } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Disc, Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { space, type Colour } from './tokens';
+
+export function Loading({ label }: { label: string }) {
+  const { colours } = useTheme();
+  return (
+    <View role="status" style={styles.centre}>
+      <ActivityIndicator aria-hidden size="large" color={colours.action} />
+      <Text colour="quiet">{label}</Text>
+    </View>
+  );
+}
+
+interface Props {
+  icon: IconName;
+  colour?: Colour;
+  title: string;
+  /** What to do next. */
+  text: string;
+}
+
+/** Stands where content would be, when there is none. Its children are the buttons. */
+export function EmptyState({
+  icon,
+  colour = 'action',
+  title,
+  text,
+  children,
+}: PropsWithChildren<Props>) {
+  const { compact } = useTheme();
+  return (
+    <View style={[styles.centre, compact && styles.tight]}>
+      <Disc fill="card" size={compact ? 56 : 88}>
+        <Icon name={icon} colour={colour} size={compact ? 28 : 40} />
+      </Disc>
+      <View style={styles.column}>
+        <Text role="heading" aria-level={2} variant="heading" centred>
+          {title}
+        </Text>
+        <Text colour="quiet" centred>
+          {text}
+        </Text>
+      </View>
+      {children ? <View style={styles.column}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  tight: { gap: space.sm, padding: 0 },
+  column: { width: '100%', maxWidth: 360, gap: space.sm },
+});

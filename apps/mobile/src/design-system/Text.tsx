@@ -1,0 +1,24 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { useTheme } from './theme';
+import { typeScale, type Colour } from './tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  colour?: Colour;
+  centred?: boolean;
+}
+
+export function Text({ variant = 'body', colour = 'text', centred, style, ...rest }: Props) {
+  const { colours } = useTheme();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        typeScale[variant],
+        { color: colours[colour] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

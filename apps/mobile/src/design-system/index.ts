@@ -1,0 +1,15 @@
+export { Banner } from './Banner';
+export { Button, IconButton } from './Button';
+export { Card, Section } from './Card';
+export { Choice } from './Choice';
+export { CountBadge } from './CountBadge';
+export { Disc, Icon, type IconName } from './Icon';
+export { Row, SwitchRow } from './Row';
+export { Header, Screen, type HeaderProps, type ScreenProps } from './Screen';
+export { Confirm, Sheet } from './Sheet';
+export { EmptyState, Loading } from './States';
+export { Tap } from './Tap';
+export { Text } from './Text';
+export { FormField, InlineError, TextField } from './TextField';
+export { ThemeProvider, useTheme } from './theme';
+export * from './tokens';

@@ -1,0 +1,63 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { Preferences } from '@goodcheck/client/core/preferences';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use, useMemo, type PropsWithChildren } from 'react';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { palettes, type Palette } from './tokens';
+
+const WIDE_FROM = 900;
+const COMPACT_BELOW = { width: 350, height: 640 };
+
+interface Theme {
+  colours: Palette;
+  dark: boolean;
+  /** A small rugged screen, or the user's choice. */
+  compact: boolean;
+  /** Room for the radio beside another screen. */
+  wide: boolean;
+}
+
+const ThemeContext = createContext<Theme>({
+  colours: palettes.dark,
+  dark: true,
+  compact: false,
+  wide: false,
+});
+
+export const useTheme = (): Theme => use(ThemeContext);
+
+export function ThemeProvider({
+  theme,
+  layout,
+  children,
+}: PropsWithChildren<Pick<Preferences, 'theme' | 'layout'>>) {
+  const [fontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Lexend_600SemiBold,
+    ...Ionicons.font,
+  });
+  const system = useColorScheme();
+  const { width, height } = useWindowDimensions();
+  const dark = (theme === 'system' ? system : theme) !== 'light';
+  const compact =
+    layout === 'compact' || width < COMPACT_BELOW.width || height < COMPACT_BELOW.height;
+  const wide = width >= WIDE_FROM;
+  const value = useMemo(
+    () => ({ colours: palettes[dark ? 'dark' : 'light'], dark, compact, wide }),
+    [dark, compact, wide],
+  );
+
+  return (
+    <ThemeContext value={value}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <View style={{ flex: 1, backgroundColor: value.colours.page }}>
+        {(fontsLoaded || fontError) && children}
+      </View>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,29 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabName = 'Radio' | 'Messages' | 'Calls' | 'People' | 'Alerts';
+
+export type Routes = {
+  Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+  HubList: undefined;
+  CreateHub: undefined;
+  Join: { code?: string } | undefined;
+  Invite: undefined;
+  HubAdmin: undefined;
+  ChannelEditor: { channelId?: string } | undefined;
+  /** `reason` is the limit that was met. */
+  Plan: { reason?: string } | undefined;
+  Settings: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const navigationRef = createNavigationContainerRef<Routes>();
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- likewise
+    interface RootParamList extends Routes {}
+  }
+}

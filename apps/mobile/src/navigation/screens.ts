@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+import type { RouteProps, Routes } from './routes';
+
+export interface StackScreen<Props> {
+  component: ComponentType<Props>;
+  /** Its address on the web, and in links. */
+  path: string;
+  /** It calls `useHub`, so it exists only while a hub is live. */
+  inHub?: true;
+}
+
+/** Every screen that opens over the tabs. With no live hub, the app starts on the first. */
+export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<RouteProps<Name>> } =
+  {};

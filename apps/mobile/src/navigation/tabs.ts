@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '../design-system';
+import { RadioScreen } from '../features/radio/RadioScreen';
+import type { TabName } from './routes';
+
+export interface Tab {
+  name: TabName;
+  component: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+  /** How many things on it want attention. */
+  useCount?: () => number;
+}
+
+export const tabs: Tab[] = [
+  { name: 'Radio', component: RadioScreen, icon: 'radio-outline', activeIcon: 'radio' },
+];

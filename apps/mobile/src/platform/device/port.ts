@@ -1,0 +1,3 @@
+import type { ClientPorts } from '@goodcheck/client/ports';
+
+export type Device = Pick<ClientPorts, 'serverUrl' | 'deviceName' | 'secrets' | 'vibrate'>;
