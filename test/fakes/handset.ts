@@ -1,0 +1,68 @@
+import { EventEmitter } from 'node:events';
+import type { Handset, HandsetEvents, OverlayLook } from '@goodcheck/mobile/platform/handset/port';
+import { createAlarm, systemClock, type Clock } from '@goodcheck/rules/clock';
+
+export type FakeHandset = ReturnType<typeof createFakeHandset>;
+
+/** Stands in for the Android module. `system` is what the app has asked of Android, or may find there. */
+export function createFakeHandset(clock: Clock = systemClock) {
+  const events = new EventEmitter();
+  const tick = createAlarm(clock);
+  const system = {
+    keptKeys: [] as number[],
+    mediaKeys: false,
+    broadcasts: [] as string[],
+    overlayAllowed: true,
+    overlay: null as OverlayLook | null,
+    awake: false,
+    wifi: true,
+    boundToWifi: false,
+    deviceOwner: false,
+    lockTask: false,
+    showWhenLocked: false,
+    batteryExempt: false,
+  };
+  const set = (changes: Partial<typeof system>) => {
+    Object.assign(system, changes);
+    return Promise.resolve();
+  };
+
+  const module: Handset = {
+    addListener(name, listener) {
+      events.on(name, listener);
+      if (name === 'onWifi') queueMicrotask(() => events.emit(name, { connected: system.wifi }));
+      return { remove: () => events.off(name, listener) };
+    },
+    setKeptKeys: (keptKeys) => void set({ keptKeys }),
+    setMediaKeys: (mediaKeys) => set({ mediaKeys }),
+    setBroadcasts: (broadcasts) => set({ broadcasts }),
+    canDrawOverlay: () => system.overlayAllowed,
+    openOverlaySettings: () => void set({ overlayAllowed: true }),
+    setOverlay: (look) => set({ overlay: system.overlayAllowed ? look : null }),
+    requestTick: (ms) => tick.set(ms, () => events.emit('onTick', {})),
+    setAwake: (awake) => void set({ awake }),
+    bindToWifi(on) {
+      system.boundToWifi = on && system.wifi;
+      return system.boundToWifi === on;
+    },
+    setLockTask: (lockTask) => set({ lockTask }),
+    lockTaskMode: () => (!system.lockTask ? 'none' : system.deviceOwner ? 'locked' : 'pinned'),
+    setShowWhenLocked: (showWhenLocked) => set({ showWhenLocked }),
+    isBatteryExempt: () => system.batteryExempt,
+    requestBatteryExemption: () => void set({ batteryExempt: true }),
+  };
+
+  return {
+    ...module,
+    system,
+    /** Raises an event, unless Android would not deliver it because the app has not asked for it. */
+    emit<Name extends keyof HandsetEvents>(name: Name, event: HandsetEvents[Name]) {
+      if (name === 'onMediaKey' && !system.mediaKeys) return;
+      if (name === 'onOverlayTouch' && !system.overlay) return;
+      if ('action' in event && !system.broadcasts.includes(event.action)) return;
+      if ('connected' in event) system.wifi = event.connected;
+      events.emit(name, event);
+    },
+    powerOff: tick.clear,
+  };
+}
