@@ -1,0 +1,11 @@
+import type { DeviceStorage } from '@goodcheck/client/core/storage';
+
+const storage: DeviceStorage = {
+  getItem: (key) => Promise.resolve(sessionStorage.getItem(key)),
+  setItem: (key, value) => Promise.resolve(sessionStorage.setItem(key, value)),
+  removeItem: (key) => Promise.resolve(sessionStorage.removeItem(key)),
+  getAllKeys: () => Promise.resolve(Object.keys(sessionStorage)),
+};
+
+/** Each tab keeps its own session, so that two tabs are two people. */
+export const tabStorage = { storage, secrets: storage };

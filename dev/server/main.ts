@@ -1,0 +1,68 @@
+import { assembleApp } from '@goodcheck/api/app';
+import { migrate } from '@goodcheck/api/migrate';
+import { readSettings } from '@goodcheck/api/settings';
+import { createJumpingClock } from '@goodcheck/test/fakes/clock';
+import { openMailbox } from '@goodcheck/test/fakes/mailbox';
+import { freePort } from '@goodcheck/test/support/ports';
+import { createDatabase } from '@goodcheck/test/support/postgres';
+import { runCommand, SetupError } from '@goodcheck/test/support/setup-error';
+import { startBundler } from './bundler';
+import { RESPONDER, seedDemoHub } from './demo-hub';
+import { clockPanel } from './page/clock-panel';
+import { devPage } from './page/dev-page';
+import { serveTestLogins } from './test-logins';
+
+function portFrom(setting: string, usual: number): Promise<number> {
+  const port = Number(process.env[setting] ?? usual);
+  return freePort(port).catch(() => {
+    throw new SetupError(
+      `Port ${port} is taken. Stop what is using it, or run: ${setting}=${port + 10} npm run dev`,
+    );
+  });
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit());
+
+runCommand(async () => {
+  const [apiPort, webPort] = await Promise.all([
+    portFrom('PORT', 3000),
+    portFrom('WEB_PORT', 8081),
+  ]);
+  const serverUrl = `http://localhost:${apiPort}`;
+  const appUrl = `http://localhost:${webPort}`;
+
+  console.log('1/3 Preparing the database…');
+  const database = await createDatabase('dev');
+  await migrate(database.url);
+
+  console.log('2/3 Starting the server…');
+  const mailbox = await openMailbox();
+  const clock = createJumpingClock();
+  const settings = readSettings({
+    DATABASE_URL: database.url,
+    PUBLIC_URL: appUrl,
+    APP_SECRET: 'a secret that is only ever used in development',
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'Goodcheck <radio@example.com>',
+    LOG_LEVEL: 'warn',
+  });
+  const { app, ctx } = await assembleApp(settings, { clock });
+  await seedDemoHub(ctx);
+  serveTestLogins(app, ctx);
+  await app.register(devPage, { appUrl, mailbox, panels: [clockPanel(clock)] });
+  await app.listen({ host: 'localhost', port: apiPort });
+
+  console.log('3/3 Bundling the app. The first time takes a minute or two…');
+  await startBundler(webPort, serverUrl);
+
+  console.log(`
+Goodcheck is ready.
+
+  App       ${appUrl}
+  Mailbox   ${serverUrl}/dev/mail
+  Controls  ${serverUrl}/dev
+
+Pick a test login and hold the button: ${RESPONDER} answers when you are alone on a channel.
+A second tab is a second person; wear headphones. Ctrl-C stops everything.
+`);
+});
