@@ -4,6 +4,7 @@ export { Card, Section } from './Card';
 export { Choice } from './Choice';
 export { CountBadge } from './CountBadge';
 export { Disc, Icon, type IconName } from './Icon';
+export { Logo } from './Logo';
 export { Row, SwitchRow } from './Row';
 export { Header, Screen, type HeaderProps, type ScreenProps } from './Screen';
 export { Confirm, Sheet } from './Sheet';
