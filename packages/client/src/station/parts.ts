@@ -1,6 +1,7 @@
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
 import { createCloudLink } from '../link/cloud-link';
+import { openRadio } from '../radio/radio';
 import type { Base } from './base';
 
 export type Parts = Awaited<ReturnType<typeof openParts>>;
@@ -10,9 +11,10 @@ export async function openParts(base: Base) {
   const chosen = await openSavedStore(base.storage, 'hub', chosenHub);
   const link = createCloudLink(base, chosen);
   const liveHub = createLiveHub(base, chosen, link);
+  const radio = await openRadio(base, link, liveHub);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
 
-  return { link, liveHub };
+  return { link, liveHub, radio };
 }
