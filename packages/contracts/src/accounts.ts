@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { done, endpoint } from './endpoint';
-import { id, name, timestamp } from './fields';
+import { done, endpoint, listOf } from './endpoint';
+import { byId, id, name, timestamp } from './fields';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+/** The name on what a deleted account leaves behind. */
+export const DELETED_USER = 'Deleted user';
 
 const badEmail = 'Enter an email address, like you@example.com.';
 export const email = z
@@ -72,3 +74,47 @@ export const getMe = endpoint({
   summary: 'The signed-in user',
   response: user,
 });
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Change the display name',
+  body: z.object({ displayName }),
+  response: user,
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  summary: 'Delete the account. Refused while it owns a hub that has other members',
+  response: done,
+});
+
+const signedInDevice = z.object({
+  id,
+  deviceName: z.string(),
+  createdAt: timestamp,
+  /** The one that is asking. */
+  current: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof signedInDevice>;
+
+export const listSessions = endpoint({
+  method: 'GET',
+  path: '/me/sessions',
+  summary: 'The devices that are signed in, this one first',
+  response: listOf(signedInDevice),
+});
+
+export const removeSession = endpoint({
+  method: 'DELETE',
+  path: '/me/sessions/:id',
+  summary: 'Sign a device out',
+  params: byId,
+  response: done,
+});
+
+export const accountServerEvents = [
+  /** The user's own name or picture changed: read it again. */
+  z.object({ type: z.literal('profile.changed') }),
+] as const;

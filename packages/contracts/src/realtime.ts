@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountServerEvents } from './accounts';
 import { floorClientEvents, floorServerEvents } from './floor';
 import { linkClientEvents, linkServerEvents } from './link';
 
@@ -9,6 +10,7 @@ export const clientEvent = z.discriminatedUnion('type', [
 
 export const serverEvent = z.discriminatedUnion('type', [
   ...linkServerEvents,
+  ...accountServerEvents,
   ...floorServerEvents,
 ]);
 

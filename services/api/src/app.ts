@@ -10,9 +10,11 @@ import { sendRefusal } from './plugins/refusals';
 import { createRouter } from './plugins/router';
 import { serveWebApp } from './plugins/web-app';
 import { accountRoutes } from './routes/accounts';
+import { appLinkRoutes } from './routes/app-links';
 import { healthRoutes } from './routes/health';
 import { hubRoutes } from './routes/hubs';
 import { inviteRoutes } from './routes/invites';
+import { passkeyRoutes } from './routes/passkeys';
 import type { Settings } from './settings';
 
 const JSON_BODY_BYTES = 256 * 1024;
@@ -45,6 +47,8 @@ export async function assembleApp(
   const router = createRouter(app, ctx);
   healthRoutes(router);
   accountRoutes(router);
+  passkeyRoutes(router);
+  appLinkRoutes(router);
   hubRoutes(router);
   inviteRoutes(router);
 

@@ -20,6 +20,18 @@ const schema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */
   TRUST_PROXY: z.string().optional(),
+  /** These three name the phone apps that may use this domain's passkeys and invite links. */
+  APPLE_APP_ID: address(/^[A-Z0-9]{10}\.[\w.-]+$/, 'ABCDE12345.app.goodcheck.radio').optional(),
+  ANDROID_PACKAGE: z.string().default('app.goodcheck.radio'),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .toUpperCase()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((one) => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(one)),
+      'must be SHA-256 fingerprints like 14:6D:E9:…, with commas between',
+    )
+    .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

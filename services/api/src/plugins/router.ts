@@ -5,8 +5,9 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Caller, Context } from '../context';
 import { identify } from '../lib/accounts/sessions';
 
-type Request<E extends Endpoint> = Parsed<E> &
-  (E extends { open: true } ? unknown : { caller: Caller });
+type Request<E extends Endpoint> = Parsed<E> & { ip: string } & (E extends { open: true }
+    ? unknown
+    : { caller: Caller });
 /** A handler whose endpoint answers `done` returns nothing. */
 type Answer<E extends Endpoint> =
   Output<E> extends Record<string, never> ? Promise<void> : Promise<Output<E>>;
@@ -46,9 +47,9 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
       },
       onRequest: open ? [] : [authenticate],
       async handler(request) {
-        const { params, query, body } = request;
+        const { params, query, body, ip } = request;
         const caller = request.getDecorator<Caller | null>('caller');
-        return (await handle({ params, query, body, caller } as unknown as Request<E>)) ?? {};
+        return (await handle({ params, query, body, ip, caller } as unknown as Request<E>)) ?? {};
       },
     });
   }

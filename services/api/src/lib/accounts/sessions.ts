@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Session } from '@goodcheck/contracts/accounts';
+import type { Session, SignedInDevice } from '@goodcheck/contracts/accounts';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Caller, type Context } from '../../context';
 import { announceEndedSessions } from '../bus/announce';
@@ -32,6 +32,13 @@ export async function identify({ db }: Context, token: string): Promise<Caller> 
   if (!caller) throw new Refusal('signed_out');
   return caller;
 }
+
+export const readSessions = ({ db }: Context, caller: Caller): Promise<SignedInDevice[]> =>
+  db.rows(
+    `select id, device_name as "deviceName", created_at as "createdAt", id = $2 as current
+     from sessions where user_id = $1 order by current desc, created_at desc`,
+    [caller.userId, caller.sessionId],
+  );
 
 export async function endSession(ctx: Context, userId: string, sessionId: string): Promise<void> {
   await ctx.db.rows('delete from sessions where id = $1 and user_id = $2', [sessionId, userId]);

@@ -17,8 +17,11 @@ import { startSession } from './sessions';
 const GUESSES_PER_CODE = 5;
 const guessesPerAddress = { name: 'code guess', max: 30, windowMs: DAY };
 const sendsPerAddress = { name: 'code send', max: 5, windowMs: 10 * MINUTE };
+/** Room for a whole venue behind one IP address, and too little to mail strangers in bulk. */
+const sendsPerNetwork = { name: 'code send by network', max: 1000, windowMs: 10 * MINUTE };
 
-export async function sendCode(ctx: Context, email: string): Promise<void> {
+export async function sendCode(ctx: Context, email: string, ip: string): Promise<void> {
+  await spendAttempt(ctx, sendsPerNetwork, ip);
   await spendAttempt(ctx, sendsPerAddress, email);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   await ctx.db.rows(
@@ -37,6 +40,7 @@ export async function sendCode(ctx: Context, email: string): Promise<void> {
     // A mail server's own words may quote the address, so only its codes are logged.
     const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
     ctx.log.error({ reason, responseCode }, 'A sign-in code could not be mailed');
+    await refundAttempt(ctx, sendsPerAddress, email);
     throw new Refusal('mail_failed', undefined, 'email');
   }
 }

@@ -11,8 +11,10 @@ export const readUser = (sql: Sql, userId: string): Promise<User> =>
     [userId],
   );
 
-export function requirePerson({ shared }: Caller): void {
+/** Refuses a shared device, and gives a person's user id. */
+export function requirePerson({ shared, userId }: Caller): string {
   if (shared) throw new Refusal('shared_device');
+  return userId;
 }
 
 /** Holds off the user's other writes, and their deletion, until the transaction ends. */
