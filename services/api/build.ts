@@ -3,7 +3,7 @@ import manifest from './package.json';
 
 // Workspace packages are TypeScript source, so they go into the bundle. The rest stay outside.
 await build({
-  entryPoints: ['src/server.ts'],
+  entryPoints: ['src/server.ts', 'src/pro.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

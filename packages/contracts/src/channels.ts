@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id } from './fields';
+import { done, endpoint } from './endpoint';
+import { byId, clientId, id, name } from './fields';
 
 /** Names rather than values, since each theme has its own readable shade of each. */
 export const channelColour = z.enum([
@@ -30,3 +31,40 @@ export const channel = z.object({
   readOnly: z.boolean(),
 });
 export type Channel = z.infer<typeof channel>;
+
+/** What an admin chooses about a channel. */
+export const channelSettings = z.object({
+  name: name(30),
+  colour: channelColour,
+  /** The channels between its old number and this one move along by one. */
+  order: z.int().min(1),
+  restricted: z.boolean(),
+  memberIds: z.array(id).max(100),
+});
+export type ChannelSettings = z.infer<typeof channelSettings>;
+
+export const createChannel = endpoint({
+  method: 'POST',
+  path: '/hubs/:id/channels',
+  summary: 'Add a channel, by default at the end of the dial',
+  params: byId,
+  body: channelSettings.partial().extend({ clientId, name: channelSettings.shape.name }),
+  response: channel,
+});
+
+export const updateChannel = endpoint({
+  method: 'PATCH',
+  path: '/channels/:id',
+  summary: 'Change a channel’s name, colour, number or access',
+  params: byId,
+  body: channelSettings.extend({ clientId }).partial(),
+  response: channel,
+});
+
+export const deleteChannel = endpoint({
+  method: 'DELETE',
+  path: '/channels/:id',
+  summary: 'Delete a channel and its messages',
+  params: byId,
+  response: done,
+});

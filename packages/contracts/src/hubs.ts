@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { channel } from './channels';
-import { endpoint, listOf } from './endpoint';
+import { done, endpoint, listOf } from './endpoint';
 import { byId, clientId, id, name, timestamp } from './fields';
 import { member, role } from './members';
 import { plan } from './plans';
@@ -15,6 +15,8 @@ export const hub = z.object({
   ownerId: id,
   plan,
   trialEndsAt: timestamp.nullable(),
+  /** Of the plan, by the server's clock, rounded up. Null on Free. */
+  daysLeft: z.int().nullable(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   templateId: templateId.nullable(),
@@ -53,4 +55,42 @@ export const getHub = endpoint({
   summary: 'A hub with its plan, channels and members',
   params: byId,
   response: hub,
+});
+
+const degrees = (what: string, max: number) => {
+  const error = `Enter a ${what} from -${max} to ${max}.`;
+  return z.number(error).min(-max, error).max(max, error).nullish();
+};
+
+export const updateHub = endpoint({
+  method: 'PATCH',
+  path: '/hubs/:id',
+  summary: 'Rename a hub, or set or clear its location',
+  params: byId,
+  body: z
+    .object({
+      clientId: clientId.optional(),
+      name: hubName.optional(),
+      lat: degrees('latitude', 90),
+      lon: degrees('longitude', 180),
+    })
+    .refine(({ lat, lon }) => typeof lat === typeof lon, 'Give latitude and longitude together.'),
+  response: hub,
+});
+
+export const transferHub = endpoint({
+  method: 'POST',
+  path: '/hubs/:id/transfer',
+  summary: 'Make another member the owner. The old owner stays as an admin',
+  params: byId,
+  body: z.object({ clientId: clientId.optional(), userId: id }),
+  response: hub,
+});
+
+export const deleteHub = endpoint({
+  method: 'DELETE',
+  path: '/hubs/:id',
+  summary: 'Delete a hub and everything in it',
+  params: byId,
+  response: done,
 });

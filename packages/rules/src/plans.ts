@@ -1,4 +1,7 @@
 import type { Entitlement, Plan } from '@goodcheck/contracts/plans';
+import { DAY } from './clock';
+
+export const TRIAL_DAYS = 14;
 
 export interface PlanLimits {
   ownedHubs: number;
@@ -24,6 +27,8 @@ export const planLimits: Record<Plan, PlanLimits> = {
   pro,
 };
 
+export const HUB_LIMIT_REASON = `The Free plan has ${planLimits.free.ownedHubs} hub. Pro has as many as you need.`;
+
 /** The plan in force at `now`. Nothing has to run for a trial or a subscription to end. */
 export function planAt({ trialEndsAt, proUntil }: Entitlement, now: number): Plan {
   if (now < (proUntil ?? 0)) return 'pro';
@@ -32,3 +37,14 @@ export function planAt({ trialEndsAt, proUntil }: Entitlement, now: number): Pla
 
 export const limitsAt = (entitlement: Entitlement, now: number): PlanLimits =>
   planLimits[planAt(entitlement, now)];
+
+/** When the plan in force runs out, unless it is renewed. Free never does. */
+export function planEndsAt(entitlement: Entitlement, now: number): number | null {
+  const { trialEndsAt: trial, proUntil: pro } = entitlement;
+  return { free: null, trial, pro }[planAt(entitlement, now)];
+}
+
+export function daysLeftAt(entitlement: Entitlement, now: number): number | null {
+  const end = planEndsAt(entitlement, now);
+  return end === null ? null : Math.ceil((end - now) / DAY);
+}

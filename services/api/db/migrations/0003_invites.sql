@@ -5,6 +5,7 @@ create table invites (
   -- The hub's version when it was made, which orders it against removals.
   hub_version int not null,
   expires_at timestamptz not null,
+  lifetime_hours int not null,
   max_uses int,
   uses int not null default 0,
   revoked boolean not null default false

@@ -3,7 +3,7 @@ import type { Parsed } from '@goodcheck/contracts/endpoint';
 import type { createHub } from '@goodcheck/contracts/hubs';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { templates } from '@goodcheck/contracts/templates';
-import { limitsAt } from '@goodcheck/rules/plans';
+import { HUB_LIMIT_REASON, limitsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Caller, type Context } from '../../context';
 import { lockUser, requirePerson } from '../accounts/users';
 import type { Sql } from '../db/database';
@@ -31,10 +31,7 @@ export function addHub(
     return once(tx, userId, clientId, async () => {
       const limits = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());
       if ((await ownedHubIds(tx, userId)).length >= limits.ownedHubs) {
-        throw new Refusal(
-          'plan_limit',
-          `The Free plan has ${limits.ownedHubs} hub. Pro has as many as you need.`,
-        );
+        throw new Refusal('plan_limit', HUB_LIMIT_REASON);
       }
       const { id } = await tx.one<{ id: string }>(
         'insert into hubs (name, template_id, created_at) values ($1, $2, $3) returning id',

@@ -12,6 +12,8 @@ interface Change {
   /** The lowest role that may make it. Null for joining, which is for strangers. */
   least: Role | null;
   clientId?: string;
+  /** Another user whose own limits the change depends on. */
+  otherUserId?: string;
 }
 
 /**
@@ -21,11 +23,18 @@ interface Change {
 export async function changeHub<T>(
   ctx: Context,
   { userId }: Caller,
-  { hubId, least, clientId }: Change,
+  { hubId, least, clientId, otherUserId }: Change,
   work: (tx: Sql, roster: Roster) => Promise<T>,
 ): Promise<T> {
   const told: string[] = [];
   const result = await ctx.db.transaction(async (tx) => {
+    // Users are locked before hubs, and in one order, so that no two changes wait on each other.
+    if (otherUserId) {
+      await tx.rows('select from users where id in ($1, $2) order by id for no key update', [
+        userId,
+        otherUserId,
+      ]);
+    }
     await lockUser(tx, userId);
     return once(tx, userId, clientId, async () => {
       await tx.rows('update hubs set version = version + 1 where id = $1', [hubId]);

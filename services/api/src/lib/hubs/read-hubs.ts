@@ -2,7 +2,7 @@ import type { Hub, HubSummary } from '@goodcheck/contracts/hubs';
 import type { Entitlement } from '@goodcheck/contracts/plans';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { channelsOpenTo } from '@goodcheck/rules/access';
-import { planAt } from '@goodcheck/rules/plans';
+import { daysLeftAt, planAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
 import { ENTITLEMENT_OF_U } from '../plans/entitlement';
 import { readRoster, requireRole } from './roster';
@@ -30,6 +30,7 @@ export async function readHub(
     role: requireRole(roster, userId, 'member').role,
     plan: planAt(roster.entitlement, clock.now()),
     trialEndsAt: trialEndsAt === null ? null : new Date(trialEndsAt).toISOString(),
+    daysLeft: daysLeftAt(roster.entitlement, clock.now()),
     channels: channelsOpenTo(roster, userId, clock.now()),
     members: roster.members,
   };

@@ -13,3 +13,14 @@ export async function readEntitlement(sql: Sql, userId: string): Promise<Entitle
   );
   return row.entitlement;
 }
+
+/** Works out again, from a user's subscriptions and grant, how long they have Pro. */
+export async function settlePro(tx: Sql, userId: string): Promise<void> {
+  await tx.rows(
+    `update users set pro_until = (
+       select max(current_period_end) from subscriptions
+       where user_id = $1 and status in ('active', 'past_due'))
+     where id = $1`,
+    [userId],
+  );
+}

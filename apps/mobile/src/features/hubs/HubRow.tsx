@@ -1,0 +1,35 @@
+import { getHub, type HubSummary } from '@goodcheck/contracts/hubs';
+import { use } from 'react';
+import { Disc, Icon, InlineError, Row } from '../../design-system';
+import { HubContext, useStation } from '../../shell/context';
+import { useAction } from '../../shell/use-action';
+import { templateIcon } from './template-icons';
+import { useEnterHub } from './use-enter-hub';
+import { counted, planNames, roleNames } from './words';
+
+export function HubRow({ hub }: { hub: HubSummary }) {
+  const { queries } = useStation();
+  const enter = useEnterHub();
+  const live = use(HubContext)?.id === hub.id;
+  const open = useAction(async () =>
+    enter(await queries.client.ensureQueryData(queries.of(getHub, { params: { id: hub.id } }))),
+  );
+  const facts = [roleNames[hub.role], counted(hub.memberCount, 'member'), planNames[hub.plan]];
+  return (
+    <>
+      <Row
+        title={hub.name}
+        detail={facts.join(' · ')}
+        value={live ? 'Live' : undefined}
+        leading={
+          <Disc fill={live ? 'action' : 'raised'}>
+            <Icon name={templateIcon(hub.templateId)} colour={live ? 'onAccent' : 'text'} />
+          </Disc>
+        }
+        disabled={open.busy}
+        onPress={() => open.run()}
+      />
+      <InlineError message={open.error} />
+    </>
+  );
+}

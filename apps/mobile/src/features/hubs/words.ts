@@ -1,0 +1,8 @@
+import type { Role } from '@goodcheck/contracts/members';
+import type { Plan } from '@goodcheck/contracts/plans';
+
+export const roleNames: Record<Role, string> = { owner: 'Owner', admin: 'Admin', member: 'Member' };
+export const planNames: Record<Plan, string> = { free: 'Free', trial: 'Pro trial', pro: 'Pro' };
+
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
