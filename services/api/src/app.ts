@@ -14,6 +14,7 @@ import { appLinkRoutes } from './routes/app-links';
 import { healthRoutes } from './routes/health';
 import { hubRoutes } from './routes/hubs';
 import { inviteRoutes } from './routes/invites';
+import { planRoutes } from './routes/plans';
 import { passkeyRoutes } from './routes/passkeys';
 import type { Settings } from './settings';
 
@@ -51,6 +52,7 @@ export async function assembleApp(
   appLinkRoutes(router);
   hubRoutes(router);
   inviteRoutes(router);
+  planRoutes(router);
 
   await serveWebApp(app, services.webRoot);
   return { app, ctx };

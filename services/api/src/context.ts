@@ -2,6 +2,7 @@ import type { Clock } from '@goodcheck/rules/clock';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Bus } from './lib/bus/bus';
 import type { Database } from './lib/db/database';
+import type { ReceiptVerifier } from './lib/plans/verifier';
 import type { Settings } from './settings';
 
 /** What an entry point hands to the app builder. */
@@ -9,6 +10,8 @@ export interface Services {
   clock: Clock;
   /** The folder of the exported web app, if this server is to serve it. */
   webRoot?: string;
+  /** Without it, every receipt is refused. */
+  verifyReceipt?: ReceiptVerifier;
 }
 
 /** The first argument of every operation. */

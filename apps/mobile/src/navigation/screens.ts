@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { HubListScreen } from '../features/hubs/HubListScreen';
 import type { RouteProps, Routes } from './routes';
 
 export interface StackScreen<Props> {
@@ -11,4 +12,6 @@ export interface StackScreen<Props> {
 
 /** Every screen that opens over the tabs. With no live hub, the app starts on the first. */
 export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<RouteProps<Name>> } =
-  {};
+  {
+    HubList: { component: HubListScreen, path: 'hubs' },
+  };

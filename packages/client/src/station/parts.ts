@@ -1,5 +1,6 @@
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
+import { dismissedPrompts } from '../hubs/plan-prompt';
 import { createCloudLink } from '../link/cloud-link';
 import { openRadio } from '../radio/radio';
 import type { Base } from './base';
@@ -11,10 +12,11 @@ export async function openParts(base: Base) {
   const chosen = await openSavedStore(base.storage, 'hub', chosenHub);
   const link = createCloudLink(base, chosen);
   const liveHub = createLiveHub(base, chosen, link);
+  const planPrompts = await openSavedStore(base.storage, 'plan-prompts', dismissedPrompts);
   const radio = await openRadio(base, link, liveHub);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
 
-  return { link, liveHub, radio };
+  return { link, liveHub, planPrompts, radio };
 }
