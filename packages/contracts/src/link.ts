@@ -6,6 +6,13 @@ export const REALTIME_PATH = '/v1/realtime';
 
 /** The close code for a token that is no longer good. After any other, a client reconnects. */
 export const CLOSE_SIGNED_OUT = 4401;
+/** No `hello`, or far more messages than a radio sends. */
+export const CLOSE_MISUSE = 1008;
+/** The server is stopping, or cannot reach what it needs. */
+export const CLOSE_TRY_AGAIN = 1013;
+
+/** A larger message closes the socket. */
+export const MAX_EVENT_BYTES = 256 * 1024;
 
 export const linkClientEvents = [
   /** Without a hub, or with one that the user is not in, the socket carries no radio. */

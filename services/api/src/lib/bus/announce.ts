@@ -5,6 +5,8 @@ import type { Context } from '../../context';
 export const topics = {
   /** Events for each of a user's sockets, as JSON. */
   user: (userId: string) => `user:${userId}`,
+  /** Events for one socket, as JSON. */
+  connection: (connectionId: string) => `connection:${connectionId}`,
   /** Sessions of a user that have ended, as a JSON list of ids. */
   sessions: (userId: string) => `sessions:${userId}`,
   /** A hub's roster must be read again. */
@@ -21,6 +23,15 @@ export function sendToUsers(
 ): void {
   const message = Buffer.from(JSON.stringify(event));
   for (const userId of new Set(userIds)) bus.publish(topics.user(userId), message);
+}
+
+/** Sends an event to one socket, named by the `connectionId` of its `ready`. */
+export function sendToConnection(
+  { bus }: Announcer,
+  connectionId: string,
+  event: ServerEvent,
+): void {
+  bus.publish(topics.connection(connectionId), Buffer.from(JSON.stringify(event)));
 }
 
 export function announceHubChange(ctx: Announcer, hubId: string, userIds: Iterable<string>): void {

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/link';
+import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
+import type { Cancel } from '@goodcheck/rules/clock';
+import type { Caller, Context } from '../context';
+import { identify } from '../lib/accounts/sessions';
+import { topics } from '../lib/bus/announce';
+import type { Room } from './room';
+import type { Rooms } from './rooms';
+import type { Wire } from './wire';
+
+/** One signed-in device on this server. */
+export interface Connection {
+  id: string;
+  caller: Caller;
+  wire: Wire;
+  send: (event: ServerEvent) => void;
+  /** The hub named in `hello`, for as long as the user is a member of it. */
+  room?: Room;
+  /** What the device asked to hear, whether or not it may. */
+  tuning: Pick<ClientEvent<'tune'>, 'channelId' | 'monitored'>;
+  /** The channels of `tuning` that it may hear now. */
+  hears: string[];
+}
+
+/** Answers `hello`. What must be undone when the socket closes goes on `undo`, even if this fails. */
+export async function connect(
+  ctx: Context,
+  rooms: Rooms,
+  wire: Wire,
+  { token, hubId }: ClientEvent<'hello'>,
+  undo: Cancel[],
+): Promise<Connection> {
+  const caller = await identify(ctx, token);
+  const { userId, sessionId } = caller;
+  const id = randomUUID();
+
+  // `ready` is the first thing that a client hears, and nothing after the subscriptions is lost.
+  let early: (string | Buffer)[] | undefined = [];
+  const sendText = (text: string | Buffer) => {
+    if (early) early.push(text);
+    else wire.sendText(text);
+  };
+  const connection: Connection = {
+    id,
+    caller,
+    wire,
+    send: (event) => sendText(JSON.stringify(event)),
+    tuning: { channelId: null, monitored: [] },
+    hears: [],
+  };
+
+  undo.push(await ctx.bus.subscribe(topics.user(userId), sendText));
+  undo.push(await ctx.bus.subscribe(topics.connection(id), sendText));
+  undo.push(
+    await ctx.bus.subscribe(topics.sessions(userId), (ended) => {
+      if (ended.includes(sessionId)) wire.close(CLOSE_SIGNED_OUT, 'Signed out');
+    }),
+  );
+  // The session may have ended before that subscription began.
+  await identify(ctx, token);
+  if (hubId) undo.push(await rooms.enter(hubId, connection));
+
+  const held = early;
+  early = undefined;
+  connection.send({
+    type: 'ready',
+    connectionId: id,
+    userId,
+    hubId: connection.room?.hubId ?? null,
+  });
+  held.forEach(sendText);
+  return connection;
+}

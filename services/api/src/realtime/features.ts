@@ -1,0 +1,7 @@
+import type { Context } from '../context';
+import type { Feature } from './feature';
+import { linkFeature } from './link';
+import { radioFeature } from './radio/radio';
+
+/** Everything that the socket carries. Each is made once for a server. */
+export const featureMakers: ((ctx: Context) => Feature)[] = [linkFeature, radioFeature];

@@ -1,0 +1,52 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@goodcheck/contracts/refusals';
+import type { Roster } from '@goodcheck/contracts/roster';
+import type { Cancel } from '@goodcheck/rules/clock';
+import pLimit from 'p-limit';
+import type { Context } from '../context';
+import { topics } from '../lib/bus/announce';
+import { readRoster } from '../lib/hubs/roster';
+
+const SETTLE_MS = 250;
+
+export interface LiveRoster {
+  reload: () => Promise<void>;
+  /** Gives a read that is under way a moment to end, but never waits on an absent database. */
+  settled: () => Promise<void>;
+  close: Cancel;
+}
+
+/** A hub that is gone reads as one in which nobody may do anything. */
+export const readRosterOrEmpty = (ctx: Context, hubId: string): Promise<Roster> =>
+  readRoster(ctx.db, hubId).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    const entitlement = { trialEndsAt: null, proUntil: null };
+    return { hubId, version: 0, entitlement, members: [], channels: [] };
+  });
+
+/** Reads a hub's roster whenever a change is announced, so that talking needs no database. */
+export async function followRoster(
+  ctx: Context,
+  hubId: string,
+  onRead: (roster: Roster) => void,
+): Promise<LiveRoster> {
+  const inTurn = pLimit(1);
+  let newest = Promise.resolve();
+
+  function reload() {
+    // A read that has yet to begin will see this change too.
+    if (inTurn.pendingCount === 0)
+      newest = inTurn(() => readRosterOrEmpty(ctx, hubId).then(onRead));
+    return newest;
+  }
+
+  return {
+    reload,
+    async settled() {
+      if (inTurn.activeCount > 0) await Promise.any([newest, sleep(SETTLE_MS)]);
+    },
+    close: await ctx.bus.subscribe(topics.roster(hubId), () => {
+      reload().catch((err: unknown) => ctx.log.warn({ err }, 'A roster could not be read'));
+    }),
+  };
+}

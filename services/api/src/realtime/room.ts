@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Roster } from '@goodcheck/contracts/roster';
+import { channelAccess, findMember } from '@goodcheck/rules/access';
+import { every, type Cancel } from '@goodcheck/rules/clock';
+import { planAt } from '@goodcheck/rules/plans';
+import type { Context } from '../context';
+import type { Connection } from './connection';
+import { followRoster, readRosterOrEmpty } from './live-roster';
+import { openAir, type Air } from './radio/air';
+import { SEATS_REPORT_MS, shareSeats, type Seat } from './seats';
+
+export interface RoomState {
+  hubId: string;
+  /** Kept current, so that it can be used with no database. */
+  roster: Roster;
+  /** The hub's devices on this server. */
+  connections: Set<Connection>;
+  /** The hub's devices on all servers. */
+  seats: Seat[];
+  /** Whether any of those servers is busy. */
+  busy: boolean;
+}
+
+/** A hub as this server sees it, for as long as one of its devices is connected here. */
+export interface Room extends RoomState {
+  air: Air;
+  /** Does nothing if the user is not a member. */
+  admit: (connection: Connection) => Promise<void>;
+  dismiss: (connection: Connection) => void;
+  tune: (connection: Connection, tuning: Connection['tuning']) => void;
+  /** Lets a change that was made just now reach `roster`. */
+  settled: () => Promise<void>;
+  /** Acts on a plan that has run out, which nobody announces. */
+  checkPlan: () => void;
+  /** Acts on a change whose announcement never came. */
+  catchUp: () => Promise<void>;
+}
+
+export interface RoomHost {
+  isBusy: () => boolean;
+  onChange: (room: Room) => void;
+}
+
+/** What must be undone to close the room goes on `undo`, even if this fails. */
+export async function openRoom(
+  ctx: Context,
+  host: RoomHost,
+  hubId: string,
+  undo: Cancel[],
+): Promise<Room> {
+  const { clock } = ctx;
+  const connections = new Set<Connection>();
+  const state: RoomState = {
+    hubId,
+    roster: await readRosterOrEmpty(ctx, hubId),
+    connections,
+    seats: [],
+    busy: false,
+  };
+  const planNow = () => planAt(state.roster.entitlement, clock.now());
+  let plan = planNow();
+
+  const air = await openAir(ctx, state, undo);
+  const seats = await shareSeats(ctx, hubId, (all, busy) => {
+    if (busy === state.busy && isDeepStrictEqual(all, state.seats)) return;
+    Object.assign(state, { seats: all, busy });
+    announce();
+  });
+  undo.push(seats.close);
+  const roster = await followRoster(ctx, hubId, (read) => {
+    state.roster = read;
+    enforce();
+  });
+  undo.push(roster.close, every(clock, SEATS_REPORT_MS, reportSeats));
+
+  function announce() {
+    if (connections.size > 0) host.onChange(room);
+  }
+
+  function reportSeats() {
+    seats
+      .report(connections, host.isBusy())
+      .catch((err: unknown) => ctx.log.debug({ err }, 'Seats could not be reported'));
+  }
+
+  function audible({ caller, tuning: { channelId, monitored } }: Connection) {
+    const wanted = new Set(channelId ? [channelId, ...monitored] : []);
+    return [...wanted].filter(
+      (id) => channelAccess(state.roster, caller.userId, id, clock.now()) === 'talk',
+    );
+  }
+
+  function dismiss(connection: Connection) {
+    connection.room = undefined;
+    if (connections.delete(connection)) reportSeats();
+  }
+
+  function enforce() {
+    plan = planNow();
+    for (const connection of connections) connection.hears = audible(connection);
+    air.enforce();
+    for (const connection of connections)
+      if (!findMember(state.roster, connection.caller.userId)) dismiss(connection);
+    reportSeats();
+    announce();
+  }
+
+  function tellOfChange(told: Iterable<Connection>) {
+    for (const connection of told) connection.send({ type: 'hub.changed', hubId });
+  }
+
+  const room: Room = Object.assign(state, {
+    air,
+    dismiss,
+    settled: roster.settled,
+    async admit(connection: Connection) {
+      const isMember = () => findMember(state.roster, connection.caller.userId);
+      await (isMember() ? roster.settled() : roster.reload());
+      if (!isMember()) return;
+      connection.room = room;
+      connections.add(connection);
+      reportSeats();
+    },
+    tune(connection: Connection, tuning: Connection['tuning']) {
+      connection.tuning = tuning;
+      connection.hears = audible(connection);
+      air.brief(connection);
+      reportSeats();
+    },
+    checkPlan() {
+      if (plan === planNow()) return;
+      enforce();
+      tellOfChange(connections);
+    },
+    async catchUp() {
+      const present = [...connections];
+      await roster.reload();
+      tellOfChange(present);
+    },
+  });
+  return room;
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND, type Cancel } from '@goodcheck/rules/clock';
+import type { Context } from '../context';
+import { shareValue } from '../lib/bus/shared-value';
+import type { Connection } from './connection';
+
+export const SEATS_REPORT_MS = 3 * SECOND;
+/** A server that misses three reports is taken for dead, and its devices for gone. */
+const STALE_MS = 3 * SEATS_REPORT_MS;
+
+/** A device that is on a hub, on whichever server. */
+export interface Seat {
+  connectionId: string;
+  userId: string;
+  /** Where its dial stands. Null while its radio is off. */
+  channelId: string | null;
+  /** That channel and the monitored ones. */
+  hears: string[];
+}
+
+interface Report {
+  serverId: string;
+  at: number;
+  seats: Seat[];
+  busy: boolean;
+}
+
+function seatOf({ id, caller, tuning, hears }: Connection): Seat {
+  const channelId = hears.find((heard) => heard === tuning.channelId) ?? null;
+  return { connectionId: id, userId: caller.userId, channelId, hears };
+}
+
+/** Each server reports its own devices on a hub, and whether it is busy, and learns of all. */
+export async function shareSeats(
+  { bus, clock }: Context,
+  hubId: string,
+  onChange: (seats: Seat[], anyBusy: boolean) => void,
+): Promise<{ report: (here: Set<Connection>, busy: boolean) => Promise<void>; close: Cancel }> {
+  const serverId = randomUUID();
+  const { update, close } = await shareValue<Report[]>(bus, `seats:${hubId}`, [], (reports) =>
+    onChange(
+      reports.flatMap(({ seats }) => seats),
+      reports.some(({ busy }) => busy),
+    ),
+  );
+  return {
+    close,
+    report: (here, busy) =>
+      update((reports) => {
+        const at = clock.now();
+        const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
+        if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy });
+        return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
+      }),
+  };
+}

@@ -1,0 +1,87 @@
+import { CLOSE_MISUSE } from '@goodcheck/contracts/link';
+import { every, SECOND, type Clock } from '@goodcheck/rules/clock';
+import type { WebSocket } from 'ws';
+
+const HEARTBEAT_MS = 10 * SECOND;
+const MISSED_HEARTBEATS = 2;
+
+/** A message costs one, and one more for each kilobyte. A talker sends about 105 a second. */
+const ALLOWANCE = { most: 2000, perSecond: 400 };
+const UNSENT_BYTES = 1024 * 1024;
+
+const FRAMES_BETWEEN_PINGS = 50;
+/** A listener is behind once a ping is this overdue, with this many frames queued after it. */
+const BEHIND = { ms: 400, frames: 20 };
+
+/** One client's socket, kept from costing the others anything if it is dead, slow or flooding. */
+export interface Wire {
+  sendText: (text: string | Buffer) => void;
+  /** False if the listener is behind, and so goes without. */
+  sendFrame: (frame: Buffer, now: number) => boolean;
+  close: (code: number, reason: string) => void;
+}
+
+export function openWire(
+  socket: WebSocket,
+  clock: Clock,
+  onMessage: (message: Buffer, isBinary: boolean) => void,
+): Wire {
+  let allowance = ALLOWANCE.most;
+  let spentAt = clock.now();
+  let missedHeartbeats = 0;
+  let pingedAt: number | undefined;
+  let framesSincePing = 0;
+  let bestRoundTripMs: number | undefined;
+
+  function ping() {
+    pingedAt = clock.now();
+    framesSincePing = 0;
+    socket.ping();
+  }
+
+  function afford(message: Buffer): boolean {
+    const now = clock.now();
+    const earned = (Math.max(0, now - spentAt) * ALLOWANCE.perSecond) / SECOND;
+    allowance = Math.min(ALLOWANCE.most, allowance + earned) - 1 - message.length / 1024;
+    spentAt = now;
+    missedHeartbeats = 0;
+    if (allowance < 0) {
+      socket.close(CLOSE_MISUSE, 'Too many messages');
+      socket.pause();
+    }
+    return socket.readyState === socket.OPEN;
+  }
+
+  const stopHeartbeat = every(clock, HEARTBEAT_MS, () => {
+    if (missedHeartbeats++ >= MISSED_HEARTBEATS) socket.terminate();
+    else if (pingedAt === undefined) ping();
+  });
+  socket.on('close', stopHeartbeat);
+  socket.on('message', (message: Buffer, isBinary) => {
+    if (afford(message)) onMessage(message, isBinary);
+  });
+  socket.on('ping', afford);
+  socket.on('pong', (message) => {
+    if (!afford(message) || pingedAt === undefined) return;
+    bestRoundTripMs = Math.min(bestRoundTripMs ?? Infinity, Math.max(0, clock.now() - pingedAt));
+    pingedAt = undefined;
+  });
+  ping();
+
+  return {
+    sendText(text) {
+      if (socket.bufferedAmount > UNSENT_BYTES) socket.terminate();
+      else socket.send(text, { binary: false });
+    },
+    // The kernel would queue minutes of speech before `bufferedAmount` showed any. A ping waits in
+    // that same queue, so its answer tells how far the listener has really got.
+    sendFrame(frame, now) {
+      const overdueMs = now - (pingedAt ?? now) - (bestRoundTripMs ?? 0);
+      if (overdueMs > BEHIND.ms && framesSincePing >= BEHIND.frames) return false;
+      socket.send(frame);
+      if (++framesSincePing >= FRAMES_BETWEEN_PINGS && pingedAt === undefined) ping();
+      return true;
+    },
+    close: (code, reason) => socket.close(code, reason),
+  };
+}
