@@ -9,6 +9,7 @@ import { protect } from './plugins/protection';
 import { sendRefusal } from './plugins/refusals';
 import { createRouter } from './plugins/router';
 import { serveWebApp } from './plugins/web-app';
+import { serveRealtime } from './realtime/serve-realtime';
 import { accountRoutes } from './routes/accounts';
 import { appLinkRoutes } from './routes/app-links';
 import { healthRoutes } from './routes/health';
@@ -44,6 +45,7 @@ export async function assembleApp(
   app.setErrorHandler(sendRefusal);
   await protect(app, ctx);
   await publishOpenApi(app);
+  await serveRealtime(app, ctx);
 
   const router = createRouter(app, ctx);
   healthRoutes(router);
