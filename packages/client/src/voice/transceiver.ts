@@ -1,22 +1,105 @@
-import { createSignal } from '../core/signal';
 import { createSocketKeeper, type SocketKeeperOptions } from '../link/socket-keeper';
-import type { Transceiver, TransceiverReport } from './ports';
+import type { Codec } from './codec';
+import { createMeter } from './meter';
+import type { PlayerCommand } from './player';
+import type { SocketReport, TransceiverCommand, TransceiverReport } from './ports';
+import { createReceiver } from './receiver';
+import { createSender } from './sender';
 
-export function createTransceiver(
-  options: Pick<SocketKeeperOptions, 'clock' | 'openSocket'>,
-): Transceiver {
-  const reports = createSignal<TransceiverReport>();
-  const socket = createSocketKeeper({ ...options, report: reports.emit, onFrame: () => undefined });
+export interface TransceiverOptions extends Pick<SocketKeeperOptions, 'clock' | 'openSocket'> {
+  codec: Codec;
+  play: (command: PlayerCommand) => void;
+  report: (report: TransceiverReport) => void;
+}
+
+export interface TransceiverCore {
+  command: (command: TransceiverCommand) => void;
+  /** Takes the microphone's samples, in blocks of any length, for as long as it is open. */
+  capture: (pcm: Float32Array) => void;
+  /** While the speaker is not running, which it is not at first, what arrives is dropped. */
+  setSpeaker: (running: boolean) => void;
+}
+
+/** Joins the socket to the microphone and to a player, which may be on another thread. */
+export function createTransceiver(options: TransceiverOptions): TransceiverCore {
+  const { clock, codec, openSocket, report } = options;
+  let speakerRunning = false;
+  let metering = false;
+  let sharing = false;
+
+  function play(command: PlayerCommand) {
+    if (speakerRunning) options.play(command);
+  }
+
+  function onSocket(news: SocketReport) {
+    if (news.type === 'down') sender.setPace(10);
+    else if (news.event.type === 'relay.pace') sender.setPace(news.event.packetMs);
+    else if (news.event.type === 'floor.state') receiver.floor(news.event);
+    report(news);
+  }
+
+  const meter = createMeter((level) => report({ type: 'level', source: 'microphone', level }));
+  const receiver = createReceiver(clock, play);
+  const socket = createSocketKeeper({
+    clock,
+    openSocket,
+    report: onSocket,
+    onFrame: receiver.frame,
+  });
+  const sender = createSender({
+    clock,
+    codec,
+    onFrame(frame) {
+      socket.sendFrame(frame);
+      if (sharing) report({ type: 'frame', frame });
+    },
+    onUnkeyed(transmission) {
+      socket.setOnAir(false);
+      if (!metering) meter.rest();
+      report({ type: 'unkeyed', transmission });
+    },
+  });
+
   return {
-    onReport: reports.listen,
     command(command) {
       switch (command.type) {
-        case 'connect':
-        case 'disconnect':
-        case 'retry':
-        case 'send':
+        case 'key':
+          sender.key(command.transmission);
+          socket.setOnAir(true);
+          break;
+        case 'unkey':
+          sender.unkey(command.drain);
+          break;
+        case 'mix':
+          receiver.mix(command);
+          break;
+        case 'tone':
+          play(command);
+          break;
+        case 'meter':
+          metering = command.on;
+          if (!metering) meter.rest();
+          break;
+        case 'shareFrames':
+          sharing = command.on;
+          break;
+        case 'floor':
+          receiver.floor(command.state);
+          break;
+        case 'frame':
+          receiver.frame(command.frame);
+          break;
+        default:
           socket.command(command);
       }
+    },
+    capture(pcm) {
+      sender.capture(pcm);
+      if (metering || sender.isKeyed()) meter.add(pcm);
+    },
+    setSpeaker(running) {
+      if (!running) play({ type: 'clear' });
+      speakerRunning = running;
     },
   };
 }
