@@ -1,5 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { buildVoice } from './build-voice.mjs';
 
 const ownPublic = resolve(import.meta.dirname, '../public');
 
@@ -13,6 +14,7 @@ export const expoEnv = {
 
 /** Fills an Expo project's `public/` with the web files that Metro does not build. */
 export async function preparePublic(project: string): Promise<void> {
+  await buildVoice(ownPublic);
   const folder = join(project, 'public');
   if (folder !== ownPublic) await cp(ownPublic, folder, { recursive: true });
 }
