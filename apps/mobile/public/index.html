@@ -4,7 +4,11 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#0E1217" />
+    <meta name="description" content="Push-to-talk radio for film, event and construction crews" />
     <title>Goodcheck</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/round-192.png" />
+    <link rel="apple-touch-icon" href="/icons/square-512.png" />
     <style>
       html,
       body,

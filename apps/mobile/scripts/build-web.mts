@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { glob } from 'tinyglobby';
+import { buildServiceWorker } from './build-service-worker.mjs';
 import { expoEnv, preparePublic } from './prepare-public.mjs';
 
 // Exports the Expo project in the current folder to its dist/, ready for the server to serve.
@@ -11,6 +12,7 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
   stdio: 'inherit',
   env: { ...process.env, ...expoEnv },
 });
+await buildServiceWorker('dist');
 
 const compress = promisify(brotliCompress);
 const params = { [constants.BROTLI_PARAM_QUALITY]: 8 };

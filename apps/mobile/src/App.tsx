@@ -1,20 +1,26 @@
 import { openClient, type Client } from '@goodcheck/client/client';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, use, type ComponentType } from 'react';
+import { Suspense, use, useEffect, type ComponentType } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ThemeProvider } from './design-system';
 import { SignInScreen } from './features/sign-in/SignInScreen';
 import { Navigation } from './navigation/Navigation';
+import { resetAddress } from './platform/device/address';
 import type { Platform } from './platform/platform';
 import { ClientContext, PlatformContext, StationContext } from './shell/context';
+import { CrashScreen } from './shell/CrashScreen';
 import { NoticeHost } from './shell/NoticeHost';
 
 function Root({ opening }: { opening: Promise<Client> }) {
   const client = use(opening);
   const { station } = useStore(client.state);
   const { theme, layout } = useStore(client.preferences);
+  useEffect(() => {
+    if (!station) resetAddress();
+  }, [station]);
   return (
     <ClientContext value={client}>
       <ThemeProvider theme={theme} layout={layout}>
@@ -41,9 +47,11 @@ export function createApp(platform: Platform): ComponentType {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <PlatformContext value={platform}>
-            <Suspense>
-              <Root opening={opening} />
-            </Suspense>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <Suspense>
+                <Root opening={opening} />
+              </Suspense>
+            </ErrorBoundary>
           </PlatformContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>

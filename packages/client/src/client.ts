@@ -1,5 +1,6 @@
 import { session, signOut, type Session } from '@goodcheck/contracts/accounts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { openEmailSignIn, type EmailSignIn } from './accounts/email-sign-in';
 import { createApi, type Api } from './core/api';
 import { createNotices, type Notices } from './core/notices';
 import { preferences as preferencesSchema, type Preferences } from './core/preferences';
@@ -17,6 +18,7 @@ export interface Client {
   notices: Notices;
   /** `station` is null while nobody is signed in. */
   state: Store<{ station: Station | null }>;
+  emailSignIn: EmailSignIn;
   /** Begins a session on this device, in place of any other. */
   signIn: (session: Session) => Promise<void>;
   /** Ends the session and erases its private data, whether or not the server can be told. */
@@ -28,43 +30,58 @@ export interface Client {
 /** Opens the client on a device. A stored session resumes without asking the server. */
 export async function openClient(ports: ClientPorts): Promise<Client> {
   const preferences = await openSavedStore(ports.storage, 'preferences', preferencesSchema);
+  const api = createApi(ports.serverUrl);
+  const emailSignIn = await openEmailSignIn(ports, api);
   const notices = createNotices(ports.clock);
   const state = createStore<{ station: Station | null }>(() => ({ station: null }));
 
-  async function forget() {
+  async function readStored() {
+    const stored = await ports.secrets.getItem(SESSION_KEY);
+    return session.safeParse(JSON.parse(stored ?? 'null')).data;
+  }
+
+  function stop() {
     const { station } = state.getState();
     state.setState({ station: null });
     station?.stop();
+    return station;
+  }
+
+  async function erase(station: Station | null) {
     await ports.secrets.removeItem(SESSION_KEY);
     await (station ? station.erase() : erasePrivateStorage(ports.storage));
   }
 
-  function onRejected() {
-    if (!state.getState().station) return;
+  async function afterRejection(token: string) {
+    const station = stop();
+    if (!station) return;
+    const stored = await readStored();
+    // Another tab has signed in since, and what is stored now belongs to that session.
+    if (stored && stored.token !== token) return begin(stored);
     notices.show({ tone: 'warning', text: 'You have been signed out.' });
-    void forget();
+    await erase(station);
   }
 
   async function begin(next: Session) {
+    const onRejected = () => void afterRejection(next.token);
     state.setState({
       station: await openStation({ ports, preferences, notices, onRejected }, next),
     });
   }
 
   async function end() {
+    const station = stop();
     // Offline, the session stays in the user's list of devices, where it can be ended later.
-    state
-      .getState()
-      .station?.api.call(signOut)
-      .catch(() => undefined);
-    await forget();
+    station?.api.call(signOut).catch(() => undefined);
+    await erase(station);
   }
 
-  const stored = await ports.secrets.getItem(SESSION_KEY);
-  if (stored) await begin(session.parse(JSON.parse(stored)));
+  const stored = await readStored();
+  if (stored) await begin(stored);
 
   return {
-    api: createApi(ports.serverUrl),
+    api,
+    emailSignIn,
     preferences,
     notices,
     state,
@@ -72,6 +89,7 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
       await end();
       await ports.secrets.setItem(SESSION_KEY, JSON.stringify(next));
       await begin(next);
+      emailSignIn.reset();
     },
     signOut: end,
     close() {

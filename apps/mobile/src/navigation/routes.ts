@@ -14,6 +14,9 @@ export type Routes = {
   /** `reason` is the limit that was met. */
   Plan: { reason?: string } | undefined;
   Settings: undefined;
+  Passkeys: undefined;
+  SignedInDevices: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

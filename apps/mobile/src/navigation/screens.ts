@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 import { HubListScreen } from '../features/hubs/HubListScreen';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
+import { PasskeysScreen } from '../features/settings/PasskeysScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SignedInDevicesScreen } from '../features/settings/SignedInDevicesScreen';
 import type { RouteProps, Routes } from './routes';
 
 export interface StackScreen<Props> {
@@ -14,4 +18,8 @@ export interface StackScreen<Props> {
 export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<RouteProps<Name>> } =
   {
     HubList: { component: HubListScreen, path: 'hubs' },
+    Settings: { component: SettingsScreen, path: 'settings' },
+    Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
+    SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },
+    DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
   };

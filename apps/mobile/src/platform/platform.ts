@@ -6,9 +6,16 @@ import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createAudio } from './audio/audio';
 import { device } from './device/device';
+import { createPasskeys } from './passkeys/passkeys';
+import type { Passkeys } from './passkeys/port';
+import type { Releases } from './releases/port';
 
 /** The client's ports, and those that only screens use. An entry point hands it to `createApp`. */
 export interface Platform extends ClientPorts {
+  /** Absent where the system has none. */
+  passkeys?: Passkeys;
+  /** Only the built web app fetches its own releases. */
+  releases?: Releases;
   /** A further way to sign in, shown under the email form. */
   OtherSignIn?: ComponentType;
 }
@@ -23,6 +30,7 @@ export function createPlatform(): Platform {
     newId: randomUUID,
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),
     storage: AsyncStorage,
+    passkeys: createPasskeys(),
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),

@@ -1,3 +1,4 @@
+import { getMe } from '@goodcheck/contracts/accounts';
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
 import { dismissedPrompts } from '../hubs/plan-prompt';
@@ -17,6 +18,7 @@ export async function openParts(base: Base) {
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
+  base.onStop(link.on('profile.changed', () => void base.queries.refresh(getMe)));
 
   return { link, liveHub, planPrompts, radio };
 }

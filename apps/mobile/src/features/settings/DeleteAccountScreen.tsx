@@ -1,0 +1,107 @@
+import { DELETED_USER, deleteMe } from '@goodcheck/contracts/accounts';
+import { getHub, listHubs, type HubSummary } from '@goodcheck/contracts/hubs';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, Card, InlineError, Row, Section, TextField } from '../../design-system';
+import { useClient, useStation } from '../../shell/context';
+import { Page } from '../../shell/Page';
+import { useAction } from '../../shell/use-action';
+import { useEndpoint, useMe } from '../../shell/use-endpoint';
+
+const WORD = 'DELETE';
+
+function HubsToHandOver({ hubs }: { hubs: HubSummary[] }) {
+  const navigation = useNavigation();
+  const { queries, liveHub } = useStation();
+  const manage = useAction(async (id: string) => {
+    await queries.client.fetchQuery(queries.of(getHub, { params: { id } }));
+    liveHub.open(id);
+    navigation.navigate('HubAdmin');
+  });
+  return (
+    <Section
+      title="Transfer ownership first"
+      note="A hub with other members needs an owner. Hand each one to a member, or delete it, and then come back."
+    >
+      <Card rows>
+        {hubs.map(({ id, name, memberCount }) => (
+          <Row
+            key={id}
+            icon="swap-horizontal"
+            colour="warning"
+            title={name}
+            detail={`${memberCount} members`}
+            onPress={() => manage.run(id)}
+          />
+        ))}
+      </Card>
+      <InlineError message={manage.error} />
+    </Section>
+  );
+}
+
+function Confirmation() {
+  const { signOut, notices } = useClient();
+  const { api } = useStation();
+  const [typed, setTyped] = useState('');
+  const { run, busy, error } = useAction(async () => {
+    await api.call(deleteMe);
+    await signOut();
+    notices.show({ tone: 'good', text: 'Your account has been deleted.' });
+  });
+  return (
+    <>
+      <TextField
+        label={`Type ${WORD} to confirm`}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <InlineError message={error} />
+      <Button
+        look="danger"
+        label="Delete account"
+        disabled={typed.trim().toUpperCase() !== WORD}
+        busy={busy}
+        onPress={() => run()}
+      />
+    </>
+  );
+}
+
+export function DeleteAccountScreen() {
+  const { email } = useMe();
+  const hubs = useEndpoint(listHubs).data?.items ?? [];
+  const withCrew = hubs.filter(({ role, memberCount }) => role === 'owner' && memberCount > 1);
+  const blocked = withCrew.length > 0;
+  return (
+    <Page
+      title="Delete account"
+      subtitle={email ?? undefined}
+      footer={!blocked && <Confirmation />}
+    >
+      {blocked && <HubsToHandOver hubs={withCrew} />}
+      <Section title="This can’t be undone">
+        <Card rows>
+          <Row
+            icon="person-remove-outline"
+            title="Your profile is erased"
+            detail="With your passkeys, reactions and memberships, and any hub where you are alone."
+          />
+          <Row
+            icon="chatbubbles-outline"
+            title="Your messages stay"
+            detail={`Your crew sees them as from “${DELETED_USER}”.`}
+          />
+          <Row
+            icon="card-outline"
+            title="Store billing goes on"
+            detail="If you subscribe to Pro, cancel it in your app store too."
+          />
+        </Card>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { getMe, updateMe } from '@goodcheck/contracts/accounts';
+import { useState } from 'react';
+import { Button, Card, IconButton, InlineError, Row, Sheet, target } from '../../design-system';
+import { useStation } from '../../shell/context';
+import { useCheckedForm } from '../../shell/use-checked-form';
+import { useMe } from '../../shell/use-endpoint';
+import { Avatar } from '../people/Avatar';
+import { NameField } from '../sign-in/NameField';
+
+function RenameSheet({ onClose }: { onClose: () => void }) {
+  const { api, queries } = useStation();
+  const { displayName } = useMe();
+  const { form, submit } = useCheckedForm(updateMe.body, { displayName }, async (body) => {
+    queries.client.setQueryData(queries.of(getMe).queryKey, await api.call(updateMe, { body }));
+    onClose();
+  });
+  return (
+    <Sheet title="Change name" onClose={onClose}>
+      <NameField control={form.control} onDone={submit.run} />
+      <InlineError message={submit.error} />
+      <Button label="Save" busy={submit.busy} onPress={() => submit.run()} />
+    </Sheet>
+  );
+}
+
+export function ProfileCard() {
+  const me = useMe();
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <Card rows>
+      <Row
+        leading={<Avatar person={me} size={target.main} accent="action" />}
+        title={me.displayName}
+        detail={me.email ?? 'Shared device'}
+        trailing={
+          !me.shared && (
+            <IconButton
+              look="raised"
+              icon="pencil"
+              label="Change name"
+              onPress={() => setRenaming(true)}
+            />
+          )
+        }
+      />
+      {renaming && <RenameSheet onClose={() => setRenaming(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone has no address bar, so its screens start afresh by themselves. */
+export const resetAddress = (): void => undefined;
