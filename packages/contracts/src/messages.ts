@@ -188,4 +188,6 @@ export const messageServerEvents = [
   message.extend({ type: z.literal('message.changed') }),
   /** The user read a thread, on this device or another. */
   z.object({ type: z.literal('thread.read'), hubId: id, threadId: id, seq: z.int() }),
+  /** An account is gone, and its name and reactions with it. */
+  z.object({ type: z.literal('author.deleted'), userId: id }),
 ] as const;
