@@ -31,7 +31,11 @@ export type Hub = z.infer<typeof hub>;
 
 const hubSummary = hub
   .pick({ id: true, name: true, plan: true, role: true, templateId: true })
-  .extend({ memberCount: z.int() });
+  .extend({
+    memberCount: z.int(),
+    /** Messages, counted up to 100 in each thread. */
+    unread: z.int(),
+  });
 export type HubSummary = z.infer<typeof hubSummary>;
 
 export const listHubs = endpoint({

@@ -2,16 +2,19 @@ import { z } from 'zod';
 import { accountServerEvents } from './accounts';
 import { floorClientEvents, floorServerEvents } from './floor';
 import { linkClientEvents, linkServerEvents } from './link';
+import { messageClientEvents, messageServerEvents } from './messages';
 
 export const clientEvent = z.discriminatedUnion('type', [
   ...linkClientEvents,
   ...floorClientEvents,
+  ...messageClientEvents,
 ]);
 
 export const serverEvent = z.discriminatedUnion('type', [
   ...linkServerEvents,
   ...accountServerEvents,
   ...floorServerEvents,
+  ...messageServerEvents,
 ]);
 
 type AnyClientEvent = z.infer<typeof clientEvent>;

@@ -9,6 +9,7 @@ const catalogue = {
   too_large: [413, 'That is too large to send.'],
   unsupported_type: [415, 'That kind of content is not accepted.'],
   rate_limited: [429, 'Too many tries. Wait a moment, then try again.'],
+  upload_quota: [429, 'You have reached the limit of 500 photos a day. Try again later.'],
   server_error: [500, 'Something went wrong on the server. Try again.'],
   unreachable: [503, 'Can’t reach the server. Check your connection and try again.'],
 

@@ -15,6 +15,8 @@ import { appLinkRoutes } from './routes/app-links';
 import { healthRoutes } from './routes/health';
 import { hubRoutes } from './routes/hubs';
 import { inviteRoutes } from './routes/invites';
+import { mediaRoutes } from './routes/media';
+import { messageRoutes } from './routes/messages';
 import { planRoutes } from './routes/plans';
 import { passkeyRoutes } from './routes/passkeys';
 import type { Settings } from './settings';
@@ -55,6 +57,8 @@ export async function assembleApp(
   hubRoutes(router);
   inviteRoutes(router);
   planRoutes(router);
+  messageRoutes(router);
+  mediaRoutes(router);
 
   await serveWebApp(app, services.webRoot);
   return { app, ctx };

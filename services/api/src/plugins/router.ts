@@ -1,6 +1,6 @@
 import { API_PREFIX, type Endpoint, type Output, type Parsed } from '@goodcheck/contracts/endpoint';
 import { refusalBody } from '@goodcheck/contracts/refusals';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Caller, Context } from '../context';
 import { identify } from '../lib/accounts/sessions';
@@ -16,7 +16,11 @@ export interface Router {
   app: FastifyInstance;
   ctx: Context;
   /** Serves an endpoint of the contracts: session check, validation, and typed answer. */
-  serve: <E extends Endpoint>(endpoint: E, handle: (request: Request<E>) => Answer<E>) => void;
+  serve: <E extends Endpoint>(
+    endpoint: E,
+    handle: (request: Request<E>) => Answer<E>,
+    options?: RouteShorthandOptions,
+  ) => void;
 }
 
 export const callerOf = (ctx: Context, { headers }: FastifyRequest): Promise<Caller> =>
@@ -34,13 +38,16 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
   function serve<E extends Endpoint>(
     endpoint: E,
     handle: (request: Request<E>) => Promise<unknown>,
+    options?: RouteShorthandOptions,
   ) {
     const { method, path, open, query, response, ...described }: Endpoint = endpoint;
     app.route({
+      ...options,
       method,
       url: API_PREFIX + path,
       schema: {
         ...described,
+        ...options?.schema,
         ...(query && { querystring: query }),
         security: open ? [] : [{ session: [] }],
         response: { 200: response, default: refusalBody },

@@ -3,6 +3,7 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Context } from '../../context';
 import { announceEndedSessions } from '../bus/announce';
 import type { Sql } from '../db/database';
+import { announceDeletedAuthor, eraseAuthor } from '../messages/deleted-authors';
 import { changeProfile } from './change-profile';
 
 /** A statement whose `$1` is the user's id, or a function for what takes more than one. */
@@ -15,6 +16,7 @@ const erasures: Erasure[] = [
   'delete from sign_in_codes where email = (select email from users where id = $1)',
   'delete from applied_writes where user_id = $1',
   'delete from removals where user_id = $1',
+  eraseAuthor,
   `delete from hubs where id in (select hub_id from memberships where user_id = $1 and role = 'owner')`,
   'delete from memberships where user_id = $1',
 ];
@@ -52,4 +54,5 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
     return ended.map(({ id }) => id);
   });
   announceEndedSessions(ctx, userId, sessionIds);
+  await announceDeletedAuthor(ctx, userId);
 }

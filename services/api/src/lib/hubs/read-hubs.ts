@@ -4,6 +4,8 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { channelsOpenTo } from '@goodcheck/rules/access';
 import { daysLeftAt, planAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
+import { readerOf } from '../messages/readable';
+import { countUnread } from '../messages/unread';
 import { ENTITLEMENT_OF_U } from '../plans/entitlement';
 import { readRoster, requireRole } from './roster';
 
@@ -36,11 +38,10 @@ export async function readHub(
   };
 }
 
-export async function readHubList(
-  { db, clock }: Context,
-  { userId }: Caller,
-): Promise<HubSummary[]> {
-  const rows = await db.rows<Omit<HubSummary, 'plan'> & { entitlement: Entitlement }>(
+export async function readHubList(ctx: Context, { userId }: Caller): Promise<HubSummary[]> {
+  const rows = await ctx.db.rows<
+    Omit<HubSummary, 'plan' | 'unread'> & { entitlement: Entitlement }
+  >(
     `select h.id, h.name, h.template_id as "templateId", m.role, ${ENTITLEMENT_OF_U} as entitlement,
        (select count(*)::int from memberships where hub_id = h.id) as "memberCount"
      from memberships m
@@ -50,8 +51,11 @@ export async function readHubList(
      where m.user_id = $1 order by m.joined_at desc`,
     [userId],
   );
-  return rows.map(({ entitlement, ...row }) => ({
-    ...row,
-    plan: planAt(entitlement, clock.now()),
-  }));
+  return Promise.all(
+    rows.map(async ({ entitlement, ...row }) => ({
+      ...row,
+      plan: planAt(entitlement, ctx.clock.now()),
+      unread: await countUnread(ctx.db, await readerOf(ctx, userId, row.id)),
+    })),
+  );
 }

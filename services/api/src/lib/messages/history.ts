@@ -2,6 +2,7 @@ import type { Output } from '@goodcheck/contracts/endpoint';
 import type { listChanges, MessagePage, Paging } from '@goodcheck/contracts/messages';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Context } from '../../context';
+import { hubIdOfChannel } from '../channels/channels';
 import type { Sql } from '../db/database';
 import { readCursor } from './cursor';
 import { READABLE_THREADS, readerOf, type Reader } from './readable';
@@ -39,12 +40,7 @@ export async function readChannel(
   channelId: string,
   paging: Paging,
 ): Promise<MessagePage> {
-  const [channel] = await ctx.db.rows<{ hubId: string }>(
-    'select hub_id as "hubId" from channels where id = $1',
-    [channelId],
-  );
-  if (!channel) throw new Refusal('not_found');
-  const reader = await readerOf(ctx, userId, channel.hubId);
+  const reader = await readerOf(ctx, userId, await hubIdOfChannel(ctx.db, channelId));
   const [, , openChannelIds] = reader;
   if (!openChannelIds.includes(channelId)) throw new Refusal('not_found');
   return readThread(ctx.db, reader, channelId, paging);

@@ -1,5 +1,6 @@
 import { every, HOUR, type Cancel } from '@goodcheck/rules/clock';
 import { dateIn, type Context } from '../../context';
+import { clearUnusedPhotos } from '../media/photos';
 import { followRenewals } from '../plans/receipts';
 
 /** Each job clears away what has outlived its use, and is safe to run on several servers at once. */
@@ -8,6 +9,7 @@ const jobs: ((ctx: Context) => Promise<unknown>)[] = [
   (ctx) => ctx.db.rows('delete from passkey_challenges where expires_at < $1', [dateIn(ctx)]),
   (ctx) => ctx.db.rows('delete from attempts where resets_at < $1', [dateIn(ctx)]),
   followRenewals,
+  clearUnusedPhotos,
 ];
 
 export const startUpkeep = (ctx: Context): Cancel =>
