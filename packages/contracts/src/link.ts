@@ -4,13 +4,6 @@ import { refusalBody } from './refusals';
 
 export const REALTIME_PATH = '/v1/realtime';
 
-/** The close code for a token that is no longer good. After any other, a client reconnects. */
-export const CLOSE_SIGNED_OUT = 4401;
-/** No `hello`, or far more messages than a radio sends. */
-export const CLOSE_MISUSE = 1008;
-/** The server is stopping, or cannot reach what it needs. */
-export const CLOSE_TRY_AGAIN = 1013;
-
 /** A larger message closes the socket. */
 export const MAX_EVENT_BYTES = 256 * 1024;
 

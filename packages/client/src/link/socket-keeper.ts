@@ -1,4 +1,4 @@
-import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/link';
+import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
 import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
 import { createAlarm, type Clock } from '@goodcheck/rules/clock';
 import type { SocketCommand, SocketReport } from '../voice/ports';

@@ -1,4 +1,4 @@
-import { CLOSE_MISUSE, CLOSE_SIGNED_OUT, CLOSE_TRY_AGAIN } from '@goodcheck/contracts/link';
+import { CLOSE_MISUSE, CLOSE_SIGNED_OUT, CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
 import { clientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { SECOND, type Cancel } from '@goodcheck/rules/clock';

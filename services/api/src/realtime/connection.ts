@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/link';
+import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
 import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
 import type { Cancel } from '@goodcheck/rules/clock';
 import type { Caller, Context } from '../context';

@@ -1,5 +1,5 @@
 import { id } from '@goodcheck/contracts/fields';
-import { CLOSE_TRY_AGAIN } from '@goodcheck/contracts/link';
+import { CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
 import { clientEvent, type ClientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import pLimit from 'p-limit';

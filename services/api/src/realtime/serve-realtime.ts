@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
-import { CLOSE_TRY_AGAIN, MAX_EVENT_BYTES, REALTIME_PATH } from '@goodcheck/contracts/link';
+import { CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
+import { MAX_EVENT_BYTES, REALTIME_PATH } from '@goodcheck/contracts/link';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { attend } from './attend';

@@ -1,4 +1,4 @@
-import { CLOSE_MISUSE } from '@goodcheck/contracts/link';
+import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
 import { every, SECOND, type Clock } from '@goodcheck/rules/clock';
 import type { WebSocket } from 'ws';
 
