@@ -11,6 +11,7 @@ import {
   Text,
   useTheme,
 } from '../design-system';
+import { TalkBar } from '../features/radio/TalkBar';
 import { tabs, type Tab } from './tabs';
 
 function TabButton({ tab, active, onPress }: { tab: Tab; active: boolean; onPress: () => void }) {
@@ -44,7 +45,7 @@ function TabButton({ tab, active, onPress }: { tab: Tab; active: boolean; onPres
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { colours, compact } = useTheme();
+  const { colours, compact, wide } = useTheme();
   const margin = compact ? space.xs : space.sm + space.xs;
   const shown = tabs.filter(({ name }) => state.routeNames.includes(name));
   const current = state.routes[state.index]?.name;
@@ -59,6 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         },
       ]}
     >
+      {current !== 'Radio' && !wide && <TalkBar />}
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colours.card, padding: compact ? 2 : space.xs }]}

@@ -1,6 +1,58 @@
-import { Screen } from '../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Screen, space, useTheme } from '../../design-system';
 import { HubHeader } from '../../shell/HubHeader';
+import { ArmSwitch } from './ArmSwitch';
+import { CompactHeader } from './CompactHeader';
+import { Dial } from './dial/Dial';
+import { MonitorChips } from './MonitorChips';
+import { MoreMenu } from './MoreMenu';
+import { PowerSwitch } from './PowerSwitch';
+import { RadioBanner } from './RadioBanner';
+import { StatusCard } from './StatusCard';
 
+/** It never scrolls: the dial takes whatever room is left, and a compact one has keys at its corners. */
 export function RadioScreen() {
-  return <Screen inTab scroll={false} header={<HubHeader />} />;
+  const { compact } = useTheme();
+  return compact ? (
+    <Screen inTab scroll={false} header={<CompactHeader />}>
+      <View style={[styles.fill, styles.tight]}>
+        <RadioBanner />
+        <View style={styles.fill}>
+          <Dial />
+          <PowerSwitch style={[styles.top, styles.left]} />
+          <MoreMenu style={[styles.top, styles.right]} />
+          <ArmSwitch kind="latch" style={[styles.bottom, styles.left]} />
+          <ArmSwitch kind="allCall" style={[styles.bottom, styles.right]} />
+        </View>
+        <MonitorChips />
+      </View>
+    </Screen>
+  ) : (
+    <Screen inTab scroll={false} header={<HubHeader />}>
+      <View style={[styles.fill, styles.roomy]}>
+        <StatusCard />
+        <RadioBanner />
+        <MonitorChips />
+        <View style={styles.fill}>
+          <Dial />
+          <PowerSwitch style={[styles.top, styles.right]} />
+        </View>
+        <View style={styles.switches}>
+          <ArmSwitch kind="latch" style={styles.fill} />
+          <ArmSwitch kind="allCall" style={styles.fill} />
+        </View>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tight: { gap: space.xs + 2 },
+  roomy: { gap: space.sm + 2, paddingTop: space.xs, paddingBottom: space.sm },
+  switches: { flexDirection: 'row', gap: space.sm + 2 },
+  top: { position: 'absolute', top: 0 },
+  bottom: { position: 'absolute', bottom: 0 },
+  left: { left: 0 },
+  right: { right: 0 },
+});

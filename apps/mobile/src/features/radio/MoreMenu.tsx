@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Card, IconButton, Row, Sheet } from '../../design-system';
+import { useHub } from '../../shell/context';
+
+/** What a compact Radio has no room for. */
+export function MoreMenu({ style }: { style: StyleProp<ViewStyle> }) {
+  const navigation = useNavigation();
+  const { name } = useHub();
+  const [open, setOpen] = useState(false);
+  function go(to: 'HubList' | 'Settings') {
+    setOpen(false);
+    navigation.navigate(to);
+  }
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More"
+        style={style}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={name} onClose={() => setOpen(false)}>
+          <Card rows>
+            <Row icon="swap-horizontal" title="Switch hub" onPress={() => go('HubList')} />
+            <Row icon="settings-outline" title="Settings" onPress={() => go('Settings')} />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}

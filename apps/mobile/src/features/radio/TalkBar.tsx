@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Disc, Icon, radius, space, target, Text, useTheme } from '../../design-system';
+import { useStation } from '../../shell/context';
+import { LevelMeter } from './LevelMeter';
+import { channelTitle, useRadioStatus } from './status';
+import { TalkKey } from './talk/TalkKey';
+import { TimeLeft } from './talk/TimeLeft';
+import { useTalkFace } from './talk/use-talk-face';
+
+/** The radio in one line, for wherever the Radio screen is out of sight. */
+export function TalkBar() {
+  const { colours, compact } = useTheme();
+  const { channel, transmission } = useStore(useStation().radio.state);
+  const status = useRadioStatus();
+  const { icon, ink, paint } = useTalkFace();
+  return (
+    <View
+      style={[styles.bar, { backgroundColor: colours.raised, padding: compact ? 0 : space.xs }]}
+    >
+      <Disc size={10} fill={status.accent ?? channel?.colour} />
+      <View style={styles.words}>
+        <Text variant="smallStrong" numberOfLines={1}>
+          {channel ? channelTitle(channel) : 'No channel'}
+        </Text>
+        <View role="status" aria-label="Radio" aria-live="polite">
+          <Text variant="small" colour={status.accent ?? 'quiet'} numberOfLines={1}>
+            {[status.headline, status.talker && status.detail].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+      {transmission ? (
+        <TimeLeft key={transmission.id} of={transmission} colour={status.accent} />
+      ) : (
+        <LevelMeter status={status} />
+      )}
+      <TalkKey style={[styles.key, paint]}>
+        <Icon name={icon} colour={ink} />
+      </TalkKey>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + 2,
+    paddingLeft: space.md + 2,
+    borderRadius: radius.capsule,
+  },
+  words: { flex: 1 },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: target.usual,
+    height: target.usual,
+    borderWidth: 3,
+    borderRadius: radius.capsule,
+  },
+});
