@@ -30,6 +30,7 @@ export function createReceiver(base: Base, sources: Sources): Receiver {
   const { clock, transceiver } = base.ports;
   const traffic = createStore<Traffic>(() => ({}));
   const levels = createStore(() => ({ microphone: 0, speaker: 0 }));
+  let tuned: (string | null)[] = [];
   let sentTune = '';
   let sentMix = '';
 
@@ -43,7 +44,8 @@ export function createReceiver(base: Base, sources: Sources): Receiver {
     const tune = tuneFor(tuning.getState(), conditions.getState());
     if (JSON.stringify(tune) !== sentTune) {
       sentTune = JSON.stringify(tune);
-      traffic.setState(keepOnly(traffic.getState(), [tune.channelId, ...tune.monitored]), true);
+      tuned = [tune.channelId, ...tune.monitored];
+      traffic.setState(keepOnly(traffic.getState(), tuned), true);
       link.send(tune);
     }
   }
@@ -64,7 +66,7 @@ export function createReceiver(base: Base, sources: Sources): Receiver {
     link.on('floor.state', (floor) => {
       const before = traffic.getState();
       const heard = transmitter.isOwn(floor.transmission) ? { ...floor, talkerId: null } : floor;
-      traffic.setState(withFloor(before, heard, clock.now()));
+      traffic.setState(keepOnly(withFloor(before, heard, clock.now()), tuned), true);
       if (allCaller(traffic.getState()) && !allCaller(before)) cue('allCall');
     }),
     link.on('channel.listeners', ({ channelId, listening }) =>

@@ -1,13 +1,15 @@
 import { isAdmin } from '@goodcheck/rules/access';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { Banner } from '../../design-system';
+import { Banner, useTheme } from '../../design-system';
 import { useHub, usePlatform, useStation } from '../../shell/context';
+import { PlanPrompt } from '../plan/PlanPrompt';
 import { MicrophoneBanner } from './MicrophoneBanner';
 
 /** The most pressing thing that the user can put right. */
 export function RadioBanner() {
   const navigation = useNavigation();
+  const { compact } = useTheme();
   const hub = useHub();
   const { radio } = useStation();
   const obstacle = useStore(radio.state, (state) => state.obstacle);
@@ -26,16 +28,18 @@ export function RadioBanner() {
   if (microphone === 'denied' || microphone === 'missing') {
     return <MicrophoneBanner problem={microphone} />;
   }
+  const alone = isAdmin(hub.role) && hub.members.length === 1;
   return (
     <>
-      {isAdmin(hub.role) && hub.members.length === 1 && (
+      {alone && (
         <Banner
           tone="info"
           icon="person-add"
-          text="Nobody else is here yet."
+          text="Only you so far."
           action={{ label: 'Invite crew', onPress: () => navigation.navigate('Invite') }}
         />
       )}
+      {!(alone && compact) && <PlanPrompt />}
     </>
   );
 }

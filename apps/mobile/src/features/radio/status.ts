@@ -23,6 +23,9 @@ export interface Status {
 
 export const channelTitle = ({ order, name }: Channel): string => `${order} ${name}`;
 
+export const isAsleep = ({ obstacle }: RadioState): boolean =>
+  obstacle === 'off' || obstacle === 'suspended';
+
 const onAirLooks = {
   hold: { icon: 'mic', accent: 'action', headline: 'You are on air' },
   latch: { icon: 'lock-closed', accent: 'action', headline: 'Latched on air' },

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { HoldProps } from './hold-props';
 
 /** A button that is down from the first touch until the finger lifts, wherever it drifts. */
-export function Hold({ onDown, onUp, onToggle, style, ...view }: HoldProps) {
+export function Hold({ onDown, onUp, onTap, onToggle, style, ...view }: HoldProps) {
   return (
     <View
       accessible
@@ -16,6 +16,7 @@ export function Hold({ onDown, onUp, onToggle, style, ...view }: HoldProps) {
       onTouchStart={({ nativeEvent }) => onDown(`touch ${nativeEvent.identifier}`)}
       onTouchEnd={({ nativeEvent }) => {
         for (const { identifier } of nativeEvent.changedTouches) onUp(`touch ${identifier}`);
+        onTap();
       }}
       onTouchCancel={() => onUp()}
     />

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { HoldProps } from './hold-props';
 
 /** A button that is down from the first touch until the finger lifts, wherever it drifts. */
-export function Hold({ onDown, onUp, onToggle, style, ...view }: HoldProps) {
+export function Hold({ onDown, onUp, onTap, onToggle, style, ...view }: HoldProps) {
   const ref = useRef<View & HTMLElement>(null);
   const down = useEffectEvent(onDown);
   const up = useEffectEvent(onUp);
+  const tap = useEffectEvent(onTap);
   const toggle = useEffectEvent(onToggle);
 
   useEffect(() => {
@@ -32,9 +33,13 @@ export function Hold({ onDown, onUp, onToggle, style, ...view }: HoldProps) {
       event.preventDefault();
       if (!event.repeat) down('Enter');
     });
-    on('keyup', ({ key }) => up(key));
+    on('keyup', ({ key }) => {
+      up(key);
+      if (key === 'Enter') tap();
+    });
     on('click', ({ detail }) => {
       if (detail === 0) toggle();
+      else tap();
     });
     on('contextmenu', (event) => event.preventDefault());
     // Talking leaves the caret in a half-written message.

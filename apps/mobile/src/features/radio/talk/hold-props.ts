@@ -5,6 +5,8 @@ export interface HoldProps extends ViewProps {
   onDown: (by: string) => void;
   /** With no name, all have let go. */
   onUp: (by?: string) => void;
+  /** A finger or key came up of its own accord. */
+  onTap: () => void;
   /** A screen reader can only tap. */
   onToggle: () => void;
 }

@@ -4,7 +4,7 @@ import type { ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useTheme, type Colour, type IconName } from '../../../design-system';
 import { useStation } from '../../../shell/context';
-import { obstacleLooks, onAirLook } from '../status';
+import { isAsleep, obstacleLooks, onAirLook } from '../status';
 
 interface Face {
   icon: IconName;
@@ -25,12 +25,13 @@ const ready = {
 } as const;
 const onAirLabels = { hold: 'Talking', latch: 'Tap to stop', allCall: 'All channels' };
 
-function faceFor({ transmission, obstacle, armed }: RadioState, busy: boolean): Face {
+function faceFor(state: RadioState, busy: boolean): Face {
+  const { transmission, obstacle, armed } = state;
   if (transmission) {
     const { icon, accent } = onAirLook(transmission);
     return { icon, label: onAirLabels[transmission.kind], ring: accent, ink: 'onAccent' };
   }
-  if (obstacle === 'off' || obstacle === 'suspended') {
+  if (isAsleep(state)) {
     return { icon: 'power', label: 'Tap to turn\nthe radio on', ring: 'warning', ink: 'warning' };
   }
   if (busy && armed !== 'allCall') {
