@@ -8,17 +8,18 @@ import { connect } from './connection';
 import { createDispatcher, parseJson, type Dispatcher } from './dispatch';
 import type { Feature } from './feature';
 import type { Rooms } from './rooms';
-import { openWire } from './wire';
+import { openWire, type Wire } from './wire';
 
 const HELLO_WITHIN_MS = 10 * SECOND;
 
-/** Sees one socket through its life, and resolves when nothing of it is left. */
-export async function attend(
-  ctx: Context,
-  features: Feature[],
-  rooms: Rooms,
-  socket: WebSocket,
-): Promise<void> {
+export interface Visit {
+  wire: Wire;
+  /** Resolves once the socket has closed and nothing of it is left. */
+  over: Promise<void>;
+}
+
+/** Sees one socket through its life. */
+export function attend(ctx: Context, features: Feature[], rooms: Rooms, socket: WebSocket): Visit {
   const undo: Cancel[] = [];
   let greeted: Promise<Dispatcher | undefined> | undefined;
 
@@ -47,8 +48,11 @@ export async function attend(
     return undefined;
   }
 
-  await new Promise((resolve) => socket.once('close', resolve));
-  stopWaiting();
-  await (await greeted)?.leave();
-  for (const step of undo) step();
+  async function seeOff() {
+    stopWaiting();
+    await (await greeted)?.leave();
+    for (const step of undo) step();
+  }
+
+  return { wire, over: new Promise((resolve) => socket.once('close', resolve)).then(seeOff) };
 }

@@ -8,6 +8,8 @@ import { topics } from '../lib/bus/announce';
 import { readRoster } from '../lib/hubs/roster';
 
 const SETTLE_MS = 250;
+/** Deletion is a hub's last change. */
+export const GONE_VERSION = Number.MAX_SAFE_INTEGER;
 
 export interface LiveRoster {
   reload: () => Promise<void>;
@@ -21,7 +23,7 @@ export const readRosterOrEmpty = (ctx: Context, hubId: string): Promise<Roster> 
   readRoster(ctx.db, hubId).catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     const entitlement = { trialEndsAt: null, proUntil: null };
-    return { hubId, version: 0, entitlement, members: [], channels: [] };
+    return { hubId, version: GONE_VERSION, entitlement, members: [], channels: [] };
   });
 
 /** Reads a hub's roster whenever a change is announced, so that talking needs no database. */

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Roster } from '@goodcheck/contracts/roster';
 import { channelAccess, findMember } from '@goodcheck/rules/access';
 import { every, type Cancel } from '@goodcheck/rules/clock';
-import { planAt } from '@goodcheck/rules/plans';
 import type { Context } from '../context';
 import type { Connection } from './connection';
 import { followRoster, readRosterOrEmpty } from './live-roster';
@@ -30,8 +29,6 @@ export interface Room extends RoomState {
   tune: (connection: Connection, tuning: Connection['tuning']) => void;
   /** Lets a change that was made just now reach `roster`. */
   settled: () => Promise<void>;
-  /** Acts on a plan that has run out, which nobody announces. */
-  checkPlan: () => void;
   /** Acts on a change whose announcement never came. */
   catchUp: () => Promise<void>;
 }
@@ -57,8 +54,6 @@ export async function openRoom(
     seats: [],
     busy: false,
   };
-  const planNow = () => planAt(state.roster.entitlement, clock.now());
-  let plan = planNow();
 
   const air = await openAir(ctx, state, undo);
   const seats = await shareSeats(ctx, hubId, (all, busy) => {
@@ -67,6 +62,7 @@ export async function openRoom(
     announce();
   });
   undo.push(seats.close);
+  const reportSeats = () => seats.report(connections, host.isBusy());
   const roster = await followRoster(ctx, hubId, (read) => {
     state.roster = read;
     enforce();
@@ -75,12 +71,6 @@ export async function openRoom(
 
   function announce() {
     if (connections.size > 0) host.onChange(room);
-  }
-
-  function reportSeats() {
-    seats
-      .report(connections, host.isBusy())
-      .catch((err: unknown) => ctx.log.debug({ err }, 'Seats could not be reported'));
   }
 
   function audible({ caller, tuning: { channelId, monitored } }: Connection) {
@@ -96,17 +86,12 @@ export async function openRoom(
   }
 
   function enforce() {
-    plan = planNow();
     for (const connection of connections) connection.hears = audible(connection);
     air.enforce();
     for (const connection of connections)
       if (!findMember(state.roster, connection.caller.userId)) dismiss(connection);
     reportSeats();
     announce();
-  }
-
-  function tellOfChange(told: Iterable<Connection>) {
-    for (const connection of told) connection.send({ type: 'hub.changed', hubId });
   }
 
   const room: Room = Object.assign(state, {
@@ -127,15 +112,10 @@ export async function openRoom(
       air.brief(connection);
       reportSeats();
     },
-    checkPlan() {
-      if (plan === planNow()) return;
-      enforce();
-      tellOfChange(connections);
-    },
     async catchUp() {
       const present = [...connections];
       await roster.reload();
-      tellOfChange(present);
+      for (const connection of present) connection.send({ type: 'hub.changed', hubId });
     },
   });
   return room;

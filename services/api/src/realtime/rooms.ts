@@ -2,6 +2,7 @@ import { every, type Cancel } from '@goodcheck/rules/clock';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Connection } from './connection';
+import { GONE_VERSION } from './live-roster';
 import { isBusy } from './radio/pace';
 import { openRoom, type Room } from './room';
 
@@ -43,24 +44,28 @@ export function createRooms(ctx: Context, onChange: (room: Room) => void): Rooms
     return lease;
   }
 
-  /** Finds changes made where no bus reaches: by an operator's command, or on a cut-off server. */
+  /** Makes up for an announcement that was lost, or a read that failed. */
   async function compareVersions() {
+    const rooms = [...all];
     const rows = await ctx.db.rows<{ id: string; version: number }>(
       'select id, version from hubs where id = any($1)',
-      [[...leases.keys()]],
+      [rooms.map(({ hubId }) => hubId)],
     );
+    const versions = new Map(rows.map(({ id, version }) => [id, version]));
     await Promise.all(
-      rows.map(async ({ id, version }) => {
-        const room = await leases.get(id)?.opening;
-        await room?.settled();
-        if (room && room.roster.version < version) await room.catchUp();
+      rooms.map(async (room) => {
+        await room.settled();
+        if (room.roster.version < (versions.get(room.hubId) ?? GONE_VERSION)) await room.catchUp();
       }),
     );
   }
 
   function makeRound() {
-    for (const room of all) room.checkPlan();
-    busy = isBusy(busy, engaged().length);
+    const load = engaged().length;
+    busy = isBusy(busy, load);
+    ctx.metrics.engaged.set(load);
+    ctx.metrics.busy.set(Number(busy));
+    ctx.metrics.hubs.set(all.size);
     if (all.size > 0 && comparing.activeCount === 0)
       comparing(compareVersions).catch((err: unknown) =>
         ctx.log.debug({ err }, 'Rosters could not be compared'),

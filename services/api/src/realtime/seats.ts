@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND, type Cancel } from '@goodcheck/rules/clock';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { shareValue } from '../lib/bus/shared-value';
 import type { Connection } from './connection';
@@ -7,6 +9,8 @@ import type { Connection } from './connection';
 export const SEATS_REPORT_MS = 3 * SECOND;
 /** A server that misses three reports is taken for dead, and its devices for gone. */
 const STALE_MS = 3 * SEATS_REPORT_MS;
+/** Changes that follow a report this closely, as when a dial spins, go out together in the next. */
+const GATHER_MS = 25;
 
 /** A device that is on a hub, on whichever server. */
 export interface Seat {
@@ -32,10 +36,10 @@ function seatOf({ id, caller, tuning, hears }: Connection): Seat {
 
 /** Each server reports its own devices on a hub, and whether it is busy, and learns of all. */
 export async function shareSeats(
-  { bus, clock }: Context,
+  { bus, clock, log }: Context,
   hubId: string,
   onChange: (seats: Seat[], anyBusy: boolean) => void,
-): Promise<{ report: (here: Set<Connection>, busy: boolean) => Promise<void>; close: Cancel }> {
+): Promise<{ report: (here: Set<Connection>, busy: boolean) => void; close: Cancel }> {
   const serverId = randomUUID();
   const { update, close } = await shareValue<Report[]>(bus, `seats:${hubId}`, [], (reports) =>
     onChange(
@@ -43,14 +47,22 @@ export async function shareSeats(
       reports.some(({ busy }) => busy),
     ),
   );
+  const inTurn = pLimit(1);
+
+  async function write(here: Set<Connection>, busy: boolean) {
+    await update((reports) => {
+      const at = clock.now();
+      const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
+      if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy });
+      return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
+    }).catch((err: unknown) => log.debug({ err }, 'Seats could not be reported'));
+    await sleep(GATHER_MS);
+  }
+
   return {
     close,
-    report: (here, busy) =>
-      update((reports) => {
-        const at = clock.now();
-        const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
-        if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy });
-        return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
-      }),
+    report(here, busy) {
+      if (inTurn.pendingCount === 0) void inTurn(write, here, busy);
+    },
   };
 }

@@ -49,9 +49,11 @@ interface Talk {
 
 type Receipt = [transmission: number, userId: string];
 
+const numbersOf = (holds: Hold[]) => holds.map(({ transmission }) => transmission).join();
+
 /** What must be undone to close it goes on `undo`, even if this fails. */
 export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Promise<Air> {
-  const { bus, clock } = ctx;
+  const { bus, clock, metrics } = ctx;
   const voiceTopic = `voice:${room.hubId}`;
   const receiptTopic = `receipts:${room.hubId}`;
   const talks = new Map<string, Talk>();
@@ -64,7 +66,7 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
     brief(device, room, holds, talks.get(device.id)?.heardBy);
 
   function apply(ruling: Ruling) {
-    const changed = ruling.verdicts.length > 0 || ruling.holds.length !== holds.length;
+    const changed = ruling.verdicts.length > 0 || numbersOf(ruling.holds) !== numbersOf(holds);
     holds = ruling.holds;
     if (!changed) return;
 
@@ -108,8 +110,13 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
     const hold = holdOf(transmissionOf(frame));
     if (!hold) return;
     const now = clock.now();
-    for (const { id, hears, wire } of room.connections)
-      if (id !== hold.deviceId && isHeardOn(hold, hears)) wire.sendFrame(frame, now);
+    let sent = 0;
+    for (const { id, hears, wire } of room.connections) {
+      if (id === hold.deviceId || !isHeardOn(hold, hears)) continue;
+      if (wire.sendFrame(frame, now)) sent++;
+      else metrics.framesSkipped.inc();
+    }
+    metrics.framesSent.inc(sent);
   }
 
   function countReceipt(message: Buffer) {
@@ -146,7 +153,8 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
       const talk = talks.get(deviceId);
       if (!isFrame(frame) || transmissionOf(frame) !== talk?.transmission) return;
       spokeSinceReview.add(deviceId);
-      if (!talk.isLate(captureMsOf(frame), arrivedAt)) bus.publish(voiceTopic, frame);
+      if (talk.isLate(captureMsOf(frame), arrivedAt)) metrics.framesLate.inc();
+      else bus.publish(voiceTopic, frame);
     },
     acknowledge({ caller, hears }, transmission) {
       const hold = holdOf(transmission);

@@ -8,6 +8,20 @@ type Fact = ServerEvent<'floor.state' | 'channel.listeners' | 'floor.reach' | 'r
 
 const told = new WeakMap<Connection, Map<string, Fact>>();
 
+/** Worked out once for each set of seats, however many devices are briefed from it. */
+const audiences = new WeakMap<Seat[], Map<string, Set<string>>>();
+
+function usersByChannel(seats: Seat[]): Map<string, Set<string>> {
+  const known = audiences.get(seats);
+  if (known) return known;
+  const users = new Map<string, Set<string>>();
+  for (const { userId, hears } of seats)
+    for (const channelId of hears)
+      users.set(channelId, (users.get(channelId) ?? new Set()).add(userId));
+  audiences.set(seats, users);
+  return users;
+}
+
 /** All that one device should now know about the radio. */
 function factsFor(
   { id, caller, hears }: Connection,
@@ -15,23 +29,19 @@ function factsFor(
   holds: Hold[],
   heardBy?: Set<string>,
 ): Fact[] {
-  const othersWho = (listen: (seat: Seat) => boolean) => {
-    const userIds = new Set(seats.filter(listen).map(({ userId }) => userId));
-    userIds.delete(caller.userId);
-    return [...userIds];
-  };
+  const users = usersByChannel(seats);
+  const othersOn = (channelId: string) =>
+    [...(users.get(channelId) ?? [])].filter((userId) => userId !== caller.userId);
 
-  const facts = hears.flatMap((channelId): Fact[] => {
-    const listening = othersWho((seat) => seat.hears.includes(channelId)).length;
-    return [
-      floorState(holds, roster, channelId),
-      { type: 'channel.listeners', channelId, listening },
-    ];
-  });
+  const facts = hears.flatMap((channelId): Fact[] => [
+    floorState(holds, roster, channelId),
+    { type: 'channel.listeners', channelId, listening: othersOn(channelId).length },
+  ]);
 
   const hold = holds.find(({ deviceId }) => deviceId === id);
   if (hold) {
-    const audience = othersWho((seat) => isHeardOn(hold, seat.hears));
+    const channelIds = [...users.keys()].filter((channelId) => isHeardOn(hold, [channelId]));
+    const audience = [...new Set(channelIds.flatMap(othersOn))];
     facts.push({
       type: 'floor.reach',
       transmission: hold.transmission,
