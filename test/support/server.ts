@@ -67,8 +67,11 @@ export async function startServer({
     api: createApi(url),
     async stop() {
       const closed = server.app.close();
-      // Browsers keep spare connections open, which would hold the server up.
-      const sweep = setInterval(() => server.app.server.closeAllConnections(), 50);
+      // Transmissions, and the spare connections that browsers keep, would hold the server up.
+      const sweep = setInterval(() => {
+        server.app.server.closeAllConnections();
+        for (const socket of server.app.websocketServer.clients) socket.terminate();
+      }, 50);
       await closed;
       clearInterval(sweep);
     },

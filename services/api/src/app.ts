@@ -1,9 +1,11 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context, Services } from './context';
 import { createMemoryBus } from './lib/bus/memory-bus';
+import { openRedisBus } from './lib/bus/redis-bus';
 import { openDatabase } from './lib/db/database';
 import { startUpkeep } from './lib/upkeep/upkeep';
 import { loggerOptions } from './plugins/logging';
+import { createMetrics, serveMetrics } from './plugins/metrics';
 import { publishOpenApi } from './plugins/openapi';
 import { protect } from './plugins/protection';
 import { sendRefusal } from './plugins/refusals';
@@ -35,8 +37,11 @@ export async function assembleApp(
     frameworkErrors: sendRefusal,
   });
   const db = openDatabase(settings.DATABASE_URL, app.log);
-  const bus = createMemoryBus();
-  const ctx: Context = { ...services, settings, db, bus, log: app.log };
+  const bus = settings.REDIS_URL
+    ? await openRedisBus(settings.REDIS_URL, services.clock, app.log)
+    : createMemoryBus();
+  const metrics = createMetrics();
+  const ctx: Context = { ...services, settings, db, bus, metrics, log: app.log };
   const stopUpkeep = startUpkeep(ctx);
   // Close hooks run in reverse, so what is added below can still use these while it stops.
   app.addHook('onClose', async () => {
@@ -45,6 +50,7 @@ export async function assembleApp(
   });
 
   app.setErrorHandler(sendRefusal);
+  serveMetrics(app, settings, metrics);
   await protect(app, ctx);
   await publishOpenApi(app);
   await serveRealtime(app, ctx);

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Bus } from './lib/bus/bus';
 import type { Database } from './lib/db/database';
 import type { ReceiptVerifier } from './lib/plans/verifier';
+import type { Metrics } from './plugins/metrics';
 import type { Settings } from './settings';
 
 /** What an entry point hands to the app builder. */
@@ -19,6 +20,7 @@ export interface Context extends Services {
   settings: Settings;
   db: Database;
   bus: Bus;
+  metrics: Metrics;
   log: FastifyBaseLogger;
 }
 

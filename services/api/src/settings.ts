@@ -3,6 +3,8 @@ import { z } from 'zod';
 const address = (protocol: RegExp, example: string) =>
   z.string(`must be set, like ${example}`).regex(protocol, `must look like ${example}`);
 
+const port = z.coerce.number('must be a port number').int().min(0).max(65_535);
+
 const schema = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/goodcheck'),
   PUBLIC_URL: z
@@ -17,7 +19,11 @@ const schema = z.object({
   SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: address(/@/, 'Goodcheck <radio@example.com>'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
+  /** Needed to run more than one server. */
+  REDIS_URL: address(/^rediss?:\/\//, 'redis://:password@host:6379').optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */
   TRUST_PROXY: z.string().optional(),
   /** These three name the phone apps that may use this domain's passkeys and invite links. */

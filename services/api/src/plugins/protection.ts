@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { connectRedis } from '../lib/bus/redis';
 
 /** For each IP address. A venue puts hundreds of people behind one. */
 const REQUESTS_PER_MINUTE = 20_000;
@@ -25,5 +26,20 @@ export async function protect(app: FastifyInstance, { settings }: Context): Prom
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+
+  // Requests do not wait for an absent Redis. Guesses at codes are limited in PostgreSQL.
+  const redis = settings.REDIS_URL
+    ? await connectRedis(settings.REDIS_URL, app.log, {
+        enableOfflineQueue: false,
+        commandTimeout: 500,
+      })
+    : undefined;
+  app.addHook('onClose', () => redis?.disconnect());
+  await app.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+    redis,
+    nameSpace: 'goodcheck:requests:',
+    skipOnError: true,
+  });
 }

@@ -30,7 +30,13 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
 }
 
 export function openDatabase(url: string, log: Pick<FastifyBaseLogger, 'warn'>): Database {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // Else connections that died without a word would fill the pool for good.
+    query_timeout: 20_000,
+  });
   // A connection that dies emits an error, which would otherwise end the process.
   pool.on('connect', (client) =>
     client.on('error', ({ message }) => log.warn(`PostgreSQL: ${message}`)),
@@ -41,16 +47,17 @@ export function openDatabase(url: string, log: Pick<FastifyBaseLogger, 'warn'>):
     ...sqlOn(pool),
     async transaction(work) {
       const client = await pool.connect();
+      let broken = false;
       try {
         await client.query('begin');
         const result = await work(sqlOn(client));
         await client.query('commit');
         return result;
       } catch (error) {
-        await client.query('rollback');
+        await client.query('rollback').catch(() => (broken = true));
         throw error;
       } finally {
-        client.release();
+        client.release(broken);
       }
     },
     close: () => pool.end(),
