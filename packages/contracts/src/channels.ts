@@ -32,6 +32,10 @@ export const channel = z.object({
 });
 export type Channel = z.infer<typeof channel>;
 
+/** The colour that a new channel starts with. */
+export const unusedColour = (others: Pick<Channel, 'colour'>[]): ChannelColour =>
+  channelColour.options.find((each) => others.every(({ colour }) => colour !== each)) ?? 'orange';
+
 /** What an admin chooses about a channel. */
 export const channelSettings = z.object({
   name: name(30),

@@ -28,6 +28,7 @@ export const planLimits: Record<Plan, PlanLimits> = {
 };
 
 export const HUB_LIMIT_REASON = `The Free plan has ${planLimits.free.ownedHubs} hub. Pro has as many as you need.`;
+export const CHANNEL_LIMIT_REASON = `A hub has up to ${planLimits.free.channels} channels on Free, and ${pro.channels} on Pro.`;
 
 /** The plan in force at `now`. Nothing has to run for a trial or a subscription to end. */
 export function planAt({ trialEndsAt, proUntil }: Entitlement, now: number): Plan {

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space, useTheme } from '../design-system';
+import { Loading, space, useTheme } from '../design-system';
+import { resumeInvite } from '../features/invites/held-invite';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import { HubContext, usePlatform, useStation } from '../shell/context';
 import { navigationRef, type Routes } from './routes';
@@ -40,6 +41,7 @@ function Home() {
 function linksOn(serverUrl: string, inHub: boolean): LinkingOptions<Routes> {
   return {
     prefixes: [createURL('/'), serverUrl],
+    getInitialURL: getLinkingURL,
     config: {
       initialRouteName: inHub ? 'Home' : 'HubList',
       screens: {
@@ -52,9 +54,9 @@ function linksOn(serverUrl: string, inHub: boolean): LinkingOptions<Routes> {
 
 /** The signed-in app: the tabs of the live hub, the screens over them, and the radio beside both. */
 export function Navigation() {
-  const { serverUrl } = usePlatform();
+  const { serverUrl, storage } = usePlatform();
   const { colours, dark } = useTheme();
-  const { hub } = useStore(useStation().liveHub.state);
+  const { hub, opening } = useStore(useStation().liveHub.state);
   const beside = useRadioBeside();
   const inHub = hub !== null;
   const linking = useMemo(() => linksOn(serverUrl, inHub), [serverUrl, inHub]);
@@ -63,12 +65,20 @@ export function Navigation() {
     [dark, colours],
   );
 
+  function onReady() {
+    // A phone would offer the link that launched the app to whoever signs in next, too.
+    clearInitialURL();
+    void resumeInvite(storage);
+  }
+
+  if (opening) return <Loading label="Opening your hub…" />;
   return (
     <HubContext value={hub}>
       <NavigationContainer
         ref={navigationRef}
         linking={linking}
         theme={theme}
+        onReady={onReady}
         documentTitle={{ enabled: false }}
       >
         <View style={styles.panes}>
@@ -78,12 +88,15 @@ export function Navigation() {
             </View>
           )}
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {inHub && <Stack.Screen name="Home" component={Home} />}
-            {stackScreens
-              .filter(([, screen]) => inHub || !screen.inHub)
-              .map(([name, { component }]) => (
-                <Stack.Screen key={name} name={name} component={component} />
-              ))}
+            {/* A change of hub closes every screen, so the app starts again on its first. */}
+            <Stack.Group navigationKey={hub?.id ?? 'no hub'}>
+              {inHub && <Stack.Screen name="Home" component={Home} />}
+              {stackScreens
+                .filter(([, screen]) => inHub || !screen.inHub)
+                .map(([name, { component }]) => (
+                  <Stack.Screen key={name} name={name} component={component} />
+                ))}
+            </Stack.Group>
           </Stack.Navigator>
         </View>
       </NavigationContainer>

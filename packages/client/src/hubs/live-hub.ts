@@ -1,8 +1,12 @@
+import { getOwnPlan } from '@goodcheck/contracts/billing';
 import { getHub, listHubs, type Hub } from '@goodcheck/contracts/hubs';
+import { listInvites } from '@goodcheck/contracts/invites';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { QueryObserver } from '@tanstack/query-core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Api } from '../core/api';
 import type { Store } from '../core/store';
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
@@ -13,6 +17,8 @@ interface LiveHubState {
   hubId: string | null;
   /** Null until the chosen hub has been read once on this device. */
   hub: Hub | null;
+  /** That first reading is under way. */
+  opening: boolean;
 }
 
 /** The one hub that the radio is on. */
@@ -21,6 +27,8 @@ export interface LiveHub {
   open: (hubId: string) => void;
   /** Takes in a hub that a write has just returned. */
   remember: (hub: Hub) => void;
+  /** Makes a change to a hub, and resolves once the screens' data shows it. */
+  change: Api['call'];
 }
 
 export function createLiveHub(
@@ -28,14 +36,19 @@ export function createLiveHub(
   chosen: StoreApi<z.infer<typeof chosenHub>>,
   cloud: Link,
 ): LiveHub {
-  const { queries, notices } = base;
+  const { api, queries, notices } = base;
   const hubQuery = (id: string) => queries.of(getHub, { params: { id } });
   const options = () => {
     const { hubId } = chosen.getState();
     return { ...hubQuery(hubId ?? ''), enabled: hubId !== null };
   };
   const observer = new QueryObserver(queries.client, options());
-  const read = () => ({ ...chosen.getState(), hub: observer.getCurrentResult().data ?? null });
+  const reread = () => queries.refresh(getHub, listHubs, listInvites, getOwnPlan);
+  const read = () => {
+    const { hubId } = chosen.getState();
+    const { data: hub = null, isFetched } = observer.getCurrentResult();
+    return { hubId, hub, opening: hubId !== null && !isFetched };
+  };
   const state = createStore<LiveHubState>(read);
 
   function leave({ hubId, hub }: LiveHubState) {
@@ -46,15 +59,15 @@ export function createLiveHub(
   }
 
   base.onStop(
-    observer.subscribe(({ data, error }) => {
+    observer.subscribe(({ error }) => {
       if (error instanceof Refusal && error.code === 'not_found') leave(state.getState());
-      else if (data !== state.getState().hub) state.setState(read());
+      else if (!shallow(read(), state.getState())) state.setState(read());
     }),
     chosen.subscribe(() => {
       observer.setOptions(options());
       state.setState(read());
     }),
-    cloud.on('hub.changed', () => void queries.refresh(getHub, listHubs)),
+    cloud.on('hub.changed', () => void reread()),
   );
 
   return {
@@ -62,7 +75,12 @@ export function createLiveHub(
     open: (hubId) => chosen.setState({ hubId }),
     remember(hub) {
       queries.client.setQueryData(hubQuery(hub.id).queryKey, hub);
-      void queries.refresh(listHubs);
+      void queries.refresh(listHubs, getOwnPlan);
+    },
+    async change(endpoint, ...input) {
+      const result = await api.call(endpoint, ...input);
+      await reread();
+      return result;
     },
   };
 }

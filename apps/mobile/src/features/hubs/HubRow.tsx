@@ -14,12 +14,16 @@ export function HubRow({ hub }: { hub: HubSummary }) {
   const open = useAction(async () =>
     enter(await queries.client.ensureQueryData(queries.of(getHub, { params: { id: hub.id } }))),
   );
-  const facts = [roleNames[hub.role], counted(hub.memberCount, 'member'), planNames[hub.plan]];
+  const facts = [roleNames[hub.role], counted(hub.memberCount, 'member'), planNames[hub.plan]].join(
+    ' · ',
+  );
   return (
     <>
       <Row
         title={hub.name}
-        detail={facts.join(' · ')}
+        detail={facts}
+        aria-label={hub.name}
+        accessibilityHint={facts}
         value={live ? 'Live' : undefined}
         leading={
           <Disc fill={live ? 'action' : 'raised'}>

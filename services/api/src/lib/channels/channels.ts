@@ -1,5 +1,5 @@
 import {
-  channelColour,
+  unusedColour,
   type Channel,
   type ChannelSettings,
   type createChannel,
@@ -9,7 +9,7 @@ import type { Parsed } from '@goodcheck/contracts/endpoint';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Roster } from '@goodcheck/contracts/roster';
 import { channelsOpenTo, findMember } from '@goodcheck/rules/access';
-import { limitsAt, planLimits } from '@goodcheck/rules/plans';
+import { CHANNEL_LIMIT_REASON, limitsAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
 import type { Sql } from '../db/database';
 import { changeHub } from '../hubs/change-hub';
@@ -72,18 +72,11 @@ export async function addChannel(
   const channelId = await changeHub(ctx, caller, change, async (tx, roster) => {
     const { channels, entitlement } = roster;
     if (channels.length >= limitsAt(entitlement, ctx.clock.now()).channels) {
-      const { free, pro } = planLimits;
-      throw new Refusal(
-        'plan_limit',
-        `A hub has up to ${free.channels} channels on Free, and ${pro.channels} on Pro.`,
-      );
+      throw new Refusal('plan_limit', CHANNEL_LIMIT_REASON);
     }
-    const unused = channelColour.options.find((each) =>
-      channels.every(({ colour }) => colour !== each),
-    );
     const { id } = await tx.one<{ id: string }>(
       'insert into channels (hub_id, name, colour, position) values ($1, $2, $3, $4) returning id',
-      [hubId, settings.name, unused, channels.length + 1],
+      [hubId, settings.name, unusedColour(channels), channels.length + 1],
     );
     await applySettings(tx, roster, id, settings);
     return id;

@@ -1,0 +1,39 @@
+import { findMember } from '@goodcheck/rules/access';
+import { planLimits } from '@goodcheck/rules/plans';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Card, Row, Section } from '../../design-system';
+import { useHub, useStation } from '../../shell/context';
+import { roleNames } from '../hubs/words';
+import { Avatar } from '../people/Avatar';
+import { MemberSheet } from './MemberSheet';
+
+export function MemberList() {
+  const hub = useHub();
+  const { userId } = useStation();
+  const inFront = useIsFocused();
+  const [chosenId, setChosenId] = useState('');
+  const chosen = findMember(hub, chosenId);
+  return (
+    <Section title={`Members · ${hub.members.length} of ${planLimits[hub.plan].members}`}>
+      <Card rows>
+        {hub.members.map((member) => {
+          const self = member.userId === userId;
+          return (
+            <Row
+              key={member.userId}
+              leading={<Avatar person={member} />}
+              title={member.displayName}
+              detail={member.shared ? 'Shared device' : roleNames[member.role]}
+              value={self ? 'You' : undefined}
+              onPress={
+                self || member.role === 'owner' ? undefined : () => setChosenId(member.userId)
+              }
+            />
+          );
+        })}
+      </Card>
+      {chosen && inFront && <MemberSheet member={chosen} onClose={() => setChosenId('')} />}
+    </Section>
+  );
+}

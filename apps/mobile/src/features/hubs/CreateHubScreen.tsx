@@ -1,0 +1,47 @@
+import { createHub } from '@goodcheck/contracts/hubs';
+import { Button, FormField, InlineError, Section } from '../../design-system';
+import { usePlatform, useStation } from '../../shell/context';
+import { Page } from '../../shell/Page';
+import { useCheckedForm } from '../../shell/use-checked-form';
+import { DiscardGuard } from './DiscardGuard';
+import { TemplatePicker } from './TemplatePicker';
+import { TemplatePreview } from './TemplatePreview';
+import { useEnterHub } from './use-enter-hub';
+
+export function CreateHubScreen() {
+  const { api } = useStation();
+  const enter = useEnterHub();
+  const { form, submit } = useCheckedForm(
+    createHub.body,
+    { clientId: usePlatform().newId(), name: '' },
+    async (body) => enter(await api.call(createHub, { body })),
+  );
+  const { name, templateId = 'blank' } = form.watch();
+
+  return (
+    <Page
+      title="Create a hub"
+      subtitle="One for each production, event or site"
+      footer={
+        <>
+          <InlineError message={submit.error} />
+          <Button label="Create hub" busy={submit.busy} onPress={() => submit.run()} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Hub name"
+        placeholder="The job’s name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Section title="Template">
+        <TemplatePicker value={templateId} onChange={(id) => form.setValue('templateId', id)} />
+      </Section>
+      <TemplatePreview id={templateId} />
+      <DiscardGuard unsaved={name !== '' && !submit.busy} />
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { templateId, templates, type TemplateId } from '@goodcheck/contracts/templates';
+import { StyleSheet, View } from 'react-native';
+import { Icon, radius, space, Tap, Text, useTheme } from '../../design-system';
+import { templateIcon } from './template-icons';
+
+interface Props {
+  value: TemplateId;
+  onChange: (id: TemplateId) => void;
+}
+
+export function TemplatePicker({ value, onChange }: Props) {
+  const { colours } = useTheme();
+  return (
+    <View role="radiogroup" aria-label="Template" style={styles.grid}>
+      {templateId.options.map((id) => {
+        const chosen = id === value;
+        return (
+          <Tap
+            key={id}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(id)}
+            style={[styles.tile, { backgroundColor: chosen ? colours.text : colours.card }]}
+          >
+            <Icon name={templateIcon(id)} colour={chosen ? 'page' : 'action'} size={24} />
+            <Text variant="smallStrong" colour={chosen ? 'page' : 'text'} centred>
+              {templates[id].name}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 72,
+    borderRadius: radius.field,
+  },
+});

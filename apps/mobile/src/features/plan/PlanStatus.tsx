@@ -1,0 +1,46 @@
+import type { OwnPlan } from '@goodcheck/contracts/billing';
+import { StyleSheet, View } from 'react-native';
+import { Card, Disc, Icon, Text } from '../../design-system';
+import { counted, planNames } from '../hubs/words';
+
+interface Props extends Pick<OwnPlan, 'plan' | 'daysLeft'> {
+  /** Whose plan it is. */
+  label: string;
+  note: string;
+}
+
+export function PlanStatus({ label, plan, daysLeft, note }: Props) {
+  const free = plan === 'free';
+  return (
+    <Card style={styles.card}>
+      <Disc fill={free ? 'raised' : 'action'} size={56}>
+        <Icon
+          name={free ? 'radio-outline' : 'sparkles'}
+          colour={free ? 'text' : 'onAccent'}
+          size={26}
+        />
+      </Disc>
+      <View style={styles.words}>
+        <Text variant="label" colour="quiet">
+          {label}
+        </Text>
+        <Text role="heading" aria-level={2} variant="title">
+          {planNames[plan]}
+        </Text>
+        {daysLeft !== null && (
+          <Text variant="strong" colour="action">
+            {counted(daysLeft, 'day')} left
+          </Text>
+        )}
+        <Text variant="small" colour="quiet">
+          {note}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+});
