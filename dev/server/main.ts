@@ -1,6 +1,7 @@
 import { assembleApp } from '@goodcheck/api/app';
 import { migrate } from '@goodcheck/api/migrate';
 import { readSettings } from '@goodcheck/api/settings';
+import { createFakeStore } from '@goodcheck/test/fakes/billing';
 import { createJumpingClock } from '@goodcheck/test/fakes/clock';
 import { openMailbox } from '@goodcheck/test/fakes/mailbox';
 import { freePort } from '@goodcheck/test/support/ports';
@@ -10,6 +11,7 @@ import { startBundler } from './bundler';
 import { RESPONDER, seedDemoHub } from './demo-hub';
 import { clockPanel } from './page/clock-panel';
 import { devPage } from './page/dev-page';
+import { storePanel } from './page/store-panel';
 import { serveTestLogins } from './test-logins';
 
 function portFrom(setting: string, usual: number): Promise<number> {
@@ -46,10 +48,11 @@ runCommand(async () => {
     MAIL_FROM: 'Goodcheck <radio@example.com>',
     LOG_LEVEL: 'warn',
   });
-  const { app, ctx } = await assembleApp(settings, { clock });
+  const store = createFakeStore(clock);
+  const { app, ctx } = await assembleApp(settings, { clock, verifyReceipt: store.verifyReceipt });
   await seedDemoHub(ctx);
   serveTestLogins(app, ctx);
-  await app.register(devPage, { appUrl, mailbox, panels: [clockPanel(clock)] });
+  await app.register(devPage, { appUrl, mailbox, panels: [clockPanel(clock), storePanel(store)] });
   await app.listen({ host: 'localhost', port: apiPort });
 
   console.log('3/3 Bundling the app. The first time takes a minute or two…');

@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { buildVoice } from './build-voice.mjs';
 
 const ownPublic = resolve(import.meta.dirname, '../public');
+const qrDecoder = new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm'));
 
 /** Keeps Expo's command line from calling out or opening a browser. */
 export const expoEnv = {
@@ -15,6 +16,7 @@ export const expoEnv = {
 /** Fills an Expo project's `public/` with the web files that Metro does not build. */
 export async function preparePublic(project: string): Promise<void> {
   await buildVoice(ownPublic);
+  await cp(qrDecoder, join(ownPublic, 'generated/zxing_reader.wasm'));
   const folder = join(project, 'public');
   if (folder !== ownPublic) await cp(ownPublic, folder, { recursive: true });
 }

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ThemeProvider } from './design-system';
+import { HoldInvite } from './features/invites/held-invite';
 import { SignInScreen } from './features/sign-in/SignInScreen';
 import { Navigation } from './navigation/Navigation';
 import { resetAddress } from './platform/device/address';
@@ -31,7 +32,10 @@ function Root({ opening }: { opening: Promise<Client> }) {
             </QueryClientProvider>
           </StationContext>
         ) : (
-          <SignInScreen />
+          <>
+            <SignInScreen />
+            <HoldInvite />
+          </>
         )}
         <NoticeHost />
       </ThemeProvider>

@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
+import { adminsOnly } from '../features/hub-admin/admins-only';
+import { ChannelEditorScreen } from '../features/hub-admin/ChannelEditorScreen';
+import { HubAdminScreen } from '../features/hub-admin/HubAdminScreen';
+import { CreateHubScreen } from '../features/hubs/CreateHubScreen';
 import { HubListScreen } from '../features/hubs/HubListScreen';
+import { InviteScreen } from '../features/invites/InviteScreen';
+import { JoinScreen } from '../features/invites/JoinScreen';
+import { PlanScreen } from '../features/plan/PlanScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PasskeysScreen } from '../features/settings/PasskeysScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -18,6 +25,16 @@ export interface StackScreen<Props> {
 export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<RouteProps<Name>> } =
   {
     HubList: { component: HubListScreen, path: 'hubs' },
+    CreateHub: { component: CreateHubScreen, path: 'hubs/new' },
+    Join: { component: JoinScreen, path: 'join/:code?' },
+    Plan: { component: PlanScreen, path: 'plan' },
+    HubAdmin: { component: adminsOnly(HubAdminScreen), path: 'admin', inHub: true },
+    Invite: { component: adminsOnly(InviteScreen), path: 'admin/invite', inHub: true },
+    ChannelEditor: {
+      component: adminsOnly(ChannelEditorScreen),
+      path: 'admin/channel/:channelId?',
+      inHub: true,
+    },
     Settings: { component: SettingsScreen, path: 'settings' },
     Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
     SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },

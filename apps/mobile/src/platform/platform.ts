@@ -1,3 +1,4 @@
+import type { Billing } from '@goodcheck/client/hubs/billing';
 import type { ClientPorts } from '@goodcheck/client/ports';
 import { systemClock } from '@goodcheck/rules/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -18,6 +19,8 @@ export interface Platform extends ClientPorts {
   releases?: Releases;
   /** A further way to sign in, shown under the email form. */
   OtherSignIn?: ComponentType;
+  /** Without it, the app sells nothing. */
+  billing?: Billing;
 }
 
 /** The real adapters. Where phones and browsers differ, `x.web.ts` stands beside `x.ts`. */

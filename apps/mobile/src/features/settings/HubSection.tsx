@@ -2,6 +2,7 @@ import type { Hub } from '@goodcheck/contracts/hubs';
 import { isAdmin } from '@goodcheck/rules/access';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Row, Section } from '../../design-system';
+import { ExitHubRow } from '../hub-admin/ExitHubRow';
 
 export function HubSection({ hub }: { hub: Hub }) {
   const navigation = useNavigation();
@@ -16,6 +17,7 @@ export function HubSection({ hub }: { hub: Hub }) {
             onPress={() => navigation.navigate('HubAdmin')}
           />
         )}
+        {hub.role === 'member' && <ExitHubRow />}
       </Card>
     </Section>
   );

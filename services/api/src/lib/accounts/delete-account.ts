@@ -16,6 +16,8 @@ const erasures: Erasure[] = [
   'delete from sign_in_codes where email = (select email from users where id = $1)',
   'delete from applied_writes where user_id = $1',
   'delete from removals where user_id = $1',
+  'delete from subscriptions where user_id = $1',
+  'delete from plan_notices where user_id = $1',
   eraseAuthor,
   `delete from hubs where id in (select hub_id from memberships where user_id = $1 and role = 'owner')`,
   'delete from memberships where user_id = $1',
