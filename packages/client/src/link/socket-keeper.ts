@@ -35,6 +35,7 @@ export function createSocketKeeper(options: SocketKeeperOptions): SocketKeeper {
   let ready = false;
   let failures = 0;
   let heardAt = 0;
+  let answerBy = Infinity;
   let pace = IDLE;
 
   function send(event: ClientEvent) {
@@ -48,6 +49,7 @@ export function createSocketKeeper(options: SocketKeeperOptions): SocketKeeper {
     socket.close();
     socket = undefined;
     ready = false;
+    answerBy = Infinity;
     report({ type: 'down', signedOut });
   }
 
@@ -59,19 +61,26 @@ export function createSocketKeeper(options: SocketKeeperOptions): SocketKeeper {
     if (target) alarm.set(ceiling * (0.5 + Math.random() / 2), dial);
   }
 
+  function probe(answerMs: number) {
+    // Asking again must not put off the verdict on an earlier ping.
+    if (answerBy <= clock.now() + answerMs) return;
+    answerBy = clock.now() + answerMs;
+    send({ type: 'ping' });
+    alarm.set(answerMs, lose);
+  }
+
   function watch() {
     const quietMs = Math.max(0, clock.now() - heardAt);
-    if (quietMs < pace.quietMs) {
-      alarm.set(pace.quietMs - quietMs, watch);
-      return;
-    }
-    const before = heardAt;
-    send({ type: 'ping' });
-    alarm.set(pace.answerMs, () => (heardAt === before ? lose() : watch()));
+    if (quietMs >= pace.quietMs || answerBy < Infinity) probe(pace.answerMs);
+    else alarm.set(pace.quietMs - quietMs, watch);
   }
 
   function receive({ data }: MessageEvent<string | ArrayBuffer>) {
     heardAt = clock.now();
+    if (answerBy < Infinity) {
+      answerBy = Infinity;
+      watch();
+    }
     if (typeof data !== 'string') {
       onFrame(new Uint8Array(data));
       return;
@@ -110,6 +119,7 @@ export function createSocketKeeper(options: SocketKeeperOptions): SocketKeeper {
       }
       failures = 0;
       if (!socket) dial();
+      else if (ready) probe(ON_AIR.answerMs);
     },
     sendFrame(frame) {
       // React Native's socket has no bufferedAmount, and must still send.

@@ -55,8 +55,9 @@ export function createRetimer(): (pcm: Float32Array, behindMs: number) => Float3
       return pcm;
     }
     impatience += offMs / 20;
-    const longest = Math.min(Math.floor(offMs * SAMPLES_PER_MS), MAX_SHIFT, pcm.length - OVERLAP);
-    const { shift, mismatch } = findSeam(pcm, longest);
+    // Cutting too much would starve the player. Repeating too much is only cut again later.
+    const wanted = behindMs > 0 ? Math.floor(behindMs * SAMPLES_PER_MS) : Infinity;
+    const { shift, mismatch } = findSeam(pcm, Math.min(wanted, MAX_SHIFT, pcm.length - OVERLAP));
     if (mismatch > power * CLEAN_SEAM * (1 + impatience)) return pcm;
     impatience = 0;
     return behindMs > 0 ? splice(pcm, 0, shift) : splice(pcm, shift, 0);
