@@ -1,3 +1,4 @@
+import { createKeys } from '@goodcheck/mobile/platform/keys/keys';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openClient } from '@goodcheck/client/client';
 import { createSignal } from '@goodcheck/client/core/signal';
@@ -34,6 +35,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     vibrate: (pattern) => vibrations.push(pattern),
     transceiver: audio.transceiver,
     sound: audio.sound,
+    keys: createKeys(null),
     ...replaced,
   };
 

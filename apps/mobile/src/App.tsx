@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ThemeProvider } from './design-system';
 import { HoldInvite } from './features/invites/held-invite';
+import { KioskGate } from './features/kiosk/KioskGate';
 import { SignInScreen } from './features/sign-in/SignInScreen';
 import { Navigation } from './navigation/Navigation';
 import { resetAddress } from './platform/device/address';

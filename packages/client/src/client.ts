@@ -6,6 +6,7 @@ import { createNotices, type Notices } from './core/notices';
 import { preferences as preferencesSchema, type Preferences } from './core/preferences';
 import { erasePrivateStorage } from './core/storage';
 import { openSavedStore, type Store } from './core/store';
+import { openKiosk, type Kiosk } from './kiosk/kiosk';
 import type { ClientPorts } from './ports';
 import { openStation, type Station } from './station/station';
 
@@ -19,6 +20,7 @@ export interface Client {
   /** `station` is null while nobody is signed in. */
   state: Store<{ station: Station | null }>;
   emailSignIn: EmailSignIn;
+  kiosk: Kiosk;
   /** Begins a session on this device, in place of any other. */
   signIn: (session: Session) => Promise<void>;
   /** Ends the session and erases its private data, whether or not the server can be told. */
@@ -76,6 +78,20 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
     await erase(station);
   }
 
+  async function signIn(next: Session) {
+    await end();
+    await ports.secrets.setItem(SESSION_KEY, JSON.stringify(next));
+    await begin(next);
+    emailSignIn.reset();
+  }
+
+  const kiosk = await openKiosk(ports, {
+    async enter(next, hubId) {
+      await signIn(next);
+      state.getState().station?.liveHub.open(hubId);
+    },
+    forget: () => erase(stop()),
+  });
   const stored = await readStored();
   if (stored) await begin(stored);
 
@@ -85,16 +101,13 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
     preferences,
     notices,
     state,
-    async signIn(next) {
-      await end();
-      await ports.secrets.setItem(SESSION_KEY, JSON.stringify(next));
-      await begin(next);
-      emailSignIn.reset();
-    },
+    kiosk,
+    signIn,
     signOut: end,
     close() {
       state.getState().station?.stop();
       notices.dismiss();
+      kiosk.close();
     },
   };
 }

@@ -1,6 +1,9 @@
 import type { Clock } from '@goodcheck/rules/clock';
+import type { Bluetooth } from './bluetooth/port';
 import type { Listen } from './core/signal';
 import type { DeviceStorage, KeyValueStore } from './core/storage';
+import type { Keys, Overlay } from './keys/port';
+import type { TaskLock } from './kiosk/port';
 import type { SoundDevices, Transceiver } from './voice/ports';
 
 /** All that the client needs from the device it runs on. */
@@ -22,4 +25,10 @@ export interface ClientPorts {
   vibrate: (pattern: number[]) => void;
   transceiver: Transceiver;
   sound: SoundDevices;
+  keys: Keys;
+  /** Absent in Safari and Firefox. */
+  bluetooth?: Bluetooth;
+  /** Android's alone, as is `taskLock`. */
+  overlay?: Overlay;
+  taskLock?: TaskLock;
 }

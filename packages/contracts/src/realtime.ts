@@ -3,10 +3,12 @@ import { accountServerEvents } from './accounts';
 import { floorClientEvents, floorServerEvents } from './floor';
 import { linkClientEvents, linkServerEvents } from './link';
 import { messageClientEvents, messageServerEvents } from './messages';
+import { tallyClientEvents, tallyServerEvents } from './tally';
 
 export const clientEvent = z.discriminatedUnion('type', [
   ...linkClientEvents,
   ...floorClientEvents,
+  ...tallyClientEvents,
   ...messageClientEvents,
 ]);
 
@@ -14,6 +16,7 @@ export const serverEvent = z.discriminatedUnion('type', [
   ...linkServerEvents,
   ...accountServerEvents,
   ...floorServerEvents,
+  ...tallyServerEvents,
   ...messageServerEvents,
 ]);
 

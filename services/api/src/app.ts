@@ -17,6 +17,7 @@ import { appLinkRoutes } from './routes/app-links';
 import { healthRoutes } from './routes/health';
 import { hubRoutes } from './routes/hubs';
 import { inviteRoutes } from './routes/invites';
+import { kioskRoutes } from './routes/kiosks';
 import { mediaRoutes } from './routes/media';
 import { messageRoutes } from './routes/messages';
 import { planRoutes } from './routes/plans';
@@ -62,6 +63,7 @@ export async function assembleApp(
   appLinkRoutes(router);
   hubRoutes(router);
   inviteRoutes(router);
+  kioskRoutes(router);
   planRoutes(router);
   messageRoutes(router);
   mediaRoutes(router);

@@ -17,6 +17,10 @@ export type Routes = {
   Passkeys: undefined;
   SignedInDevices: undefined;
   DeleteAccount: undefined;
+  Headsets: undefined;
+  HeadsetWizard: undefined;
+  Tally: undefined;
+  KioskSetup: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { HeadsetsScreen } from '../features/headset/HeadsetsScreen';
+import { HeadsetWizardScreen } from '../features/headset/HeadsetWizardScreen';
 import { adminsOnly } from '../features/hub-admin/admins-only';
 import { ChannelEditorScreen } from '../features/hub-admin/ChannelEditorScreen';
 import { HubAdminScreen } from '../features/hub-admin/HubAdminScreen';
@@ -6,11 +8,13 @@ import { CreateHubScreen } from '../features/hubs/CreateHubScreen';
 import { HubListScreen } from '../features/hubs/HubListScreen';
 import { InviteScreen } from '../features/invites/InviteScreen';
 import { JoinScreen } from '../features/invites/JoinScreen';
+import { KioskSetupScreen } from '../features/kiosk/KioskSetupScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PasskeysScreen } from '../features/settings/PasskeysScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignedInDevicesScreen } from '../features/settings/SignedInDevicesScreen';
+import { TallyScreen } from '../features/tally/TallyScreen';
 import type { RouteProps, Routes } from './routes';
 
 export interface StackScreen<Props> {
@@ -39,4 +43,8 @@ export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<Ro
     Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
     SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },
     DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
+    Headsets: { component: HeadsetsScreen, path: 'settings/headsets', inHub: true },
+    HeadsetWizard: { component: HeadsetWizardScreen, path: 'settings/wizard', inHub: true },
+    Tally: { component: TallyScreen, path: 'settings/tally', inHub: true },
+    KioskSetup: { component: KioskSetupScreen, path: 'admin/kiosk', inHub: true },
   };

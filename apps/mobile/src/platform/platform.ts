@@ -6,7 +6,12 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createAudio } from './audio/audio';
+import { bluetooth } from './bluetooth/bluetooth';
 import { device } from './device/device';
+import { handset } from './handset/handset';
+import { createKeys } from './keys/keys';
+import { createTaskLock } from './kiosk/task-lock';
+import { createOverlay } from './overlay/overlay';
 import { createPasskeys } from './passkeys/passkeys';
 import type { Passkeys } from './passkeys/port';
 import type { Releases } from './releases/port';
@@ -33,6 +38,9 @@ export function createPlatform(): Platform {
     newId: randomUUID,
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),
     storage: AsyncStorage,
+    keys: createKeys(handset),
+    bluetooth,
+    ...(handset && { overlay: createOverlay(handset), taskLock: createTaskLock(handset) }),
     passkeys: createPasskeys(),
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>

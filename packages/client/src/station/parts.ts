@@ -2,8 +2,12 @@ import { getMe } from '@goodcheck/contracts/accounts';
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
 import { dismissedPrompts } from '../hubs/plan-prompt';
+import { openFloatingButton } from '../keys/floating-button';
+import { openTalkKeys } from '../keys/talk-keys';
 import { createCloudLink } from '../link/cloud-link';
 import { openRadio } from '../radio/radio';
+import { openLinkedCamera } from '../tally/linked-camera';
+import { createTally } from '../tally/tally';
 import type { Base } from './base';
 
 export type Parts = Awaited<ReturnType<typeof openParts>>;
@@ -15,10 +19,14 @@ export async function openParts(base: Base) {
   const liveHub = createLiveHub(base, chosen, link);
   const planPrompts = await openSavedStore(base.storage, 'plan-prompts', dismissedPrompts);
   const radio = await openRadio(base, link, liveHub);
+  const keys = await openTalkKeys(base, radio);
+  const floatingButton = await openFloatingButton(base, radio);
+  const tally = createTally(base, link, liveHub);
+  const linkedCamera = await openLinkedCamera(base, link, liveHub);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
   base.onStop(link.on('profile.changed', () => void base.queries.refresh(getMe)));
 
-  return { link, liveHub, planPrompts, radio };
+  return { link, liveHub, planPrompts, radio, keys, floatingButton, tally, linkedCamera };
 }

@@ -4,6 +4,9 @@ import { Card, Choice, Section, SwitchRow } from '../../design-system';
 import { HubContext, useClient, usePlatform } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useMe } from '../../shell/use-endpoint';
+import { TalkKeyRows } from '../headset/TalkKeyRows';
+import { KioskSection } from '../kiosk/KioskSection';
+import { TallyRow } from '../tally/TallyRow';
 import { AccountSection } from './AccountSection';
 import { HubSection } from './HubSection';
 import { ProfileCard } from './ProfileCard';
@@ -39,6 +42,8 @@ export function SettingsScreen() {
 
       <Section title="This device">
         <Card rows>
+          {hub && <TalkKeyRows />}
+          {hub && <TallyRow />}
           <SwitchRow
             icon="contract-outline"
             title="Compact layout"
@@ -56,7 +61,7 @@ export function SettingsScreen() {
         </Card>
       </Section>
 
-      {!shared && <AccountSection />}
+      {shared ? <KioskSection /> : <AccountSection />}
     </Page>
   );
 }

@@ -4,13 +4,13 @@ import type { Roster } from '@goodcheck/contracts/roster';
 import { findMember } from '@goodcheck/rules/access';
 import { MINUTE } from '@goodcheck/rules/clock';
 import { readInviteCode } from '@goodcheck/rules/invite-code';
-import { limitsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Caller, type Context } from '../../context';
 import { refundAttempt, spendAttempt } from '../accounts/attempts';
 import { requirePerson } from '../accounts/users';
 import type { Sql } from '../db/database';
 import { changeHub } from '../hubs/change-hub';
 import { readRoster } from '../hubs/roster';
+import { hasFreeSeat, seatMember } from '../members/seats';
 import { IS_OPEN } from './issue';
 
 const wrongGuesses = { name: 'invite guess', max: 10, windowMs: 15 * MINUTE };
@@ -49,8 +49,7 @@ async function seatFor(
     [inviteId, dateIn(ctx), userId],
   );
   if (!usable) throw new Refusal('invite_expired');
-  const seats = limitsAt(roster.entitlement, ctx.clock.now()).members;
-  return roster.members.length < seats ? 'free' : 'full';
+  return hasFreeSeat(ctx, roster) ? 'free' : 'full';
 }
 
 export async function readInvitedHub(
@@ -70,12 +69,8 @@ export async function joinByInvite(ctx: Context, caller: Caller, typed: string):
   await changeHub(ctx, caller, { hubId, least: null }, async (tx, roster) => {
     const seat = await seatFor(ctx, tx, caller, id, roster);
     if (seat === 'joined') return;
-    if (seat === 'full') throw new Refusal('hub_full');
+    await seatMember(ctx, tx, roster, caller.userId);
     await tx.rows('update invites set uses = uses + 1 where id = $1', [id]);
-    await tx.rows(
-      `insert into memberships (hub_id, user_id, role, joined_at) values ($1, $2, 'member', $3)`,
-      [hubId, caller.userId, dateIn(ctx)],
-    );
   });
   return hubId;
 }

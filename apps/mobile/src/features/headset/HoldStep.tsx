@@ -1,0 +1,44 @@
+import { isVoice } from '@goodcheck/client/keys/judge';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Button, Card } from '../../design-system';
+import { usePlatform } from '../../shell/context';
+import { CheckRow } from './CheckRow';
+import type { StepProps } from './step-props';
+import { StepPage } from './StepPage';
+
+export function HoldStep({ wizard, state: { button, press, levelsUp } }: StepProps<'hold'>) {
+  const { microphone } = useStore(usePlatform().sound.state);
+  const heard = isVoice(levelsUp);
+  const footer = (
+    <Button
+      look="plain"
+      label="Nothing happens"
+      onPress={() => wizard.dispatch({ type: 'noHold' })}
+    />
+  );
+
+  return (
+    <StepPage step={2} title="Count aloud to ten" text="Nobody hears this step." footer={footer}>
+      {microphone !== 'ready' && (
+        <Banner tone="warning" text="The microphone is off, so only the button is checked." />
+      )}
+      <Card rows aria-live="polite">
+        <CheckRow
+          icon="mic"
+          stage={heard ? 'done' : 'waiting'}
+          title={heard ? 'The microphone hears you' : 'Start counting'}
+        />
+        <CheckRow
+          icon="hand-left"
+          stage={press ? 'active' : 'waiting'}
+          title={press ? 'Keep counting, and let go at ten' : 'At five, press and hold'}
+          detail={button.name}
+        />
+      </Card>
+      {Platform.OS === 'android' && button.kind === 'media' && (
+        <Banner tone="info" text="Turn the screen off first, as it will be in your pocket." />
+      )}
+    </StepPage>
+  );
+}

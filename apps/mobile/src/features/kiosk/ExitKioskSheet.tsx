@@ -1,0 +1,55 @@
+import { kioskPin } from '@goodcheck/contracts/kiosk';
+import { every, SECOND } from '@goodcheck/rules/clock';
+import { Duration } from 'luxon';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import { Banner, Button, FormField, InlineError, Sheet, Text } from '../../design-system';
+import { useClient, usePlatform } from '../../shell/context';
+import { useCheckedForm } from '../../shell/use-checked-form';
+import { pinInput } from './pin-input';
+
+const fields = z.object({ pin: kioskPin });
+
+function Wait({ until }: { until: number }) {
+  const { clock } = usePlatform();
+  const [now, setNow] = useState(clock.now);
+  useEffect(() => every(clock, SECOND, () => setNow(clock.now())), [clock]);
+  const left = Duration.fromMillis(Math.max(0, until - now)).toFormat('m:ss');
+  return <Banner tone="warning" icon="time" text={`Too many wrong PINs. Try again in ${left}.`} />;
+}
+
+export function ExitKioskSheet({ onClose }: { onClose: () => void }) {
+  const { kiosk } = useClient();
+  const { retryAt } = useStore(kiosk.state);
+  const { form, submit } = useCheckedForm(fields, { pin: '' }, ({ pin }) =>
+    kiosk.end(pin).finally(clear),
+  );
+  function clear(): void {
+    form.setValue('pin', '');
+  }
+
+  return (
+    <Sheet title="Exit kiosk mode" onClose={onClose}>
+      {retryAt ? (
+        <Wait until={retryAt} />
+      ) : (
+        <>
+          <FormField
+            {...pinInput}
+            autoFocus
+            control={form.control}
+            name="pin"
+            label="Admin PIN"
+            onSubmitEditing={() => submit.run()}
+          />
+          <InlineError message={submit.error} />
+          <Button icon="lock-open" label="Unlock" busy={submit.busy} onPress={() => submit.run()} />
+          <Text variant="small" colour="quiet" centred>
+            This signs the device out and frees its seat.
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+}

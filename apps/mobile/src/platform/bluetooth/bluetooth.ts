@@ -1,0 +1,111 @@
+import { fullUuid, type Bluetooth, type DeviceFamily } from '@goodcheck/client/bluetooth/port';
+import { Refusal } from '@goodcheck/contracts/refusals';
+import { PermissionsAndroid, Platform } from 'react-native';
+import Ble, { BleState, type Peripheral } from 'react-native-ble-manager';
+
+const SCAN_MS = 10_000;
+const ANDROID_12 = 31;
+
+let started: Promise<void> | undefined;
+/** Put off until first use, since on iOS this is what asks for permission. */
+const start = () => (started ??= Ble.start({ showAlert: false }));
+
+const notAllowed = () =>
+  new Refusal('forbidden', 'Allow Goodcheck to use Bluetooth in the phone’s settings.');
+
+/** On iOS the state is unknown until the user has answered the question of permission. */
+const settledState = () =>
+  new Promise<BleState>((resolve, reject) => {
+    const settle = (state: BleState) => {
+      if (state === BleState.Unknown) return;
+      changes.remove();
+      resolve(state);
+    };
+    const changes = Ble.onDidUpdateState(({ state }) => settle(state));
+    Ble.checkState().then(settle, reject);
+  });
+
+async function prepareToScan() {
+  if (Platform.OS === 'android') {
+    const answers = await PermissionsAndroid.requestMultiple(
+      Platform.Version >= ANDROID_12
+        ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
+        : ['android.permission.ACCESS_FINE_LOCATION'],
+    );
+    if (Object.values(answers).some((answer) => answer !== 'granted')) throw notAllowed();
+  }
+  await start();
+  const state = await settledState();
+  if (state === BleState.Unauthorized) throw notAllowed();
+  if (state !== BleState.On) throw new Refusal('forbidden', 'Turn on Bluetooth, then scan again.');
+}
+
+/** Android throws if a connection is made after the user has taken this permission back. */
+const mayConnect = async () =>
+  Platform.OS !== 'android' ||
+  Platform.Version < ANDROID_12 ||
+  PermissionsAndroid.check('android.permission.BLUETOOTH_CONNECT');
+
+function belongsTo({ advertising }: Peripheral, { service, companyId }: DeviceFamily) {
+  const makers = Object.keys(advertising.manufacturerData ?? {});
+  return (
+    (advertising.serviceUUIDs ?? []).some((uuid) => fullUuid(uuid) === service) ||
+    makers.some((hex) => parseInt(hex, 16) === companyId)
+  );
+}
+
+export const bluetooth: Bluetooth | undefined = {
+  async scan(families, onFound) {
+    await prepareToScan();
+    const found = Ble.onDiscoverPeripheral((device) => {
+      if (!families.some((family) => belongsTo(device, family))) return;
+      onFound({ id: device.id, name: device.name ?? device.advertising.localName ?? 'Unnamed' });
+    });
+    try {
+      await Ble.scan();
+      await new Promise((resolve) => setTimeout(resolve, SCAN_MS));
+      await Ble.stopScan();
+    } finally {
+      found.remove();
+    }
+  },
+
+  async connect(id, onLost) {
+    if (!(await mayConnect())) throw notAllowed();
+    await start();
+    await Ble.connect(id);
+    const listeners = [
+      Ble.onDisconnectPeripheral(({ peripheral }) => {
+        if (peripheral === id) onLost();
+      }),
+      Ble.onDidUpdateState(({ state }) => {
+        if (state !== BleState.On) onLost();
+      }),
+    ];
+    const close = () => {
+      for (const listener of listeners) listener.remove();
+      // It may have gone already.
+      Ble.disconnect(id).catch(() => undefined);
+    };
+    const { services = [] } = await Ble.retrieveServices(id).catch((error: unknown) => {
+      close();
+      throw error;
+    });
+
+    return {
+      services: services.map(({ uuid }) => fullUuid(uuid)),
+      subscribe(service, characteristic, listener) {
+        listeners.push(
+          Ble.onDidUpdateValueForCharacteristic((update) => {
+            if (update.peripheral !== id || fullUuid(update.characteristic) !== characteristic)
+              return;
+            listener(Uint8Array.from(update.value));
+          }),
+        );
+        return Ble.startNotification(id, service, characteristic);
+      },
+      write: (service, characteristic, bytes) => Ble.write(id, service, characteristic, bytes),
+      close,
+    };
+  },
+};
