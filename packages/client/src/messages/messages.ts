@@ -1,0 +1,86 @@
+import { addReaction, removeReaction, type Message } from '@goodcheck/contracts/messages';
+import type { Cancel } from '@goodcheck/rules/clock';
+import { threadIdOf } from '@goodcheck/rules/threads';
+import { explain } from '../core/notices';
+import type { Listen } from '../core/signal';
+import type { Store } from '../core/store';
+import type { LiveHub } from '../hubs/live-hub';
+import type { Link } from '../link/link';
+import type { Base } from '../station/base';
+import { openDrafts, type Drafts } from './drafts';
+import { withMessages, type History } from './history';
+import { createInbox, type Inbox } from './inbox';
+import { openOutbox, type Outbox } from './outbox';
+import { createPhotos, type Photos } from './photos';
+import { openSavedHistory } from './saved-history';
+import { createSearch, type Search } from './search';
+import { createThreadView, type ThreadView } from './thread-view';
+
+export interface Messages {
+  /** The live hub's. */
+  history: Store<History>;
+  inbox: Pick<Inbox, 'state' | 'catchUp'>;
+  outbox: Outbox;
+  drafts: Drafts;
+  photos: Photos;
+  search: Search;
+  view: (place: { hubId: string; threadId: string; at?: number }) => ThreadView;
+  /** Until cancelled, a thread's newest end is on screen: it is read whenever the app is in front. */
+  watch: (threadId: string) => Cancel;
+  toggleReaction: (message: Message, emoji: string) => Promise<void>;
+  /**
+   * Each new message from someone else, once: live from any of the user's hubs, and after an outage
+   * what the live hub missed. `onScreen` is true if the user is looking at its thread.
+   */
+  onArrival: Listen<{ message: Message; threadId: string; onScreen: boolean }>;
+}
+
+export async function openMessages(base: Base, link: Link, liveHub: LiveHub): Promise<Messages> {
+  const { api, userId } = base;
+  const history = await openSavedHistory(base, liveHub);
+  const take = (message: Message) => history.setState((all) => withMessages(all, [message]));
+  const inbox = createInbox(base, link, history);
+  const photos = createPhotos(base);
+  const watched = new Set<{ threadId: string }>();
+  let inFront = true;
+
+  const threadsOnScreen = () => (inFront ? [...watched].map(({ threadId }) => threadId) : []);
+  const readWatched = () => threadsOnScreen().forEach(inbox.read);
+  base.onStop(
+    history.subscribe(readWatched),
+    base.ports.onForeground((front) => {
+      inFront = front;
+      readWatched();
+    }),
+  );
+
+  return {
+    history,
+    inbox,
+    photos,
+    outbox: await openOutbox(base, link, photos, take),
+    drafts: await openDrafts(base),
+    search: createSearch(api, link, history),
+    view: (place) => createThreadView(api, history, place),
+    watch(threadId) {
+      const watcher = { threadId };
+      watched.add(watcher);
+      readWatched();
+      return () => watched.delete(watcher);
+    },
+    async toggleReaction({ id, reactions }, emoji) {
+      const chosen = reactions.some((each) => each.userId === userId && each.emoji === emoji);
+      try {
+        take(await api.call(chosen ? removeReaction : addReaction, { params: { id, emoji } }));
+      } catch (error) {
+        base.notices.show({ tone: 'warning', text: explain(error) });
+      }
+    },
+    onArrival: (listener) =>
+      inbox.onNew((message) => {
+        const threadId = threadIdOf(message, userId);
+        const here = message.hubId === history.getState().hubId;
+        listener({ message, threadId, onScreen: here && threadsOnScreen().includes(threadId) });
+      }),
+  };
+}

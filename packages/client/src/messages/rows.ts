@@ -1,0 +1,74 @@
+import type { Message } from '@goodcheck/contracts/messages';
+import { MINUTE } from '@goodcheck/rules/clock';
+import type { Unsent } from './queue';
+
+/** Messages from one sender this close together share one heading. */
+const RUN_MS = 5 * MINUTE;
+
+type Content = Pick<Message, 'senderId' | 'clientId' | 'text' | 'mentions' | 'imageSize'> & {
+  /** Epoch milliseconds. */
+  at: number;
+} & ({ status: 'sent'; message: Message } | { status: 'queued' | 'failed'; unsent: Unsent });
+
+/** A message as a thread shows it, with what stands above it. */
+export type Row = Content & {
+  /** The same before and after the server has it. */
+  key: string;
+  startsDay: boolean;
+  startsUnread: boolean;
+  startsRun: boolean;
+};
+
+const keyOf = ({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>) =>
+  `${senderId}/${clientId}`;
+const dayOf = (at: number) => new Date(at).setHours(0, 0, 0, 0);
+
+interface Reader {
+  userId: string;
+  /** Messages from others after this `seq` were unread when the thread was opened. */
+  unreadAfter?: number;
+}
+
+/** The server's messages in its order, then those that it does not have yet. */
+export function rowsOf(
+  messages: Message[],
+  waiting: Unsent[],
+  { userId, unreadAfter = Infinity }: Reader,
+): Row[] {
+  const stored = new Set(waiting.length > 0 ? messages.map(keyOf) : []);
+  const contents: Content[] = [
+    ...messages.map((message) => ({ ...message, at: Date.parse(message.sentAt), message })),
+    ...waiting
+      .map((unsent): Content => {
+        const status = unsent.failure ? 'failed' : 'queued';
+        return { ...unsent, senderId: userId, at: unsent.queuedAt, status, unsent };
+      })
+      .filter((content) => !stored.has(keyOf(content))),
+  ];
+  const firstUnread = messages.findIndex(
+    ({ seq, senderId }) => seq > unreadAfter && senderId !== userId,
+  );
+  let latestDay = -Infinity;
+  return contents.map((content, index) => {
+    const before = contents[index - 1];
+    const day = dayOf(content.at);
+    const startsDay = day > latestDay;
+    latestDay = Math.max(latestDay, day);
+    const startsUnread = index === firstUnread;
+    const continues =
+      before?.senderId === content.senderId &&
+      before.status === 'sent' &&
+      content.status === 'sent' &&
+      content.at - before.at < RUN_MS;
+    const startsRun = startsDay || startsUnread || !continues;
+    return { ...content, key: keyOf(content), startsDay, startsUnread, startsRun };
+  });
+}
+
+/** Each emoji on a message with those who chose it, in the order of first use. */
+export function tally({ reactions }: Message): { emoji: string; userIds: string[] }[] {
+  return [...new Set(reactions.map(({ emoji }) => emoji))].map((emoji) => ({
+    emoji,
+    userIds: reactions.filter((each) => each.emoji === emoji).map(({ userId }) => userId),
+  }));
+}

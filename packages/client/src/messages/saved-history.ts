@@ -1,0 +1,52 @@
+import { createAlarm, SECOND } from '@goodcheck/rules/clock';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { openSavedStore } from '../core/store';
+import type { LiveHub } from '../hubs/live-hub';
+import type { Base } from '../station/base';
+import { emptyHistory, history, trimmed, type History } from './history';
+
+const SAVED_HUBS = 3;
+const SAVE_EVERY_MS = 2 * SECOND;
+
+/** Most recently opened first. */
+const savedHistories = z.object({ hubs: z.array(history).catch([]) });
+
+/** The live hub's history, which is there again after a restart or a visit to another hub. */
+export async function openSavedHistory(base: Base, liveHub: LiveHub): Promise<StoreApi<History>> {
+  const saved = await openSavedStore(base.storage, 'messages', savedHistories);
+  const restore = (hubId: string | null) =>
+    saved.getState().hubs.find((hub) => hub.hubId === hubId) ?? emptyHistory(hubId, base.userId);
+  const live = createStore(() => restore(liveHub.state.getState().hubId));
+  const alarm = createAlarm(base.ports.clock);
+  let due = false;
+
+  function save(stillMember = true) {
+    due = false;
+    const current = live.getState();
+    const others = saved.getState().hubs.filter(({ hubId }) => hubId !== current.hubId);
+    const hubs = stillMember && current.listed ? [trimmed(current), ...others] : others;
+    saved.setState({ hubs: hubs.slice(0, SAVED_HUBS) });
+  }
+
+  const flush = () => {
+    alarm.clear();
+    if (due) save();
+  };
+
+  base.onStop(
+    flush,
+    base.ports.onForeground(flush),
+    live.subscribe(() => {
+      if (!due) alarm.set(SAVE_EVERY_MS, flush);
+      due = true;
+    }),
+    liveHub.state.subscribe(({ hubId }) => {
+      if (hubId === live.getState().hubId) return;
+      const next = restore(hubId);
+      save(hubId !== null);
+      live.setState(next);
+    }),
+  );
+  return live;
+}
