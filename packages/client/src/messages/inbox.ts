@@ -41,7 +41,12 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
   /** Raised to give up on the catch-up that is under way, which may hang on a dead connection. */
   let round = 0;
   let failures = 0;
-  let gapSeen = false;
+  /** No catch-up is under way or due. */
+  let idle = false;
+  /** The highest revision that an event has brought since the last catch-up began. */
+  let heard = 0;
+  /** What a catch-up has found new, by id. It is told in order at the end. */
+  const missed = new Map<string, Message>();
 
   function isNew(message: Message) {
     const all = history.getState();
@@ -61,9 +66,9 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
 
   async function fetchMissed(id: string, current: () => boolean) {
     const { cursor: since, listed } = history.getState();
-    const missed = new Map<number, Message>();
     const note = (messages: Message[]) => {
-      for (const each of messages) if (each.seq > since && isNew(each)) missed.set(each.seq, each);
+      for (const each of messages)
+        if (listed && each.seq > since && isNew(each)) missed.set(each.id, each);
     };
 
     const list = await api.call(listThreads, { params: { id } });
@@ -83,12 +88,22 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
     }
     failures = 0;
     state.setState({ error: null });
-    if (listed) [...missed.values()].sort((a, b) => a.seq - b.seq).forEach(arrivals.emit);
+    [...missed.values()].sort((a, b) => a.seq - b.seq).forEach(arrivals.emit);
+    missed.clear();
+    idle = true;
+    checkForGap();
+  }
+
+  function checkForGap() {
+    if (!idle || heard <= history.getState().cursor) return;
+    idle = false;
+    alarm.set(GAP_CHECK_MS, catchUp);
   }
 
   function abandon() {
     round++;
-    gapSeen = false;
+    idle = false;
+    heard = 0;
     alarm.clear();
   }
 
@@ -107,15 +122,13 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
 
   function receive({ type, ...message }: Message & { type: string }) {
     const fresh = type === 'message.new' && isNew(message);
-    const { hubId, cursor } = history.getState();
-    const step = message.hubId === hubId ? message.revision - cursor : 0;
-    history.setState((all) => ({
-      ...withMessages(all, [message]),
-      cursor: step === 1 ? message.revision : cursor,
-    }));
-    if (step > 1 && !gapSeen) {
-      gapSeen = true;
-      alarm.set(GAP_CHECK_MS, catchUp);
+    if (message.hubId === history.getState().hubId) {
+      history.setState((all) => ({
+        ...withMessages(all, [message]),
+        cursor: message.revision === all.cursor + 1 ? message.revision : all.cursor,
+      }));
+      heard = Math.max(heard, message.revision);
+      checkForGap();
     }
     if (fresh) arrivals.emit(message);
   }
