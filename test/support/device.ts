@@ -6,6 +6,7 @@ import type { ClientPorts } from '@goodcheck/client/ports';
 import type { Session } from '@goodcheck/contracts/accounts';
 import { systemClock } from '@goodcheck/rules/clock';
 import { createNodeAudio } from '../fakes/audio';
+import { createMemoryPhotoFiles } from '../fakes/photo-files';
 import { createMemoryStorage } from '../fakes/storage';
 import { until } from './until';
 
@@ -31,6 +32,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     randomBytes,
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
+    photoFiles: createMemoryPhotoFiles(),
     onForeground: foreground.listen,
     vibrate: (pattern) => vibrations.push(pattern),
     transceiver: audio.transceiver,

@@ -4,6 +4,7 @@ import type { Listen } from './core/signal';
 import type { DeviceStorage, KeyValueStore } from './core/storage';
 import type { Keys, Overlay } from './keys/port';
 import type { TaskLock } from './kiosk/port';
+import type { PhotoFiles } from './messages/photos';
 import type { SoundDevices, Transceiver } from './voice/ports';
 
 /** All that the client needs from the device it runs on. */
@@ -19,6 +20,7 @@ export interface ClientPorts {
   randomBytes: (length: number) => Uint8Array;
   storage: DeviceStorage;
   secrets: KeyValueStore;
+  photoFiles: PhotoFiles;
   /** Fires with true when the app comes to the front, and false when it leaves. */
   onForeground: Listen<boolean>;
   /** Milliseconds on, off, on, and so forth. */

@@ -13,6 +13,14 @@ export const findMember = (
   userId: string,
 ): Member | undefined => members.find((member) => member.userId === userId);
 
+export function mayOpen(
+  member: Member,
+  channel: Pick<Channel, 'restricted' | 'memberIds'>,
+): boolean {
+  const listed = !member.shared && channel.memberIds.includes(member.userId);
+  return !channel.restricted || listed || isAdmin(member.role);
+}
+
 /** The one access rule, for REST, socket, relay and peers alike. */
 export function channelAccess(
   roster: Roster,
@@ -22,9 +30,7 @@ export function channelAccess(
 ): Access {
   const member = findMember(roster, userId);
   const channel = roster.channels.find(({ id }) => id === channelId);
-  if (!member || !channel) return 'none';
-  const listed = !member.shared && channel.memberIds.includes(userId);
-  if (channel.restricted && !listed && !isAdmin(member.role)) return 'none';
+  if (!member || !channel || !mayOpen(member, channel)) return 'none';
   return channel.order > limitsAt(roster.entitlement, now).channels ? 'read' : 'talk';
 }
 

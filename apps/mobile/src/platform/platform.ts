@@ -14,10 +14,14 @@ import { createTaskLock } from './kiosk/task-lock';
 import { createOverlay } from './overlay/overlay';
 import { createPasskeys } from './passkeys/passkeys';
 import type { Passkeys } from './passkeys/port';
+import { photoFiles } from './photos/files';
+import { pickPhoto } from './photos/pick';
+import type { PickPhoto } from './photos/port';
 import type { Releases } from './releases/port';
 
 /** The client's ports, and those that only screens use. An entry point hands it to `createApp`. */
 export interface Platform extends ClientPorts {
+  pickPhoto: PickPhoto;
   /** Absent where the system has none. */
   passkeys?: Passkeys;
   /** Only the built web app fetches its own releases. */
@@ -41,6 +45,8 @@ export function createPlatform(): Platform {
     keys: createKeys(handset),
     bluetooth,
     ...(handset && { overlay: createOverlay(handset), taskLock: createTaskLock(handset) }),
+    photoFiles,
+    pickPhoto,
     passkeys: createPasskeys(),
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>

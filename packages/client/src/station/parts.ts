@@ -5,6 +5,7 @@ import { dismissedPrompts } from '../hubs/plan-prompt';
 import { openFloatingButton } from '../keys/floating-button';
 import { openTalkKeys } from '../keys/talk-keys';
 import { createCloudLink } from '../link/cloud-link';
+import { openMessages } from '../messages/messages';
 import { openRadio } from '../radio/radio';
 import { openLinkedCamera } from '../tally/linked-camera';
 import { createTally } from '../tally/tally';
@@ -23,10 +24,11 @@ export async function openParts(base: Base) {
   const floatingButton = await openFloatingButton(base, radio);
   const tally = createTally(base, link, liveHub);
   const linkedCamera = await openLinkedCamera(base, link, liveHub);
+  const messages = await openMessages(base, link, liveHub);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
   base.onStop(link.on('profile.changed', () => void base.queries.refresh(getMe)));
 
-  return { link, liveHub, planPrompts, radio, keys, floatingButton, tally, linkedCamera };
+  return { link, liveHub, planPrompts, radio, keys, floatingButton, tally, linkedCamera, messages };
 }

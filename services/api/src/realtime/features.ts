@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Feature } from './feature';
 import { linkFeature } from './link';
+import { messagesFeature } from './messages';
 import { radioFeature } from './radio/radio';
 import { tallyFeature } from './tally';
 
@@ -9,4 +10,5 @@ export const featureMakers: ((ctx: Context) => Feature)[] = [
   linkFeature,
   radioFeature,
   tallyFeature,
+  messagesFeature,
 ];
