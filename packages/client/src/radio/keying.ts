@@ -3,7 +3,7 @@ import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
 import type { Cue } from './cues';
 import { obstacleText, type Obstacle } from './obstacles';
 
-export const WARNING_MS = 10_000;
+const WARNING_MS = 10_000;
 const SETBACK_SHOWN_MS = 4000;
 
 export interface Transmission {

@@ -37,7 +37,7 @@ export function withFloor(
   return { ...traffic, [channelId]: { ...before, talker, last } };
 }
 
-/** No word comes when a floor ends on any other channel, so their talkers have to be forgotten. */
+/** No more word comes of any other channel, so what was known of it would go stale. */
 export const keepOnly = (traffic: Traffic, channelIds: (string | null)[]): Traffic =>
   Object.fromEntries(Object.entries(traffic).filter(([id]) => channelIds.includes(id)));
 

@@ -71,9 +71,20 @@ export async function openTuner(base: Base, liveHub: LiveHub): Promise<Tuner> {
     saved.setState(({ hubs }) => ({ hubs: hub ? { ...hubs, [hub.id]: tuning } : hubs }));
   }
 
+  function followHub() {
+    const [was, is] = [state.getState().channel, read().channel];
+    save();
+    // Or their next words, meant for a few, would go out to everyone.
+    if (was && was.hubId === is?.hubId && was.id !== is.id) {
+      const text = `${was.name} is no longer open to you. You are on ${is.name}.`;
+      base.notices.show({ tone: 'warning', text });
+    }
+  }
+
+  base.onStart(save);
   base.onStop(
     saved.subscribe(() => state.setState(read())),
-    liveHub.state.subscribe(() => save()),
+    liveHub.state.subscribe(followHub),
   );
 
   return {
