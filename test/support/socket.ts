@@ -15,7 +15,9 @@ type Wish = Omit<ClientEvent<'floor.request'>, 'type' | 'channelId'>;
 export interface TestPress {
   transmission: number;
   /** Sends one frame, stamped with the time since the press. */
-  speak: (packet?: Uint8Array) => void;
+  speak: (packet?: Uint8Array, captureMs?: number) => void;
+  /** Sends frames all at once, stamped so far apart that no slow machine can make one late. */
+  burst: (count: number) => void;
   /** Sends a frame every 10 ms until `release`, or until the socket closes. */
   keepSpeaking: (packet?: Uint8Array) => void;
   verdict: () => Promise<ServerEvent<'floor.granted' | 'floor.busy' | 'floor.refused'>>;
@@ -92,14 +94,16 @@ export async function dialSocket({ url }: { url: string }): Promise<TestSocket> 
     const pressedAt = performance.now();
     let sequence = 0;
     let speaking: NodeJS.Timeout | undefined;
-    const speak = (packet: Uint8Array = FILLER) => {
-      const captureMs = performance.now() - pressedAt;
+    const speak = (packet: Uint8Array = FILLER, captureMs = performance.now() - pressedAt) => {
       ws.send(writeFrame({ transmission, sequence: sequence++, captureMs, last: false, packet }));
     };
     send({ type: 'floor.request', channelId, transmission, ...wish });
     return {
       transmission,
       speak,
+      burst(count) {
+        for (let sent = 0; sent < count; sent++) speak(FILLER, sequence * LIMIT_MS);
+      },
       keepSpeaking(packet) {
         speaking = setInterval(() => speak(packet), 10);
         void closed.then(() => clearInterval(speaking));
