@@ -39,8 +39,10 @@ async function selectInvites(ctx: Context, sql: Sql, where: string, values: unkn
 const openInvites = (ctx: Context, sql: Sql, hubId: string) =>
   selectInvites(ctx, sql, `hub_id = $1 and ${IS_OPEN}`, [hubId, dateIn(ctx)]);
 
-async function readInvite(ctx: Context, id: string) {
-  const [invite] = await selectInvites(ctx, ctx.db, 'id = $1', [id]);
+/** Checks the role itself, since a write that is sent again skips its own check. */
+async function readInvite(ctx: Context, { userId }: Caller, hubId: string, id: string) {
+  requireRole(await readRoster(ctx.db, hubId), userId, 'admin');
+  const [invite] = await selectInvites(ctx, ctx.db, 'hub_id = $1 and id = $2', [hubId, id]);
   if (!invite) throw new Refusal('not_found');
   return invite;
 }
@@ -73,7 +75,7 @@ export async function issueInvite(
       if (made) return made.id;
     }
   });
-  return readInvite(ctx, id);
+  return readInvite(ctx, caller, params.id, id);
 }
 
 export async function editInvite(
@@ -99,7 +101,7 @@ export async function editInvite(
       ]);
     }
   });
-  return readInvite(ctx, inviteId);
+  return readInvite(ctx, caller, hubId, inviteId);
 }
 
 export function withdrawInvite(
