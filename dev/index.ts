@@ -2,18 +2,21 @@ import { createApp } from '@goodcheck/mobile/app';
 import { createPlatform } from '@goodcheck/mobile/platform/platform';
 import { createFakeBilling } from '@goodcheck/test/fakes/billing';
 import { registerRootComponent } from 'expo';
+import { withDeviceControls } from './app/DeviceControls';
+import { simulatedDevices } from './app/simulated-devices';
 import { tabStorage } from './app/tab-storage';
 import { TestLogins } from './app/TestLogins';
 
 const real = createPlatform();
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? real.serverUrl;
 
-registerRootComponent(
-  createApp({
-    ...real,
-    ...tabStorage,
-    serverUrl,
-    OtherSignIn: TestLogins,
-    billing: createFakeBilling({ ...real, ...tabStorage }, `${serverUrl}/dev`),
-  }),
-);
+const App = createApp({
+  ...real,
+  ...tabStorage,
+  ...simulatedDevices(real.keys),
+  serverUrl,
+  OtherSignIn: TestLogins,
+  billing: createFakeBilling({ ...real, ...tabStorage }, `${serverUrl}/dev`),
+});
+
+registerRootComponent(withDeviceControls(App));

@@ -26,18 +26,20 @@ function Root({ opening }: { opening: Promise<Client> }) {
   return (
     <ClientContext value={client}>
       <ThemeProvider theme={theme} layout={layout}>
-        {station ? (
-          <StationContext key={station.userId} value={station}>
-            <QueryClientProvider client={station.queries.client}>
-              <Navigation />
-            </QueryClientProvider>
-          </StationContext>
-        ) : (
-          <>
-            <SignInScreen />
-            <HoldInvite />
-          </>
-        )}
+        <KioskGate>
+          {station ? (
+            <StationContext key={station.userId} value={station}>
+              <QueryClientProvider client={station.queries.client}>
+                <Navigation />
+              </QueryClientProvider>
+            </StationContext>
+          ) : (
+            <>
+              <SignInScreen />
+              <HoldInvite />
+            </>
+          )}
+        </KioskGate>
         <NoticeHost />
       </ThemeProvider>
     </ClientContext>

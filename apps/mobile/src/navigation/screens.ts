@@ -46,5 +46,5 @@ export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<Ro
     Headsets: { component: HeadsetsScreen, path: 'settings/headsets', inHub: true },
     HeadsetWizard: { component: HeadsetWizardScreen, path: 'settings/wizard', inHub: true },
     Tally: { component: TallyScreen, path: 'settings/tally', inHub: true },
-    KioskSetup: { component: KioskSetupScreen, path: 'admin/kiosk', inHub: true },
+    KioskSetup: { component: adminsOnly(KioskSetupScreen), path: 'admin/kiosk', inHub: true },
   };

@@ -26,6 +26,12 @@ export function HubAdminScreen({ navigation }: RouteProps<'HubAdmin'>) {
             value={planNames[hub.plan]}
             onPress={() => navigation.navigate('Plan')}
           />
+          <Row
+            icon="lock-closed-outline"
+            title="Kiosk setup"
+            detail="Make this device a shared radio"
+            onPress={() => navigation.navigate('KioskSetup')}
+          />
         </Card>
       </Section>
       <ChannelList />

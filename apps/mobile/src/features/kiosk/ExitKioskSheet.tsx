@@ -1,20 +1,18 @@
 import { kioskPin } from '@goodcheck/contracts/kiosk';
-import { every, SECOND } from '@goodcheck/rules/clock';
+import { SECOND } from '@goodcheck/rules/clock';
 import { Duration } from 'luxon';
-import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { Banner, Button, FormField, InlineError, Sheet, Text } from '../../design-system';
-import { useClient, usePlatform } from '../../shell/context';
+import { useClient } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
+import { useNow } from '../../shell/use-now';
 import { pinInput } from './pin-input';
 
 const fields = z.object({ pin: kioskPin });
 
 function Wait({ until }: { until: number }) {
-  const { clock } = usePlatform();
-  const [now, setNow] = useState(clock.now);
-  useEffect(() => every(clock, SECOND, () => setNow(clock.now())), [clock]);
+  const now = useNow(SECOND);
   const left = Duration.fromMillis(Math.max(0, until - now)).toFormat('m:ss');
   return <Banner tone="warning" icon="time" text={`Too many wrong PINs. Try again in ${left}.`} />;
 }

@@ -1,8 +1,8 @@
-import { every, SECOND } from '@goodcheck/rules/clock';
-import { useCallback, useSyncExternalStore } from 'react';
+import { SECOND } from '@goodcheck/rules/clock';
 import { Platform } from 'react-native';
 import { Row } from '../../design-system';
 import { usePlatform } from '../../shell/context';
+import { useNow } from '../../shell/use-now';
 
 const byLevel = {
   full: { title: 'Fully locked', detail: 'Android keeps this device in Goodcheck.' },
@@ -22,10 +22,10 @@ export const lockOutlook = Platform.select({
 
 /** How firmly the system holds this kiosk in the app. */
 export function LockRow() {
-  const { taskLock, clock } = usePlatform();
+  const { taskLock } = usePlatform();
   // Android announces no change, and the user can unpin the screen at any time.
-  const poll = useCallback((check: () => void) => every(clock, SECOND, check), [clock]);
-  const level = useSyncExternalStore(poll, () => taskLock?.level());
+  useNow(SECOND);
+  const level = taskLock?.level();
   if (!level) return <Row icon="lock-open-outline" title="No system lock" detail={lockOutlook} />;
   return (
     <Row

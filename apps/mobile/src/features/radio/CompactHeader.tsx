@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { space, Text } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { NetworkBadge } from '../network/NetworkBadge';
+import { TallyLamp } from '../tally/TallyLamp';
 import { channelTitle, useRadioStatus } from './status';
 
 /** The hub's header and the status card in two lines, for a small screen. */
@@ -23,6 +24,7 @@ export function CompactHeader() {
           </Text>
         </View>
       </View>
+      <TallyLamp />
       <NetworkBadge />
     </View>
   );

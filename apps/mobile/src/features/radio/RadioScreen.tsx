@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Screen, space, useTheme } from '../../design-system';
 import { HubHeader } from '../../shell/HubHeader';
+import { TallyLamp } from '../tally/TallyLamp';
 import { ArmSwitch } from './ArmSwitch';
 import { CompactHeader } from './CompactHeader';
 import { Dial } from './dial/Dial';
@@ -35,6 +36,7 @@ export function RadioScreen() {
         <MonitorChips />
         <View style={styles.fill}>
           <Dial />
+          <TallyLamp style={[styles.top, styles.left]} />
           <PowerSwitch style={[styles.top, styles.right]} />
         </View>
         <View style={styles.switches}>

@@ -3,9 +3,9 @@ import type { Colour, IconName } from '../../design-system';
 
 export const statusLooks: Record<
   TallyStatus,
-  { word: string; icon: IconName; fill: Colour; ink: Colour }
+  { word: string; short: string; icon: IconName; fill: Colour; ink: Colour }
 > = {
-  recording: { word: 'Recording', icon: 'ellipse', fill: 'danger', ink: 'onAccent' },
-  unknown: { word: 'Unknown', icon: 'help-circle', fill: 'raised', ink: 'warning' },
-  standby: { word: 'Standby', icon: 'videocam', fill: 'raised', ink: 'quiet' },
+  recording: { word: 'Recording', short: 'REC', icon: 'ellipse', fill: 'danger', ink: 'onAccent' },
+  unknown: { word: 'Unknown', short: '?', icon: 'help', fill: 'raised', ink: 'warning' },
+  standby: { word: 'Standby', short: 'STBY', icon: 'videocam', fill: 'raised', ink: 'quiet' },
 };
