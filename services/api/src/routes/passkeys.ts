@@ -23,5 +23,7 @@ export function passkeyRoutes({ serve, ctx }: Router): void {
   serve(startPasskeyCreation, ({ caller }) => offerCreation(ctx, requirePerson(caller)));
   serve(addPasskey, ({ caller, body }) => registerPasskey(ctx, requirePerson(caller), body));
   serve(listPasskeys, async ({ caller }) => ({ items: await readPasskeys(ctx, caller.userId) }));
-  serve(removePasskey, ({ caller, params }) => forgetPasskey(ctx, caller.userId, params.id));
+  serve(removePasskey, ({ caller, params }) =>
+    forgetPasskey(ctx, requirePerson(caller), params.id),
+  );
 }
