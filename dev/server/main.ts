@@ -12,6 +12,7 @@ import { RESPONDER, seedDemoHub } from './demo-hub';
 import { clockPanel } from './page/clock-panel';
 import { devPage } from './page/dev-page';
 import { storePanel } from './page/store-panel';
+import { startResponder } from './responder';
 import { serveTestLogins } from './test-logins';
 
 function portFrom(setting: string, usual: number): Promise<number> {
@@ -54,6 +55,7 @@ runCommand(async () => {
   serveTestLogins(app, ctx);
   await app.register(devPage, { appUrl, mailbox, panels: [clockPanel(clock), storePanel(store)] });
   await app.listen({ host: 'localhost', port: apiPort });
+  await startResponder(ctx, serverUrl);
 
   console.log('3/3 Bundling the app. The first time takes a minute or two…');
   await startBundler(webPort, serverUrl);
