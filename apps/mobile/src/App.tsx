@@ -48,15 +48,26 @@ function Root({ opening }: { opening: Promise<Client> }) {
 
 /** The client opens here, outside React, so that the radio runs on when a phone drops its screens. */
 export function createApp(platform: Platform): ComponentType {
-  const opening = openClient(platform);
+  let opening = openClient(platform);
+  const Opened = () => <Root opening={opening} />;
+  const retry = () => {
+    opening = opening.catch(() => openClient(platform));
+  };
+  // A latched microphone must not stay open behind the crash screen.
+  const unlatch = () =>
+    void opening.then(
+      ({ state }) => state.getState().station?.radio.arm('hold'),
+      () => undefined,
+    );
+
   return function App() {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <PlatformContext value={platform}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={unlatch} onReset={retry}>
               <Suspense>
-                <Root opening={opening} />
+                <Opened />
               </Suspense>
             </ErrorBoundary>
           </PlatformContext>

@@ -51,5 +51,14 @@ export const devPage: FastifyPluginCallback<{
       .send(pageHtml('Mailbox', appUrl, cards));
   });
 
+  // After `npm start` on this port, its service worker would show the app in place of these pages.
+  app.get('/service-worker.js', (_, reply) =>
+    reply.type('text/javascript').send(`skipWaiting();
+      onactivate = async () => {
+        await registration.unregister();
+        for (const page of await clients.matchAll()) page.navigate(page.url);
+      };`),
+  );
+
   done();
 };

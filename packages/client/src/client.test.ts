@@ -81,6 +81,16 @@ test('a tab that learns late of its sign-out takes up the newer session', async 
   assert.ok(stored(ports).includes(token));
 });
 
+test('damaged storage opens signed out, with the usual preferences', async (t) => {
+  const { ports, close } = await open(t, { as: await addPerson(server, 'Key Grip') });
+  close();
+  await ports.secrets.setItem(SESSION_KEY, '{"token":');
+  await ports.storage.setItem('preferences', 'null');
+  const client = await openClient(ports);
+  assert.equal(stationOf(client), null);
+  assert.equal(client.preferences.getState().theme, 'dark');
+});
+
 test('the wait for a code survives a restart, for as long as the code does', async (t) => {
   const person = await addPerson(server, 'Key Grip');
   const clock = createJumpingClock();

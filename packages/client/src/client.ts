@@ -5,7 +5,7 @@ import { createApi, type Api } from './core/api';
 import { createNotices, type Notices } from './core/notices';
 import { preferences as preferencesSchema, type Preferences } from './core/preferences';
 import { erasePrivateStorage } from './core/storage';
-import { openSavedStore, type Store } from './core/store';
+import { openSavedStore, readSaved, type Store } from './core/store';
 import { openKiosk, type Kiosk } from './kiosk/kiosk';
 import type { ClientPorts } from './ports';
 import { openStation, type Station } from './station/station';
@@ -37,10 +37,8 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
   const notices = createNotices(ports.clock);
   const state = createStore<{ station: Station | null }>(() => ({ station: null }));
 
-  async function readStored() {
-    const stored = await ports.secrets.getItem(SESSION_KEY);
-    return session.safeParse(JSON.parse(stored ?? 'null')).data;
-  }
+  const readStored = async () =>
+    session.safeParse(await readSaved(ports.secrets, SESSION_KEY)).data;
 
   function stop() {
     const { station } = state.getState();

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
-  tight: { gap: space.sm, padding: 0 },
+  tight: { gap: space.sm + space.xs, paddingVertical: 0, paddingHorizontal: space.sm },
   column: { width: '100%', maxWidth: 360, gap: space.sm },
 });

@@ -5,8 +5,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Preferences } from '@goodcheck/client/core/preferences';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { createContext, use, useMemo, useState, type PropsWithChildren } from 'react';
+import { Dimensions, useColorScheme, View } from 'react-native';
 import { palettes, type Palette } from './tokens';
 
 const WIDE_FROM = 900;
@@ -42,7 +42,8 @@ export function ThemeProvider({
     ...Ionicons.font,
   });
   const system = useColorScheme();
-  const { width, height } = useWindowDimensions();
+  // Measured, since the window of a phone's browser shrinks whenever the keyboard opens.
+  const [{ width, height }, setSize] = useState<typeof COMPACT_BELOW>(Dimensions.get('window'));
   const dark = (theme === 'system' ? system : theme) !== 'light';
   const compact =
     layout === 'compact' || width < COMPACT_BELOW.width || height < COMPACT_BELOW.height;
@@ -55,7 +56,10 @@ export function ThemeProvider({
   return (
     <ThemeContext value={value}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <View style={{ flex: 1, backgroundColor: value.colours.page }}>
+      <View
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={{ flex: 1, backgroundColor: value.colours.page }}
+      >
         {(fontsLoaded || fontError) && children}
       </View>
     </ThemeContext>

@@ -1,8 +1,8 @@
 import { DELETED_USER, deleteMe } from '@goodcheck/contracts/accounts';
 import { getHub, listHubs, type HubSummary } from '@goodcheck/contracts/hubs';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Card, InlineError, Row, Section, TextField } from '../../design-system';
+import { navigationRef } from '../../navigation/routes';
 import { useClient, useStation } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useAction } from '../../shell/use-action';
@@ -10,13 +10,25 @@ import { useEndpoint, useMe } from '../../shell/use-endpoint';
 
 const WORD = 'DELETE';
 
+const screensChanged = () =>
+  new Promise<void>((resolve) => {
+    const stop = navigationRef.addListener('state', () => {
+      stop();
+      resolve();
+    });
+  });
+
 function HubsToHandOver({ hubs }: { hubs: HubSummary[] }) {
-  const navigation = useNavigation();
-  const { queries, liveHub } = useStation();
+  const { api, liveHub } = useStation();
   const manage = useAction(async (id: string) => {
-    await queries.client.fetchQuery(queries.of(getHub, { params: { id } }));
-    liveHub.open(id);
-    navigation.navigate('HubAdmin');
+    if (liveHub.state.getState().hubId !== id) {
+      liveHub.remember(await api.call(getHub, { params: { id } }));
+      // A change of hub closes every screen, so Hub Admin opens only after that.
+      const closed = screensChanged();
+      liveHub.open(id);
+      await closed;
+    }
+    navigationRef.navigate('HubAdmin');
   });
   return (
     <Section

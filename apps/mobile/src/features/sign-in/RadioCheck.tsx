@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Logo, radius, space, Text, useTheme } from '../../design-system';
 
-const WAVE_SIZES = [150, 230, 310, 390, 470];
+const WAVE_SIZES = [150, 230, 310, 390, 470, 550];
 
 /** The picture over the sign-in form: a walkie check, and its answer. */
 export function RadioCheck() {
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     minHeight: 200,
-    maxHeight: 400,
+    maxHeight: 460,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

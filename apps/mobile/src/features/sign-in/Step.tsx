@@ -21,7 +21,12 @@ export function Step({ picture, title, text, children }: PropsWithChildren<Props
           { gap: compact ? space.sm + space.xs : space.lg },
         ]}
       >
-        {!compact && (picture ?? <Logo size={64} />)}
+        {!compact &&
+          (picture ?? (
+            <View style={styles.logo}>
+              <Logo size={64} />
+            </View>
+          ))}
         <View style={styles.words}>
           <View style={styles.titleLine}>
             {compact && <Logo size={40} />}
@@ -43,7 +48,8 @@ export function StepButtons({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center', paddingTop: space.sm },
-  centred: { justifyContent: 'center' },
+  centred: { justifyContent: 'center', paddingTop: space.xl, paddingBottom: space.xl },
+  logo: { paddingTop: space.xl, paddingLeft: space.sm },
   words: { gap: space.sm, paddingHorizontal: space.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
@@ -5,6 +6,8 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 declare const RELEASE_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
 
+// The page that installed it may lose its network before it has loaded all of its parts.
+clientsClaim();
 precacheAndRoute(RELEASE_FILES);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), {
