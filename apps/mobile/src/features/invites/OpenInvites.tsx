@@ -1,28 +1,9 @@
 import { revokeInvite, type Invite } from '@goodcheck/contracts/invites';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Confirm, IconButton, Row, Section, space } from '../../design-system';
+import { Card, Row, Section, space } from '../../design-system';
 import { useStation } from '../../shell/context';
-import { useAction } from '../../shell/use-action';
+import { RemoveButton } from '../settings/RemoveButton';
 import { expiry, spacedCode, usage } from './invite-words';
-
-function ConfirmRevoke({ invite, onClose }: { invite: Invite; onClose: () => void }) {
-  const { liveHub } = useStation();
-  const revoke = useAction(() =>
-    liveHub
-      .change(revokeInvite, { params: { id: invite.hubId, inviteId: invite.id } })
-      .then(onClose),
-  );
-  return (
-    <Confirm
-      title={`Revoke ${spacedCode(invite)}?`}
-      text="Its code, link and QR stop working. Those who have joined stay."
-      confirmLabel="Revoke invite"
-      action={revoke}
-      onClose={onClose}
-    />
-  );
-}
 
 interface Props {
   invites: Invite[];
@@ -31,7 +12,7 @@ interface Props {
 }
 
 export function OpenInvites({ invites, shown, onShow }: Props) {
-  const [revoking, setRevoking] = useState<Invite>();
+  const { liveHub } = useStation();
   return (
     <Section
       title={`Open invites · ${invites.length}`}
@@ -49,16 +30,20 @@ export function OpenInvites({ invites, shown, onShow }: Props) {
                 onPress={() => onShow(invite.id)}
               />
             </View>
-            <IconButton
-              look="raised"
+            <RemoveButton
               icon="trash-outline"
-              label={`Revoke ${spacedCode(invite)}`}
-              onPress={() => setRevoking(invite)}
+              verb="Revoke"
+              what={spacedCode(invite)}
+              consequence="Its code, link and QR stop working. Those who have joined stay."
+              remove={async () => {
+                await liveHub.change(revokeInvite, {
+                  params: { id: invite.hubId, inviteId: invite.id },
+                });
+              }}
             />
           </View>
         ))}
       </Card>
-      {revoking && <ConfirmRevoke invite={revoking} onClose={() => setRevoking(undefined)} />}
     </Section>
   );
 }

@@ -22,18 +22,19 @@ export function Store({ billing, hubId = '', subscribed }: Props) {
   const report = (receipt: string) =>
     liveHub.change(reportReceipt, { params: { id: hubId }, body: { receipt } });
 
-  const subscribe = useAction(async (offerId: string) => {
+  async function subscribe(offerId: string) {
     const receipt = await billing.purchase(offerId);
     if (receipt) await report(receipt);
-  });
-  const restore = useAction(async () => {
+  }
+  async function restore() {
     const receipts = await billing.restore();
-    if (receipts.length === 0)
+    if (receipts.length === 0) {
       throw new Refusal('not_found', 'This store account has no purchase to restore.');
+    }
     await Promise.all(receipts.map(report));
     notices.show({ tone: 'good', text: 'Your plan is up to date with the store.' });
-  });
-  const manage = useAction(() => Linking.openURL(billing.manageUrl));
+  }
+  const { run, busy, error } = useAction((errand: () => Promise<unknown>) => errand());
 
   return (
     <Section
@@ -42,7 +43,11 @@ export function Store({ billing, hubId = '', subscribed }: Props) {
     >
       <Card rows>
         {subscribed ? (
-          <Row icon="card-outline" title="Manage subscription" onPress={() => manage.run()} />
+          <Row
+            icon="card-outline"
+            title="Manage subscription"
+            onPress={() => run(() => Linking.openURL(billing.manageUrl))}
+          />
         ) : (
           <Loaded query={offers} what="prices">
             {(all) =>
@@ -53,8 +58,8 @@ export function Store({ billing, hubId = '', subscribed }: Props) {
                   colour="action"
                   title={`Subscribe ${period}ly`}
                   detail={`${price} a ${period}`}
-                  disabled={subscribe.busy}
-                  onPress={() => subscribe.run(id)}
+                  disabled={busy}
+                  onPress={() => run(() => subscribe(id))}
                 />
               ))
             }
@@ -64,13 +69,12 @@ export function Store({ billing, hubId = '', subscribed }: Props) {
           <Row
             icon="refresh"
             title="Restore purchases"
-            disabled={restore.busy}
-            onPress={() => restore.run()}
+            disabled={busy}
+            onPress={() => run(restore)}
           />
         )}
       </Card>
-      <InlineError message={subscribed ? manage.error : subscribe.error} />
-      <InlineError message={restore.error} />
+      <InlineError message={error} />
     </Section>
   );
 }
