@@ -1,6 +1,14 @@
 import { EventEmitter } from 'node:events';
-import type { Handset, HandsetEvents, OverlayLook } from '@goodcheck/mobile/platform/handset/port';
+import type {
+  AudioOutput,
+  Handset,
+  HandsetEvents,
+  OverlayLook,
+} from '@goodcheck/mobile/platform/handset/port';
 import { createAlarm, systemClock, type Clock } from '@goodcheck/rules/clock';
+
+export const EARPIECE: AudioOutput = { id: 1, type: 1, name: 'Earpiece' };
+export const LOUDSPEAKER: AudioOutput = { id: 2, type: 2, name: 'Loudspeaker' };
 
 export type FakeHandset = ReturnType<typeof createFakeHandset>;
 
@@ -14,6 +22,10 @@ export function createFakeHandset(clock: Clock = systemClock) {
     broadcasts: [] as string[],
     overlayAllowed: true,
     overlay: null as OverlayLook | null,
+    phoneCall: false,
+    voiceMode: false,
+    outputs: [EARPIECE, LOUDSPEAKER],
+    outputId: null as number | null,
     awake: false,
     wifi: true,
     boundToWifi: false,
@@ -39,6 +51,9 @@ export function createFakeHandset(clock: Clock = systemClock) {
     canDrawOverlay: () => system.overlayAllowed,
     openOverlaySettings: () => void set({ overlayAllowed: true }),
     setOverlay: (look) => set({ overlay: system.overlayAllowed ? look : null }),
+    setVoiceMode: (on) => (system.voiceMode = on && !system.phoneCall),
+    audioOutputs: () => system.outputs,
+    setAudioOutput: (outputId) => void set({ outputId }),
     requestTick: (ms) => tick.set(ms, () => events.emit('onTick', {})),
     setAwake: (awake) => void set({ awake }),
     bindToWifi(on) {

@@ -1,26 +1,18 @@
-import type { ClientPorts } from '@goodcheck/client/ports';
-import type { SoundState } from '@goodcheck/client/voice/ports';
-import { createEngine } from '@goodcheck/client/voice/engine';
 import type { Clock } from '@goodcheck/rules/clock';
-import { createStore } from 'zustand';
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { AudioContext, AudioManager, AudioRecorder } from 'react-native-audio-api';
+import { handset } from '../handset/handset';
+import { createAndroidSession } from './phone/android-session';
+import { createIosSession } from './phone/ios-session';
+import { createNativeCodec, type OpusModule } from './phone/opus';
+import { createPhoneAudio, type PhoneAudio } from './phone/phone-audio';
 
-function noCodec(): never {
-  throw new Error('This build has no codec');
-}
-
-export function createAudio(clock: Clock): Pick<ClientPorts, 'transceiver' | 'sound'> {
-  const state = createStore<SoundState>(() => ({
-    microphone: 'missing',
-    speaker: 'off',
-    headset: false,
-  }));
-  return {
-    transceiver: createEngine({
-      clock,
-      openSocket: (url) => new WebSocket(url),
-      codec: { createEncoder: noCodec, createDecoder: noCodec },
-      onWake: () => undefined,
-    }).transceiver,
-    sound: { state, open: () => Promise.resolve(), close: () => undefined },
-  };
+export function createAudio(clock: Clock): PhoneAudio {
+  return createPhoneAudio({
+    clock,
+    openSocket: (url) => new WebSocket(url),
+    codec: createNativeCodec(TurboModuleRegistry.getEnforcing<OpusModule & TurboModule>('Opus')),
+    library: { AudioContext, AudioManager, AudioRecorder },
+    session: handset ? createAndroidSession(handset) : createIosSession(AudioManager),
+  });
 }

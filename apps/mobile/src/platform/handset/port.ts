@@ -21,6 +21,17 @@ export interface HandsetEvents {
   onTick: object;
   /** Whether the phone is on Wi-Fi, with or without internet. The first report comes on listening. */
   onWifi: { connected: boolean };
+  /** One of `AudioManager`'s `AUDIOFOCUS_` values, while `setVoiceMode` is on. */
+  onAudioFocus: { change: number };
+  /** An output came or went. */
+  onAudioOutputs: object;
+}
+
+export interface AudioOutput {
+  id: number;
+  /** One of `AudioDeviceInfo`'s `TYPE_` values. */
+  type: number;
+  name: string;
 }
 
 export interface OverlayLook {
@@ -47,6 +58,12 @@ export interface Handset {
   openOverlaySettings: () => void;
   /** Shows or restyles the floating button; null removes it. Without the permission, does nothing. */
   setOverlay: (look: OverlayLook | null) => Promise<void>;
+
+  /** Takes communication mode and audio focus. False during a phone call; `onAudioFocus` follows it. */
+  setVoiceMode: (on: boolean) => boolean;
+  audioOutputs: () => AudioOutput[];
+  /** Null leaves the choice to the system. */
+  setAudioOutput: (id: number | null) => void;
 
   /** One `onTick` after `ms`, in place of any that is pending. It comes with the screen off too. */
   requestTick: (ms: number) => void;
