@@ -1,5 +1,5 @@
 import { SAMPLES_PER_MS } from '@goodcheck/client/voice/codec';
-import type { AudioLibrary } from '@goodcheck/mobile/platform/audio/phone/phone-audio';
+import type { AudioLibrary, BufferEnd } from '@goodcheck/mobile/platform/audio/phone/library';
 import { AUDIBLE, levelsOf, sines } from '../support/pitch';
 
 export const BLOCK_MS = 10;
@@ -26,7 +26,7 @@ export function createFakeAudioApi(routedTo: () => number | null) {
     private queue: { bufferId: string; pcm: Float32Array }[] = [];
     private buffers = 0;
     private source = {
-      onBufferEnded: null as ((event: { bufferId: string }) => void) | null,
+      onBufferEnded: null as ((event: BufferEnd) => void) | null,
       connect: () => undefined,
       start: () => undefined,
       clearBuffers: () => (this.queue = []),
@@ -36,6 +36,7 @@ export function createFakeAudioApi(routedTo: () => number | null) {
         return bufferId;
       },
     };
+    destination = {};
     createBufferQueueSource = () => this.source;
     resume = () => Promise.resolve(speakers.add(this));
     close = () => Promise.resolve(speakers.delete(this));
@@ -51,7 +52,7 @@ export function createFakeAudioApi(routedTo: () => number | null) {
       const tape = tapes.get(routedTo()) ?? [];
       tape.push(...next.pcm);
       tapes.set(routedTo(), tape);
-      this.source.onBufferEnded?.(next);
+      this.source.onBufferEnded?.({ ...next, isLastBufferInQueue: this.queue.length === 0 });
     }
   }
 
@@ -79,7 +80,7 @@ export function createFakeAudioApi(routedTo: () => number | null) {
   };
 
   return {
-    library: { AudioContext, AudioRecorder, AudioManager } as unknown as AudioLibrary,
+    library: { AudioContext, AudioRecorder, AudioManager } satisfies AudioLibrary,
     system,
     isPlaying: () => speakers.size > 0,
     isRecording: () => recorders.size > 0,

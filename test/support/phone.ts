@@ -49,9 +49,7 @@ export async function openPhone(
   const foreground = createSignal<boolean>();
   const appState: ServiceLibraries['appState'] = {
     currentState: 'active',
-    addEventListener: (_type, listener) => ({
-      remove: foreground.listen(() => listener(appState.currentState)),
-    }),
+    addEventListener: (_type, listener) => foreground.listen(listener),
   };
   const audio = createFakeAudioApi(() => system.outputId);
   audio.system.answer = microphone;

@@ -1,5 +1,6 @@
 import type { Clock } from '@goodcheck/rules/clock';
 import type { Bluetooth } from './bluetooth/port';
+import type { BackgroundService } from './background/duty';
 import type { Listen } from './core/signal';
 import type { DeviceStorage, KeyValueStore } from './core/storage';
 import type { Keys, Overlay } from './keys/port';
@@ -27,6 +28,8 @@ export interface ClientPorts {
   vibrate: (pattern: number[]) => void;
   transceiver: Transceiver;
   sound: SoundDevices;
+  /** Only Android needs one. */
+  backgroundService?: BackgroundService;
   keys: Keys;
   /** Absent in Safari and Firefox. */
   bluetooth?: Bluetooth;

@@ -6,8 +6,14 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createAudio } from './audio/audio';
+import type { AudioRoutes } from './audio/port';
+import { createBackgroundService } from './background/background';
 import { bluetooth } from './bluetooth/bluetooth';
+import { createTickClock } from './clock/tick-clock';
 import { device } from './device/device';
+import type { Handset } from './handset/port';
+import { notificationPermission } from './notifications/permission';
+import type { NotificationPermission } from './notifications/port';
 import { handset } from './handset/handset';
 import { createKeys } from './keys/keys';
 import { createTaskLock } from './kiosk/task-lock';
@@ -24,6 +30,10 @@ export interface Platform extends ClientPorts {
   pickPhoto: PickPhoto;
   /** Absent where the system has none. */
   passkeys?: Passkeys;
+  audioRoutes?: AudioRoutes;
+  notificationPermission?: NotificationPermission;
+  /** Only Android stops an app to save battery. */
+  battery: Pick<Handset, 'isBatteryExempt' | 'requestBatteryExemption'> | null;
   /** Only the built web app fetches its own releases. */
   releases?: Releases;
   /** A further way to sign in, shown under the email form. */
@@ -34,7 +44,7 @@ export interface Platform extends ClientPorts {
 
 /** The real adapters. Where phones and browsers differ, `x.web.ts` stands beside `x.ts`. */
 export function createPlatform(): Platform {
-  const clock = systemClock;
+  const clock = handset ? createTickClock(handset) : systemClock;
   return {
     ...device,
     ...createAudio(clock),
@@ -48,6 +58,9 @@ export function createPlatform(): Platform {
     photoFiles,
     pickPhoto,
     passkeys: createPasskeys(),
+    backgroundService: createBackgroundService(),
+    notificationPermission,
+    battery: handset,
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),

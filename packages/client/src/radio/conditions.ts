@@ -31,9 +31,9 @@ export function watchConditions(base: Base, link: Link, tuner: Tuner): StoreApi<
       conditions.setState({ on, headsetLost: false });
       power();
     }),
-    sound.state.subscribe((devices, before) => {
-      const { on, headsetLost } = conditions.getState();
-      const justLost = on && before.headset && !devices.headset;
+    sound.state.subscribe((devices) => {
+      const { on, headset, headsetLost } = conditions.getState();
+      const justLost = on && headset && !devices.headset;
       conditions.setState({
         ...devices,
         headsetLost: justLost || (headsetLost && !devices.headset),

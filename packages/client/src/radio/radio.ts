@@ -28,7 +28,7 @@ export interface Radio extends Receiver, Omit<Tuner, 'state'> {
   arm: (kind: Transmission['kind']) => void;
   /** In a call there is no talking, and all but All Call plays at monitor volume. */
   setInCall: (inCall: boolean) => void;
-  /** Lets the sound out of the loudspeaker after a headset was lost. */
+  /** Lets the sound out of the loudspeaker after a headset was lost, or before one is left. */
   allowLoudspeaker: () => void;
 }
 
@@ -98,6 +98,6 @@ export async function openRadio(base: Base, link: Link, liveHub: LiveHub): Promi
       if (!state.getState().transmission) tuner.tune(channelId);
     },
     setInCall: (inCall) => conditions.setState({ inCall }),
-    allowLoudspeaker: () => conditions.setState({ headsetLost: false }),
+    allowLoudspeaker: () => conditions.setState({ headset: false, headsetLost: false }),
   };
 }

@@ -1,4 +1,5 @@
 import { getMe } from '@goodcheck/contracts/accounts';
+import { keepOnDuty } from '../background/duty';
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
 import { dismissedPrompts } from '../hubs/plan-prompt';
@@ -25,6 +26,7 @@ export async function openParts(base: Base) {
   const tally = createTally(base, link, liveHub);
   const linkedCamera = await openLinkedCamera(base, link, liveHub);
   const messages = await openMessages(base, link, liveHub);
+  keepOnDuty(base, liveHub, radio);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));

@@ -82,4 +82,6 @@ export interface SoundDevices {
   /** Opens whichever is not open, asking for permission if need be. The outcome is in `state`. */
   open: () => Promise<void>;
   close: () => void;
+  /** Frees the microphone for a call, or takes it back. Absent where both can use it at once. */
+  lend?: (lent: boolean) => Promise<void>;
 }

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Screen, space, useTheme } from '../../design-system';
+import { usePlatform } from '../../shell/context';
 import { HubHeader } from '../../shell/HubHeader';
+import { RoutePicker } from '../phone/RoutePicker';
 import { TallyLamp } from '../tally/TallyLamp';
 import { ArmSwitch } from './ArmSwitch';
 import { CompactHeader } from './CompactHeader';
@@ -14,6 +16,7 @@ import { StatusCard } from './StatusCard';
 /** It never scrolls: the dial takes whatever room is left, and a compact one has keys at its corners. */
 export function RadioScreen() {
   const { compact } = useTheme();
+  const { audioRoutes } = usePlatform();
   return compact ? (
     <Screen inTab scroll={false} header={<CompactHeader />}>
       <View style={[styles.fill, styles.tight]}>
@@ -41,6 +44,7 @@ export function RadioScreen() {
         </View>
         <View style={styles.switches}>
           <ArmSwitch kind="latch" style={styles.fill} />
+          {audioRoutes && <RoutePicker audioRoutes={audioRoutes} />}
           <ArmSwitch kind="allCall" style={styles.fill} />
         </View>
       </View>

@@ -7,6 +7,8 @@ import { useMe } from '../../shell/use-endpoint';
 import { TalkKeyRows } from '../headset/TalkKeyRows';
 import { KioskSection } from '../kiosk/KioskSection';
 import { TallyRow } from '../tally/TallyRow';
+import { BackgroundRow } from '../phone/BackgroundRow';
+import { NotificationsRow } from '../phone/NotificationsRow';
 import { AccountSection } from './AccountSection';
 import { HubSection } from './HubSection';
 import { ProfileCard } from './ProfileCard';
@@ -21,7 +23,7 @@ const themes = [
 /** A table of contents: each feature keeps its own rows, and is listed here. */
 export function SettingsScreen() {
   const { preferences } = useClient();
-  const { releases } = usePlatform();
+  const { notificationPermission, releases } = usePlatform();
   const { theme, layout, sounds } = useStore(preferences);
   const hub = use(HubContext);
   const { shared } = useMe();
@@ -58,6 +60,8 @@ export function SettingsScreen() {
             on={sounds}
             onChange={(sounds) => preferences.setState({ sounds })}
           />
+          {hub && <BackgroundRow />}
+          {notificationPermission && <NotificationsRow permission={notificationPermission} />}
         </Card>
       </Section>
 

@@ -1,11 +1,13 @@
 import type { BackgroundService, Duty } from '@goodcheck/client/background/duty';
-import type { AppStateStatic } from 'react-native';
 import type * as NotifyKit from 'react-native-notify-kit';
 import type { Handset } from '../handset/port';
 
 export interface ServiceLibraries {
   handset: Handset;
-  appState: Pick<AppStateStatic, 'currentState' | 'addEventListener'>;
+  appState: {
+    currentState: string;
+    addEventListener(type: 'change', listener: () => void): unknown;
+  };
   notifyKit: Pick<
     typeof NotifyKit,
     'default' | 'AndroidForegroundServiceType' | 'AndroidImportance'

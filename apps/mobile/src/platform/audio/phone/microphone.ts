@@ -1,16 +1,8 @@
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '@goodcheck/client/voice/codec';
 import type { SoundState } from '@goodcheck/client/voice/ports';
-import type * as AudioApi from 'react-native-audio-api';
+import type { AudioLibrary, Recorder } from './library';
 
 const format = { sampleRate: SAMPLE_RATE, channelCount: 1, bufferLength: 10 * SAMPLES_PER_MS };
-
-export interface MicrophoneLibrary {
-  AudioRecorder: typeof AudioApi.AudioRecorder;
-  AudioManager: Pick<
-    typeof AudioApi.AudioManager,
-    'checkRecordingPermissions' | 'requestRecordingPermissions'
-  >;
-}
 
 interface Listeners {
   onSound: (pcm: Float32Array) => void;
@@ -18,10 +10,10 @@ interface Listeners {
 }
 
 export function createMicrophone(
-  { AudioRecorder, AudioManager }: MicrophoneLibrary,
+  { AudioRecorder, AudioManager }: AudioLibrary,
   { onSound, onState }: Listeners,
 ) {
-  let recorder: AudioApi.AudioRecorder | undefined;
+  let recorder: Recorder | undefined;
   // Android's question itself takes the app out of the front and back, which must not ask again.
   let asked = false;
 

@@ -1,18 +1,16 @@
 import { createEngine, type EngineOptions } from '@goodcheck/client/voice/engine';
 import type { SoundDevices, SoundState, Transceiver } from '@goodcheck/client/voice/ports';
 import { createAlarm, SECOND } from '@goodcheck/rules/clock';
-import type { AudioContext } from 'react-native-audio-api';
 import { createStore } from 'zustand/vanilla';
 import type { AudioRoutes, RouteState } from '../port';
-import { createMicrophone, type MicrophoneLibrary } from './microphone';
+import type { AudioLibrary } from './library';
+import { createMicrophone } from './microphone';
 import { followRoutes, isHeadset, NO_ROUTES } from './routing';
 import type { AudioSession } from './session';
 import { openSpeaker, type Speaker } from './speaker';
 
 const OFF: SoundState = { microphone: 'off', speaker: 'off', headset: false };
 const RETRY_MS = SECOND;
-
-export type AudioLibrary = MicrophoneLibrary & { AudioContext: typeof AudioContext };
 
 interface Options extends Omit<EngineOptions, 'onWake'> {
   library: AudioLibrary;
@@ -95,7 +93,7 @@ export function createPhoneAudio({ library, session, ...options }: Options): Pho
       await closeDevices({ speaker: on ? 'interrupted' : 'off' });
       return;
     }
-    speaker ??= await openSpeaker(library.AudioContext, engine.render);
+    speaker ??= await openSpeaker(library, engine.render);
     state.setState({ speaker: 'running' });
     await (lent ? microphone.close() : microphone.open());
   }

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '@goodcheck/client/voice/codec';
 import type { Engine } from '@goodcheck/client/voice/engine';
-import type { AudioContext } from 'react-native-audio-api';
+import type { AudioLibrary } from './library';
 
 const BLOCK_SAMPLES = 10 * SAMPLES_PER_MS;
 /** The engine shares its thread with the screens, so this many blocks ride out a busy moment. */
@@ -11,15 +11,15 @@ export interface Speaker {
   wake: () => void;
   /** Drops what is queued, so that sound meant for a headset does not come out elsewhere. */
   flush: () => void;
-  close: () => Promise<void>;
+  close: () => Promise<unknown>;
 }
 
 /** Each block that ends asks for the next, so the hardware sets the pace and no timer is needed. */
 export async function openSpeaker(
-  Context: typeof AudioContext,
+  { AudioContext }: AudioLibrary,
   render: Engine['render'],
 ): Promise<Speaker> {
-  const context = new Context({ sampleRate: SAMPLE_RATE });
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const source = context.createBufferQueueSource();
   // The queue copies what it is given, so one buffer serves.
   const buffer = context.createBuffer(1, BLOCK_SAMPLES, SAMPLE_RATE);
