@@ -52,9 +52,10 @@ export function tallyFeature(ctx: Context): Feature {
 
   return {
     events: {
-      'tally.report'(connection, { type, ...report }) {
+      async 'tally.report'(connection, { type, ...report }) {
         const { room, caller } = connection;
         if (!room) throw new Refusal('not_found', 'This device is not on a hub.');
+        await room.settled();
         if (cameras.get(connection)?.report.cameraId !== report.cameraId) unlink(connection);
         const camera = { room, reporterId: caller.userId, report, told: new Set<string>() };
         cameras.set(connection, camera);

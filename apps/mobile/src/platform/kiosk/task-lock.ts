@@ -5,7 +5,8 @@ const levels = { none: 'off', pinned: 'pinned', locked: 'full' } as const;
 
 export const createTaskLock = (handset: Handset): TaskLock => ({
   engage() {
-    if (handset.lockTaskMode() === 'none') void handset.setLockTask(true);
+    // Android refuses while the app is not in front, and is asked again when it is.
+    if (handset.lockTaskMode() === 'none') handset.setLockTask(true).catch(() => undefined);
   },
   release: () => void handset.setLockTask(false),
   level: () => levels[handset.lockTaskMode()],
