@@ -15,7 +15,8 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
       {...rest}
       style={[
         typeScale[variant],
-        { color: colours[colour] },
+        // Without a minimum width, a browser lets one long word push its row off the screen.
+        { color: colours[colour], minWidth: 0 },
         centred && { textAlign: 'center' },
         style,
       ]}

@@ -22,7 +22,11 @@ export function ChannelAccess({
   return (
     <Section
       title="Access"
-      note={restricted ? 'Admins always have access. Shared devices never do.' : undefined}
+      note={
+        restricted
+          ? 'Admins can always open a restricted channel. Shared devices never can.'
+          : undefined
+      }
     >
       <Card rows>
         <SwitchRow

@@ -43,7 +43,7 @@ export function ChannelEditorScreen({ navigation, route }: RouteProps<'ChannelEd
 
   const { form, submit } = useCheckedForm(named, { name: saved?.name ?? '' }, async ({ name }) => {
     await (id
-      ? change(updateChannel, { params: { id }, body: { ...edits, name } })
+      ? change(updateChannel, { params: { id }, body: edits })
       : change(createChannel, { params: { id: hubId }, body: { ...edits, name, clientId } }));
     navigation.goBack();
   });
@@ -72,7 +72,7 @@ export function ChannelEditorScreen({ navigation, route }: RouteProps<'ChannelEd
     restricted = false,
     memberIds = [],
   } = { ...saved, ...edits };
-  const touched = form.formState.isDirty || Object.keys(edits).length > 0;
+  const touched = Object.keys(edits).length > 0;
 
   return (
     <Page
@@ -92,6 +92,7 @@ export function ChannelEditorScreen({ navigation, route }: RouteProps<'ChannelEd
         label="Channel name"
         autoCapitalize="words"
         returnKeyType="done"
+        onChangeText={(name) => edit({ name })}
       />
       <Section title="Colour">
         <ColourPicker value={colour} onChange={(next) => edit({ colour: next })} />

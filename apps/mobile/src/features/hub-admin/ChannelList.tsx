@@ -5,10 +5,10 @@ import { Card, Row, Section } from '../../design-system';
 import { useHub } from '../../shell/context';
 import { ChannelNumber } from '../hubs/ChannelNumber';
 import { counted } from '../hubs/words';
-import { CutChannelsCard } from './CutChannelsCard';
 
 function describe({ readOnly, restricted, memberIds }: Channel) {
-  const access = restricted ? `Restricted · ${counted(memberIds.length, 'member')}` : 'Everyone';
+  const listed = memberIds.length > 0 ? counted(memberIds.length, 'member') : 'admins only';
+  const access = restricted ? `Restricted · ${listed}` : 'Everyone';
   return readOnly ? `Read-only · ${access}` : access;
 }
 
@@ -41,7 +41,6 @@ export function ChannelList() {
           <Row icon="add" colour="action" title="Add channel" onPress={add} />
         )}
       </Card>
-      <CutChannelsCard />
     </Section>
   );
 }

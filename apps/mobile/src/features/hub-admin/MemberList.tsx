@@ -1,6 +1,5 @@
 import { findMember } from '@goodcheck/rules/access';
 import { planLimits } from '@goodcheck/rules/plans';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, Row, Section } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
@@ -11,7 +10,6 @@ import { MemberSheet } from './MemberSheet';
 export function MemberList() {
   const hub = useHub();
   const { userId } = useStation();
-  const inFront = useIsFocused();
   const [chosenId, setChosenId] = useState('');
   const chosen = findMember(hub, chosenId);
   return (
@@ -33,7 +31,7 @@ export function MemberList() {
           );
         })}
       </Card>
-      {chosen && inFront && <MemberSheet member={chosen} onClose={() => setChosenId('')} />}
+      {chosen && <MemberSheet member={chosen} onClose={() => setChosenId('')} />}
     </Section>
   );
 }

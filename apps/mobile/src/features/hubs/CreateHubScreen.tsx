@@ -21,7 +21,7 @@ export function CreateHubScreen() {
   return (
     <Page
       title="Create a hub"
-      subtitle="One for each production, event or site"
+      subtitle="For a production, event or site"
       footer={
         <>
           <InlineError message={submit.error} />

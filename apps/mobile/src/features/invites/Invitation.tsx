@@ -46,7 +46,7 @@ export function Invitation({ code, hub, onDecline }: Props) {
       <EmptyState
         icon={templateIcon(hub.templateId)}
         title={hub.name}
-        text={`${counted(hub.memberCount, 'member')}. ${standing}`}
+        text={`${counted(hub.memberCount, 'member')}\n${standing}`}
       />
     </Page>
   );

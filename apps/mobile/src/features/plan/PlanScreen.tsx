@@ -10,7 +10,7 @@ import { Loaded } from '../../shell/Loaded';
 import { Page } from '../../shell/Page';
 import { useAction } from '../../shell/use-action';
 import { useEndpoint } from '../../shell/use-endpoint';
-import { CutChannelsCard } from '../hub-admin/CutChannelsCard';
+import { CutChannelsCard } from './CutChannelsCard';
 import { PlanStatus } from './PlanStatus';
 import { PlanTable } from './PlanTable';
 import { Store } from './Store';
@@ -70,7 +70,7 @@ export function PlanScreen({ route }: RouteProps<'Plan'>) {
   return (
     <Page
       title="Plan"
-      subtitle="One plan covers every hub you own"
+      subtitle="It covers every hub you own"
       footer={hubId && own.plan === 'free' && !own.trialUsed && <TrialButton hubId={hubId} />}
     >
       {reason ? <Banner tone="action" text={reason} /> : null}

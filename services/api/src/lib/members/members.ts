@@ -73,8 +73,9 @@ export function handOverHub(
     const heir = requireNonOwner(roster, userId);
     const { ownedHubs } = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());
     if ((await ownedHubIds(tx, userId)).length >= ownedHubs) {
+      // Not `plan_limit`, which would offer the caller an upgrade that cannot help.
       throw new Refusal(
-        'plan_limit',
+        'forbidden',
         `${heir.displayName} already owns a hub, and needs Pro to own another.`,
       );
     }
