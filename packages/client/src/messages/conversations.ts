@@ -47,13 +47,11 @@ export function conversationOf(
   };
 }
 
-/** Every channel in dial order, then the direct threads that have begun, the latest first. */
-export function conversationsOf(hub: Hub, all: History, begun: string[]): Conversation[] {
-  const channelIds = hub.channels.map(({ id }) => id);
-  const lastSeq = (threadId: string) =>
-    all.threads[threadId]?.messages.at(-1)?.seq ?? Number.MAX_SAFE_INTEGER;
-  const others = [...Object.keys(all.threads), ...begun].sort((a, b) => lastSeq(b) - lastSeq(a));
-  return [...new Set([...channelIds, ...others])].flatMap(
+/** The latest first, after any that are `inHand`. Channels with no messages follow in dial order. */
+export function conversationsOf(hub: Hub, all: History, inHand: string[] = []): Conversation[] {
+  const lastSeq = (threadId: string) => all.threads[threadId]?.messages.at(-1)?.seq ?? 0;
+  const latest = Object.keys(all.threads).sort((a, b) => lastSeq(b) - lastSeq(a));
+  return [...new Set([...inHand, ...latest, ...hub.channels.map(({ id }) => id)])].flatMap(
     (threadId) => conversationOf(hub, all, threadId) ?? [],
   );
 }

@@ -25,15 +25,15 @@ const dayOf = (at: number) => new Date(at).setHours(0, 0, 0, 0);
 
 interface Reader {
   userId: string;
-  /** Messages from others after this `seq` were unread when the thread was opened. */
-  unreadAfter?: number;
+  /** Messages from others from this `seq` on were unread when the thread was opened. */
+  unreadFrom?: number;
 }
 
 /** The server's messages in its order, then those that it does not have yet. */
 export function rowsOf(
   messages: Message[],
   waiting: Unsent[],
-  { userId, unreadAfter = Infinity }: Reader,
+  { userId, unreadFrom = Infinity }: Reader,
 ): Row[] {
   const stored = new Set(waiting.length > 0 ? messages.map(keyOf) : []);
   const contents: Content[] = [
@@ -46,7 +46,7 @@ export function rowsOf(
       .filter((content) => !stored.has(keyOf(content))),
   ];
   const firstUnread = messages.findIndex(
-    ({ seq, senderId }) => seq > unreadAfter && senderId !== userId,
+    ({ seq, senderId }) => seq >= unreadFrom && senderId !== userId,
   );
   let latestDay = -Infinity;
   return contents.map((content, index) => {

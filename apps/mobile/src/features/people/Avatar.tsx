@@ -1,5 +1,6 @@
 import type { Member } from '@goodcheck/contracts/members';
 import { Disc, Text, type Accent } from '../../design-system';
+import { StoredPhoto } from '../photos/StoredPhoto';
 
 function initials(name: string): string {
   const words = name.split(' ');
@@ -27,6 +28,7 @@ export function Avatar({ person, size = 44, accent }: Props) {
       >
         {initials(person.displayName)}
       </Text>
+      {person.avatarKey && <StoredPhoto imageKey={person.avatarKey} />}
     </Disc>
   );
 }

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+import { Banner, Loading } from '../../design-system';
+import { useStation } from '../../shell/context';
+
+/** Says so whenever the messages on screen may not be all there are. */
+export function InboxStatus() {
+  const { messages, link } = useStation();
+  const { mode } = useStore(link.state);
+  const { error } = useStore(messages.inbox.state);
+  const listed = useStore(messages.history, (all) => all.listed);
+  if (!listed && !error) return <Loading label="Loading messages…" />;
+  if (mode !== 'cloud') {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        text="No server. What you send is kept until it is back."
+      />
+    );
+  }
+  if (!error) return null;
+  return (
+    <Banner
+      tone="warning"
+      text={error}
+      action={{ label: 'Retry', onPress: messages.inbox.catchUp }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Row } from '@goodcheck/client/messages/rows';
+import { StyleSheet, View } from 'react-native';
+import { Icon, space, Text, type Colour } from '../../../design-system';
+import { useHub } from '../../../shell/context';
+import { useNames } from '../use-names';
+import { clockTime } from '../words';
+
+const senderColours: Colour[] = [
+  'blue',
+  'yellow',
+  'green',
+  'violet',
+  'teal',
+  'pink',
+  'lime',
+  'sand',
+];
+
+const unsentLooks = {
+  queued: { icon: 'time-outline', colour: 'quiet', label: 'Queued' },
+  failed: { icon: 'alert-circle', colour: 'danger', label: 'Failed' },
+} as const;
+
+/** Who sent a run of messages and when, or how far the user's own has got. */
+export function Byline({ row, own }: { row: Row; own: boolean }) {
+  const { members } = useHub();
+  const { senderOf } = useNames();
+  if (row.status !== 'sent') {
+    const { icon, colour, label } = unsentLooks[row.status];
+    return (
+      <View style={styles.line}>
+        <Icon name={icon} colour={colour} size={16} />
+        <Text variant="label" colour={colour}>
+          {label}
+        </Text>
+      </View>
+    );
+  }
+  const seat = members.findIndex(({ userId }) => userId === row.senderId);
+  return (
+    <View style={styles.line}>
+      {!own && (
+        <Text
+          variant="label"
+          colour={senderColours[seat % senderColours.length] ?? 'quiet'}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {senderOf(row.message)}
+        </Text>
+      )}
+      <Text variant="label" colour="quiet" style={styles.time}>
+        {clockTime(row.at) + (own ? ' · Sent' : '')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+});

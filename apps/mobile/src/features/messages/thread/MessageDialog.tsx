@@ -1,0 +1,101 @@
+import { tally, type Row as ThreadRow } from '@goodcheck/client/messages/rows';
+import type { Message } from '@goodcheck/contracts/messages';
+import { setStringAsync } from 'expo-clipboard';
+import { Card, Disc, Row, Section, Sheet, Text } from '../../../design-system';
+import { useClient, useStation } from '../../../shell/context';
+import { PhotoViewer } from '../../photos/PhotoViewer';
+import { useNames } from '../use-names';
+import { clockTime } from '../words';
+import { EmojiPicker } from './EmojiPicker';
+
+/** Which row's menu or photo is open. */
+export interface Opened {
+  key: string;
+  part: 'menu' | 'photo';
+}
+
+function WhoReacted({ message }: { message: Message }) {
+  const { nameOf } = useNames();
+  if (message.reactions.length === 0) return null;
+  return (
+    <Section title="Reactions">
+      <Card rows>
+        {tally(message).map(({ emoji, userIds }) => (
+          <Row
+            key={emoji}
+            leading={
+              <Disc>
+                <Text variant="heading" allowFontScaling={false}>
+                  {emoji}
+                </Text>
+              </Disc>
+            }
+            title={userIds.map((userId) => nameOf(userId)).join(', ')}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+interface Props extends Pick<Opened, 'part'> {
+  row: ThreadRow;
+  /** Nobody can post or react in the thread. */
+  closed: boolean;
+  onClose: () => void;
+}
+
+export function MessageDialog({ row, part, closed, onClose }: Props) {
+  const { notices } = useClient();
+  const { messages, userId } = useStation();
+  const { senderOf } = useNames();
+  const { text, clientId, at } = row;
+  const message = row.status === 'sent' ? row.message : undefined;
+  const title = message ? `${senderOf(message)}, ${clockTime(at)}` : 'Not sent yet';
+
+  async function copy(words: string) {
+    onClose();
+    if (await setStringAsync(words)) notices.show({ tone: 'good', text: 'Copied.' });
+  }
+
+  if (part === 'photo' && message?.imageKey) {
+    return <PhotoViewer imageKey={message.imageKey} label={`Photo: ${title}`} onClose={onClose} />;
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {message && !closed && (
+        <EmojiPicker
+          chosen={message.reactions
+            .filter((each) => each.userId === userId)
+            .map(({ emoji }) => emoji)}
+          onToggle={(emoji) => {
+            onClose();
+            void messages.toggleReaction(message, emoji);
+          }}
+        />
+      )}
+      {(Boolean(text) || !message) && (
+        <Card rows>
+          {text ? (
+            <Row
+              icon="copy-outline"
+              title="Copy text"
+              trailing={false}
+              onPress={() => void copy(text)}
+            />
+          ) : null}
+          {!message && (
+            <Row
+              icon="trash-outline"
+              colour="danger"
+              title="Don’t send"
+              trailing={false}
+              onPress={() => messages.outbox.remove(clientId)}
+            />
+          )}
+        </Card>
+      )}
+      {message && <WhoReacted message={message} />}
+    </Sheet>
+  );
+}

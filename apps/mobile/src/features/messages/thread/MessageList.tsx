@@ -1,0 +1,116 @@
+import type { Conversation } from '@goodcheck/client/messages/conversations';
+import type { Row } from '@goodcheck/client/messages/rows';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { EmptyState, IconButton, Loading, space, useTheme } from '../../../design-system';
+import { MessageDialog, type Opened } from './MessageDialog';
+import { MessageRow } from './MessageRow';
+import { ThreadEnd } from './ThreadEnd';
+import { useThread } from './use-thread';
+
+/** Within this share of the screen from the bottom, the list follows new messages. */
+const FOLLOWING = 0.25;
+
+const isAway = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + FOLLOWING);
+
+export interface MessageListHandle {
+  showNewest: () => void;
+}
+
+interface Props {
+  conversation: Conversation;
+  /** The message to open at, and to point out. */
+  seq?: number;
+  ref: Ref<MessageListHandle>;
+}
+
+export function MessageList({ conversation, seq, ref }: Props) {
+  const { colours } = useTheme();
+  const { threadId, title, channel, closed } = conversation;
+  const { rows, error, hasOlder, hasNewer, loadOlder, loadNewer, ...thread } = useThread(
+    threadId,
+    seq,
+  );
+  const list = useRef<FlashListRef<Row>>(null);
+  const [away, setAway] = useState(false);
+  const [opened, setOpened] = useState<Opened>();
+
+  function showNewest() {
+    setAway(false);
+    if (hasNewer) thread.reopenAtNewest();
+    else list.current?.scrollToEnd({ animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showNewest }));
+
+  if (thread.opening) return <Loading label="Loading messages…" />;
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="No messages yet"
+        text={
+          channel
+            ? 'For what is better read than said: an address, a photo, a list.'
+            : `Only you and ${title} can read this thread.`
+        }
+      />
+    );
+  }
+
+  const isSought = (row: Row) => row.status === 'sent' && row.message.seq === seq;
+  const first = rows.findIndex((row) => (seq ? isSought(row) : row.startsUnread));
+  const openedRow = rows.find(({ key }) => key === opened?.key);
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        key={thread.at}
+        ref={list}
+        role="group"
+        aria-label={`Messages in ${title}`}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ imageSize }) => (imageSize ? 'photo' : 'text')}
+        renderItem={({ item }) => (
+          <MessageRow row={item} sought={isSought(item)} onOpen={setOpened} />
+        )}
+        initialScrollIndex={thread.at && first >= 0 ? Math.max(0, first - 1) : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOWING,
+          animateAutoScrollToBottom: false,
+        }}
+        ListHeaderComponent={<ThreadEnd more={hasOlder} error={error} onLoad={loadOlder} />}
+        ListFooterComponent={hasNewer ? <ThreadEnd more error={error} onLoad={loadNewer} /> : null}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        onEndReached={loadNewer}
+        onScroll={({ nativeEvent }) => setAway(isAway(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+      />
+      {(away || hasNewer) && (
+        <IconButton
+          look="raised"
+          icon="arrow-down"
+          label="Jump to newest"
+          onPress={showNewest}
+          style={[styles.jump, { borderColor: colours.divider }]}
+        />
+      )}
+      {opened && openedRow && (
+        <MessageDialog
+          row={openedRow}
+          part={opened.part}
+          closed={Boolean(closed)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, paddingTop: space.xs },
+  jump: { position: 'absolute', right: space.xs, bottom: space.sm, borderWidth: 1 },
+});

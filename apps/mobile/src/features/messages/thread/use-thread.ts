@@ -1,0 +1,53 @@
+import { isIn } from '@goodcheck/client/messages/drafts';
+import { messagesIn, threadIn, unreadOf } from '@goodcheck/client/messages/history';
+import { rowsOf } from '@goodcheck/client/messages/rows';
+import { hasMore, spanShown } from '@goodcheck/client/messages/thread-view';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useHub, useStation } from '../../../shell/context';
+
+/** A thread's rows, opened at the message `seq`, or else at the first unread one. */
+export function useThread(threadId: string, seq?: number) {
+  const { messages, userId } = useStation();
+  const hubId = useHub().id;
+  const thread = threadIn(useStore(messages.history), threadId);
+  const { queue } = useStore(messages.outbox.state);
+
+  const [unreadFrom] = useState(() =>
+    unreadOf(thread, userId).count > 0 ? thread.readSeq + 1 : undefined,
+  );
+  const [at, setAt] = useState(seq ?? unreadFrom);
+  const view = useMemo(
+    () => messages.view({ hubId, threadId, at }),
+    [messages, hubId, threadId, at],
+  );
+  useEffect(() => void view.open(), [view]);
+
+  const { excerpt, opening, error } = useStore(view.state);
+  const { from, to } = spanShown(thread, excerpt);
+  const hasNewer = hasMore({ from, to }, 'newer');
+  const rows = useMemo(() => {
+    const waiting = hasNewer ? [] : queue.filter(isIn({ hubId, threadId }));
+    return rowsOf(messagesIn(thread, { from, to }), waiting, { userId, unreadFrom });
+  }, [thread, from, to, hasNewer, queue, hubId, threadId, userId, unreadFrom]);
+
+  const watching = useIsFocused() && !hasNewer;
+  useEffect(
+    () => (watching ? messages.watch(threadId) : undefined),
+    [watching, messages, threadId],
+  );
+
+  return {
+    rows,
+    /** Changes when the rows start again from another place. */
+    at,
+    opening,
+    error,
+    hasOlder: hasMore({ from, to }, 'older'),
+    hasNewer,
+    loadOlder: () => void view.extend('older'),
+    loadNewer: () => void view.extend('newer'),
+    reopenAtNewest: () => setAt(undefined),
+  };
+}

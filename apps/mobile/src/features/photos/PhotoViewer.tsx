@@ -1,0 +1,46 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fixed, IconButton, space } from '../../design-system';
+import { StoredPhoto } from './StoredPhoto';
+import { useZoom } from './use-zoom';
+
+interface Props {
+  imageKey: string;
+  label: string;
+  onClose: () => void;
+}
+
+/** A photo over the whole screen. Its thumbnail stands in until the full one has loaded. */
+export function PhotoViewer({ imageKey, label, onClose }: Props) {
+  const insets = useSafeAreaInsets();
+  const { gesture, style, zoomBy } = useZoom();
+  return (
+    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.backdrop}>
+        <GestureDetector gesture={gesture}>
+          <View role="img" aria-label={label} collapsable={false} style={styles.fill}>
+            <Animated.View style={[styles.fill, style]}>
+              <StoredPhoto imageKey={imageKey} fit="contain" />
+              <StoredPhoto imageKey={imageKey} fit="contain" size="full" />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        <View style={[styles.buttons, { top: insets.top + space.md }]}>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <View style={[styles.buttons, { bottom: insets.bottom + space.md }]}>
+          <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / 2)} />
+          <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(2)} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: fixed.black },
+  fill: { flex: 1 },
+  buttons: { position: 'absolute', right: space.md, flexDirection: 'row', gap: space.sm },
+});

@@ -1,0 +1,39 @@
+import type { PhotoSize } from '@goodcheck/contracts/media';
+import { Image } from 'expo-image';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useStation } from '../../shell/context';
+
+interface Props {
+  imageKey: string;
+  size?: PhotoSize;
+  fit?: 'cover' | 'contain';
+}
+
+/** A photo from the server, drawn over its parent's content once it has loaded. */
+export const StoredPhoto = memo(function StoredPhoto({
+  imageKey,
+  size = 'thumbnail',
+  fit = 'cover',
+}: Props) {
+  const { messages, link } = useStation();
+  const { mode } = useStore(link.state);
+  const [failedIn, setFailedIn] = useState<string>();
+  const source = useMemo(() => messages.photos.source(imageKey, size), [messages, imageKey, size]);
+  // One that failed is fetched again when the network changes.
+  const attempt = `${imageKey} ${mode}`;
+  if (failedIn === attempt) return null;
+  return (
+    <Image
+      key={imageKey}
+      alt=""
+      source={source}
+      contentFit={fit}
+      onError={() => setFailedIn(attempt)}
+      onLoad={() => setFailedIn(undefined)}
+      pointerEvents="none"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
