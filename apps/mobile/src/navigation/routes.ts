@@ -13,6 +13,9 @@ export type Routes = {
   ChannelEditor: { channelId?: string } | undefined;
   /** `reason` is the limit that was met. */
   Plan: { reason?: string } | undefined;
+  /** `threadId` is a channel's id or a member's. `seq` is the message to open at. */
+  Thread: { threadId: string; seq?: number };
+  Search: undefined;
   Settings: undefined;
   Passkeys: undefined;
   SignedInDevices: undefined;

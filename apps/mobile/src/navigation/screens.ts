@@ -9,6 +9,8 @@ import { HubListScreen } from '../features/hubs/HubListScreen';
 import { InviteScreen } from '../features/invites/InviteScreen';
 import { JoinScreen } from '../features/invites/JoinScreen';
 import { KioskSetupScreen } from '../features/kiosk/KioskSetupScreen';
+import { SearchScreen } from '../features/messages/search/SearchScreen';
+import { ThreadScreen } from '../features/messages/thread/ThreadScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PasskeysScreen } from '../features/settings/PasskeysScreen';
@@ -39,6 +41,8 @@ export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<Ro
       path: 'admin/channel/:channelId?',
       inHub: true,
     },
+    Thread: { component: ThreadScreen, path: 'messages/:threadId', inHub: true },
+    Search: { component: SearchScreen, path: 'search', inHub: true },
     Settings: { component: SettingsScreen, path: 'settings' },
     Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
     SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../design-system';
+import { MessagesScreen } from '../features/messages/MessagesScreen';
+import { useUnreadCount } from '../features/messages/use-unread-count';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import type { TabName } from './routes';
 
@@ -14,4 +16,11 @@ export interface Tab {
 
 export const tabs: Tab[] = [
   { name: 'Radio', component: RadioScreen, icon: 'radio-outline', activeIcon: 'radio' },
+  {
+    name: 'Messages',
+    component: MessagesScreen,
+    icon: 'chatbubble-outline',
+    activeIcon: 'chatbubble',
+    useCount: useUnreadCount,
+  },
 ];

@@ -1,6 +1,6 @@
 import { getHub, type HubSummary } from '@goodcheck/contracts/hubs';
 import { use } from 'react';
-import { Disc, Icon, InlineError, Row } from '../../design-system';
+import { CountBadge, Disc, Icon, InlineError, Row } from '../../design-system';
 import { HubContext, useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { templateIcon } from './template-icons';
@@ -30,6 +30,7 @@ export function HubRow({ hub }: { hub: HubSummary }) {
             <Icon name={templateIcon(hub.templateId)} colour={live ? 'onAccent' : 'text'} />
           </Disc>
         }
+        trailing={hub.unread > 0 ? <CountBadge count={hub.unread} /> : undefined}
         disabled={open.busy}
         onPress={() => open.run()}
       />

@@ -1,10 +1,10 @@
 import { getMe, updateMe } from '@goodcheck/contracts/accounts';
 import { useState } from 'react';
-import { Button, Card, IconButton, InlineError, Row, Sheet, target } from '../../design-system';
+import { Button, Card, IconButton, InlineError, Row, Sheet } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
 import { useMe } from '../../shell/use-endpoint';
-import { Avatar } from '../people/Avatar';
+import { ProfilePicture } from '../photos/ProfilePicture';
 import { NameField } from '../sign-in/NameField';
 
 function RenameSheet({ onClose }: { onClose: () => void }) {
@@ -29,7 +29,7 @@ export function ProfileCard() {
   return (
     <Card rows>
       <Row
-        leading={<Avatar person={me} size={target.main} accent="action" />}
+        leading={<ProfilePicture />}
         title={me.displayName}
         detail={me.email ?? 'Shared device'}
         trailing={
