@@ -23,7 +23,7 @@ export function HubRow({ hub }: { hub: HubSummary }) {
         title={hub.name}
         detail={facts}
         aria-label={hub.name}
-        accessibilityHint={facts}
+        accessibilityHint={`${facts} · ${hub.unread} unread`}
         value={live ? 'Live' : undefined}
         leading={
           <Disc fill={live ? 'action' : 'raised'}>

@@ -25,7 +25,7 @@ export function ConversationRow({ conversation, at, seq, children }: PropsWithCh
   return (
     <Tap onPress={() => navigation.navigate('Thread', { threadId, seq })} style={styles.row}>
       {channel ? (
-        <ChannelNumber channel={channel} />
+        <ChannelNumber {...channel} />
       ) : (
         <Avatar person={peer ?? { displayName: title }} />
       )}
