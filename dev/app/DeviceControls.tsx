@@ -9,8 +9,9 @@ function HeldKey({ label, hold }: { label: string; hold: (down: boolean) => void
     <Button
       look="plain"
       label={label}
-      onPressIn={() => hold(true)}
-      onPressOut={() => hold(false)}
+      onPointerDown={() => hold(true)}
+      onPointerUp={() => hold(false)}
+      onPointerLeave={() => hold(false)}
     />
   );
 }

@@ -1,8 +1,9 @@
-import { isVoice } from '@goodcheck/client/keys/judge';
+import { HOLD_MS, isVoice } from '@goodcheck/client/keys/judge';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, Button, Card } from '../../design-system';
 import { usePlatform } from '../../shell/context';
+import { useNow } from '../../shell/use-now';
 import { CheckRow } from './CheckRow';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
@@ -10,6 +11,8 @@ import { StepPage } from './StepPage';
 export function HoldStep({ wizard, state: { button, press, levelsUp } }: StepProps<'hold'>) {
   const { microphone } = useStore(usePlatform().sound.state);
   const heard = isVoice(levelsUp);
+  const now = useNow(250);
+  const holding = press && (now - press.at > HOLD_MS ? 'Now let go' : 'Keep holding and counting');
   const footer = (
     <Button
       look="plain"
@@ -32,7 +35,7 @@ export function HoldStep({ wizard, state: { button, press, levelsUp } }: StepPro
         <CheckRow
           icon="hand-left"
           stage={press ? 'active' : 'waiting'}
-          title={press ? 'Keep counting, and let go at ten' : 'At five, press and hold'}
+          title={holding ?? 'Hold the button from five to ten'}
           detail={button.name}
         />
       </Card>

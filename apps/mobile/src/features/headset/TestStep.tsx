@@ -23,7 +23,7 @@ export function TestStep({ wizard, state: { button, mode, passed } }: StepProps<
     return Promise.resolve();
   });
   const idle = passed ? 'done' : 'waiting';
-  const stage = transmission ? 'active' : idle;
+  const stage = transmission && transmission.phase !== 'asking' ? 'active' : idle;
   const trouble = obstacle ? obstacleText[obstacle] : setback?.text;
 
   const footer = (
