@@ -114,7 +114,7 @@ test('a press at the instant of connecting, with a slow grant, arrives whole', a
   assert.ok(a.speaker.tones.includes('refused'));
 
   a.microphone.say(sines(pitches, 100));
-  a.station.link.state.subscribe(() => a.radio.press('key'));
+  a.station.link.state.subscribe(({ mode }) => mode === 'cloud' && a.radio.press('key'));
   proxy.restore();
   proxy.delay(75);
   await until(() => pitches.every(b.speaker.heard));

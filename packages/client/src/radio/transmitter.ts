@@ -49,7 +49,10 @@ export function createTransmitter(base: Base, link: Link, cue: (cue: Cue) => voi
 
   base.onStop(
     alarm.clear,
-    () => transceiver.command({ type: 'unkey', drain: false }),
+    () => {
+      state.setState(idle);
+      transceiver.command({ type: 'unkey', drain: false });
+    },
     byType(transceiver.onReport)('unkeyed', dispatch),
     ...answers.map((type) => link.on(type, dispatch)),
   );

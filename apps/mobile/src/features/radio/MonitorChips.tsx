@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Disc, Icon, radius, space, Tap, target, Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
+import { InviteNudge } from './InviteNudge';
 import { MonitorSheet } from './MonitorSheet';
 import { channelTitle } from './status';
 import { TalkKey } from './talk/TalkKey';
@@ -54,24 +55,26 @@ export function MonitorChips() {
   const sides = sideChannels(useStore(useStation().radio.state));
   const [choosing, setChoosing] = useState(false);
   const roomy = sides.length < (compact ? 2 : 3);
-  if (channels.length < 2) return null;
   return (
     <View style={[styles.chips, { gap: sides.length > 2 ? space.xs : space.sm }]}>
       {sides.map(({ channel }) => (
         <Chip key={channel.id} channel={channel} stacked={sides.length > 2} />
       ))}
-      <Tap
-        aria-label="Monitor channels"
-        onPress={() => setChoosing(true)}
-        style={[styles.chip, styles.line, styles.add, { borderColor: colours.divider }]}
-      >
-        <Icon name="ear-outline" colour="quiet" size={20} />
-        {roomy && (
-          <Text variant="smallStrong" colour="quiet" maxFontSizeMultiplier={1.3}>
-            {sides.length > 0 ? 'Monitor' : 'Monitor channels'}
-          </Text>
-        )}
-      </Tap>
+      {channels.length > 1 && (
+        <Tap
+          aria-label="Monitor channels"
+          onPress={() => setChoosing(true)}
+          style={[styles.chip, styles.line, styles.add, { borderColor: colours.divider }]}
+        >
+          <Icon name="ear-outline" colour="quiet" size={20} />
+          {roomy && (
+            <Text variant="smallStrong" colour="quiet" maxFontSizeMultiplier={1.3}>
+              Monitor
+            </Text>
+          )}
+        </Tap>
+      )}
+      {sides.length === 0 && <InviteNudge />}
       {choosing && <MonitorSheet onClose={() => setChoosing(false)} />}
     </View>
   );

@@ -1,8 +1,9 @@
 import { MAX_MONITORED } from '@goodcheck/contracts/floor';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Card, Disc, Sheet, space, SwitchRow, Text } from '../../design-system';
+import { Card, Sheet, space, SwitchRow, Text } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
+import { ChannelNumber } from '../hubs/ChannelNumber';
 import { Volume } from './Volume';
 
 export function MonitorSheet({ onClose }: { onClose: () => void }) {
@@ -24,13 +25,7 @@ export function MonitorSheet({ onClose }: { onClose: () => void }) {
               <SwitchRow
                 title={name}
                 detail={readOnly ? 'Read-only' : id === active?.id ? 'On the dial' : undefined}
-                leading={
-                  <Disc size={32} fill={colour}>
-                    <Text variant="smallStrong" colour="onAccent" allowFontScaling={false}>
-                      {order}
-                    </Text>
-                  </Disc>
-                }
+                leading={<ChannelNumber order={order} colour={colour} size={32} />}
                 on={on}
                 disabled={readOnly || (full && !on)}
                 onChange={(wanted) => (wanted ? radio.monitor(id) : radio.unmonitor(id))}

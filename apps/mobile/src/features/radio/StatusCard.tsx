@@ -1,57 +1,85 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Card, Disc, Icon, space, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Avatar } from '../people/Avatar';
 import { LevelMeter } from './LevelMeter';
-import { useRadioStatus } from './status';
+import { useRadioStatus, type Status } from './status';
+import { StatusLines } from './StatusLines';
+
+/** On a shorter screen, or with large text, the card gives way to the dial. */
+const WHOLE_FROM = 750;
+
+function Badge({ status: { talker, accent, icon } }: { status: Status }) {
+  return talker ? (
+    <Avatar person={{ displayName: talker.name }} accent={accent} />
+  ) : (
+    <Disc fill={accent}>
+      <Icon name={icon} colour={accent && 'onAccent'} />
+    </Disc>
+  );
+}
+
+function Listeners({ short }: { short?: boolean }) {
+  const { radio } = useStation();
+  const channel = useStore(radio.state, (state) => state.channel);
+  const count = useStore(radio.traffic, (traffic) => channel && traffic[channel.id]?.listening);
+  if (count === undefined) return null;
+  const words = `${count} listening`;
+  return (
+    <View accessible role="img" aria-label={words} style={styles.labels}>
+      <Icon name="people" colour="quiet" size={14} />
+      <Text variant="label" colour="quiet">
+        {short ? count : words}
+      </Text>
+    </View>
+  );
+}
 
 export function StatusCard() {
   const { colours } = useTheme();
-  const { radio } = useStation();
-  const channel = useStore(radio.state, (state) => state.channel);
-  const listening = useStore(radio.traffic, (traffic) => channel && traffic[channel.id]?.listening);
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const channel = useStore(useStation().radio.state, (state) => state.channel);
   const status = useRadioStatus();
-  const { accent, talker } = status;
+  const { accent, talker, headline, detail } = status;
+  const edge = { borderWidth: 2, borderColor: colours[accent ?? 'card'] };
 
+  if (height - top - bottom < WHOLE_FROM * Math.max(1, fontScale)) {
+    return (
+      <Card style={[styles.line, styles.slim, edge]}>
+        <Badge status={status} />
+        <StatusLines status={status} />
+        {status.meter ? <LevelMeter status={status} /> : <Listeners short />}
+      </Card>
+    );
+  }
   return (
-    <Card style={[styles.card, { borderColor: colours[accent ?? 'card'] }]}>
+    <Card style={[styles.whole, edge]}>
       <View style={styles.labels}>
         <Text variant="label" colour="quiet" numberOfLines={1} style={styles.fill}>
           {channel && `Channel ${channel.order}`}
           {channel?.restricted && ' · Restricted'}
         </Text>
-        {listening !== undefined && (
-          <>
-            <Icon name="people" colour="quiet" size={14} />
-            <Text variant="label" colour="quiet">
-              {listening} listening
-            </Text>
-          </>
-        )}
+        <Listeners />
       </View>
-      <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display" numberOfLines={1} style={styles.name}>
         {channel?.name ?? 'No channel'}
       </Text>
-      <View style={styles.status}>
-        {talker ? (
-          <Avatar person={{ displayName: talker.name }} accent={accent} />
-        ) : (
-          <Disc fill={accent}>
-            <Icon name={status.icon} colour={accent && 'onAccent'} />
-          </Disc>
-        )}
+      <View style={styles.line}>
+        <Badge status={status} />
         <View role="status" aria-label="Radio" aria-live="polite" style={styles.fill}>
           <Text
-            variant={talker && !status.detail ? 'heading' : 'strong'}
+            variant={talker && !detail ? 'heading' : 'strong'}
             colour={accent}
-            numberOfLines={(talker ?? status.detail) ? 1 : 2}
+            numberOfLines={(talker ?? detail) ? 1 : 2}
           >
-            {status.headline}
+            {headline}
           </Text>
-          {status.detail ? (
+          {detail ? (
             <Text variant="small" colour="quiet" numberOfLines={1}>
-              {status.detail}
+              {detail}
             </Text>
           ) : null}
         </View>
@@ -62,8 +90,10 @@ export function StatusCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.md + 2, paddingHorizontal: space.lg - 2, borderWidth: 2 },
+  whole: { gap: 0, paddingVertical: space.md, paddingHorizontal: space.lg - 2 },
+  slim: { padding: space.sm, paddingRight: space.md },
   labels: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: space.sm + 2, marginTop: space.sm },
+  name: { marginBottom: space.xs + 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
   fill: { flex: 1 },
 });

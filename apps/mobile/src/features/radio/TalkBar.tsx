@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Disc, Icon, radius, space, target, Text, useTheme } from '../../design-system';
+import { Disc, Icon, radius, space, target, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { LevelMeter } from './LevelMeter';
-import { channelTitle, useRadioStatus } from './status';
+import { useRadioStatus } from './status';
+import { StatusLines } from './StatusLines';
 import { TalkKey } from './talk/TalkKey';
 import { TimeLeft } from './talk/TimeLeft';
 import { useTalkFace } from './talk/use-talk-face';
@@ -19,16 +20,7 @@ export function TalkBar() {
       style={[styles.bar, { backgroundColor: colours.raised, padding: compact ? 0 : space.xs }]}
     >
       <Disc size={10} fill={status.accent ?? channel?.colour} />
-      <View style={styles.words}>
-        <Text variant="smallStrong" numberOfLines={1}>
-          {channel ? channelTitle(channel) : 'No channel'}
-        </Text>
-        <View role="status" aria-label="Radio" aria-live="polite">
-          <Text variant="small" colour={status.accent ?? 'quiet'} numberOfLines={1}>
-            {[status.headline, status.talker && status.detail].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      <StatusLines small status={status} />
       {transmission ? (
         <TimeLeft key={transmission.id} of={transmission} colour={status.accent} />
       ) : (
@@ -49,7 +41,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md + 2,
     borderRadius: radius.capsule,
   },
-  words: { flex: 1 },
   key: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,6 +14,8 @@ import { useNow } from '../../shell/use-now';
 export interface Status {
   headline: string;
   detail?: string;
+  /** Where there is room for one line, and the headline is not the one. */
+  brief?: string;
   icon: IconName;
   accent?: Accent;
   talker?: Talker;
@@ -68,6 +70,7 @@ function sending(radio: RadioState, transmission: Transmission): Status {
     ...look,
     ...(side && { headline: `On air: ${channelTitle(side.channel)}` }),
     detail: reachText(transmission),
+    brief: transmission.phase === 'warned' ? undefined : reachText(transmission),
   };
 }
 
@@ -75,6 +78,7 @@ function hearing(radio: RadioState, traffic: Traffic): Status | undefined {
   const voice = (talker: Talker, accent: Accent, detail?: string): Status => ({
     headline: talker.name,
     detail,
+    brief: detail && `${talker.name} · ${detail}`,
     icon: 'volume-high',
     accent,
     talker,
