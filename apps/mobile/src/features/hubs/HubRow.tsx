@@ -21,10 +21,9 @@ export function HubRow({ hub }: { hub: HubSummary }) {
     <>
       <Row
         title={hub.name}
-        detail={facts}
+        detail={live ? `Live · ${facts}` : facts}
         aria-label={hub.name}
         accessibilityHint={`${facts} · ${hub.unread} unread`}
-        value={live ? 'Live' : undefined}
         leading={
           <Disc fill={live ? 'action' : 'raised'}>
             <Icon name={templateIcon(hub.templateId)} colour={live ? 'onAccent' : 'text'} />

@@ -9,7 +9,7 @@ import { spacedCode } from './invite-words';
 
 export function ShareButtons({ invite }: { invite: Invite }) {
   const { notices } = useClient();
-  const { compact } = useTheme();
+  const { compact, wide } = useTheme();
   const text = `Join ${useHub().name} on Goodcheck: ${invite.url}\nOr enter the code ${spacedCode(invite)}.`;
 
   async function copy(what: string, value: string) {
@@ -26,7 +26,7 @@ export function ShareButtons({ invite }: { invite: Invite }) {
   return (
     <>
       <InlineError message={share.error ?? copyCode.error} />
-      <View style={[styles.buttons, compact && styles.side]}>
+      <View style={[styles.buttons, (compact || wide) && styles.side]}>
         <Button
           icon={shareText ? 'share-outline' : 'link'}
           label={shareText ? 'Share link' : 'Copy link'}

@@ -32,7 +32,7 @@ function OthersHubStatus({ hub }: { hub: Hub }) {
   return (
     <PlanStatus
       plan={hub.plan}
-      daysLeft={hub.daysLeft}
+      daysLeft={hub.plan === 'trial' ? hub.daysLeft : null}
       label={hub.name}
       note={`A hub is on its owner’s plan. Ask ${owner} to change it.`}
     />
