@@ -29,7 +29,7 @@ export function createSoundDevices(
     session = undefined;
     tell({ type: 'speaker', running: false });
     report({ type: 'level', source: 'speaker', level: 0 });
-    state.setState({ microphone: 'off', speaker: 'off' });
+    state.setState(state.getInitialState());
   }
 
   function startSession() {
@@ -65,9 +65,11 @@ export function createSoundDevices(
 
     return {
       async open() {
-        // It stays pending until the browser allows sound, and fails if the radio goes off first.
-        speaker.context.resume().catch(() => undefined);
+        speaker.wake();
         await Promise.all([speakerSettled, microphone.open()]);
+        if (signal.aborted) return;
+        // A page that holds the microphone may play without a tap.
+        speaker.wake();
         await readDefaults();
       },
       end: () => life.abort(),

@@ -14,6 +14,8 @@ export interface Speaker {
   context: AudioContext;
   /** The worklet has loaded, and the player is wired to the Worker. */
   ready: Promise<void>;
+  /** Asks the browser to let it sound. The answer comes as a change of state. */
+  wake: () => void;
 }
 
 export function openSpeaker({ tell, report, onState, signal }: SpeakerOptions): Speaker {
@@ -40,5 +42,5 @@ export function openSpeaker({ tell, report, onState, signal }: SpeakerOptions): 
     showState();
   }
 
-  return { context, ready: wire() };
+  return { context, ready: wire(), wake: () => void context.resume().catch(() => undefined) };
 }
