@@ -17,6 +17,8 @@ export interface NearbyDevice {
 /** An open connection to a device. */
 export interface Gatt {
   services: string[];
+  /** Pairs with the system. Absent where the system does so by itself when a device demands it. */
+  bond?: () => Promise<void>;
   subscribe: (
     service: string,
     characteristic: string,

@@ -50,29 +50,43 @@ export async function openKiosk(ports: ClientPorts, sessions: Sessions): Promise
   const state = createStore<KioskState>(() => ({ userId: null, starting: false, retryAt: null }));
   const seatReturns = await openSeatReturns(ports);
   const wait = createAlarm(clock);
-  const stored = await secrets.getItem(LOCK_KEY);
-  let lock = stored ? savedLock.parse(JSON.parse(stored)) : null;
+  const save = (lock: Lock) => secrets.setItem(LOCK_KEY, JSON.stringify(lock));
 
-  function save(next: Lock | null) {
-    lock = next;
-    return next ? secrets.setItem(LOCK_KEY, JSON.stringify(next)) : secrets.removeItem(LOCK_KEY);
+  /** Read afresh for each try, so that a browser's tabs share one count. */
+  async function read() {
+    const stored = await secrets.getItem(LOCK_KEY);
+    return stored ? savedLock.parse(JSON.parse(stored)) : null;
   }
 
-  function enforce(current: Lock) {
-    const { userId, waitMs } = current;
+  function enforce(lock: Lock) {
+    const { userId, waitMs } = lock;
     state.setState({ userId, retryAt: waitMs ? clock.now() + waitMs : null });
     if (!waitMs) return;
     wait.set(waitMs, () => {
-      void save({ ...current, waitMs: 0 });
+      void save({ ...lock, waitMs: 0 });
       state.setState({ retryAt: null });
     });
   }
 
   function holdDevice() {
-    if (lock) taskLock?.engage();
+    if (state.getState().userId) taskLock?.engage();
   }
 
-  if (lock) enforce(lock);
+  async function requirePin(pin: string, lock: Lock) {
+    if (lock.waitMs) {
+      if (!state.getState().retryAt) enforce(lock);
+      throw new Refusal('rate_limited');
+    }
+    // Counted as a miss before it is checked, so that killing the app buys no free guess.
+    const missed = { ...lock, misses: lock.misses + 1, waitMs: waitAfter(lock.misses + 1) };
+    await save(missed);
+    if (await pinMatches(pin, lock.pin)) return;
+    enforce(missed);
+    throw new Refusal('forbidden', 'That PIN is wrong.', 'pin');
+  }
+
+  const resumed = await read();
+  if (resumed) enforce(resumed);
   holdDevice();
   const stopHolding = ports.onForeground((inFront) => {
     if (inFront) holdDevice();
@@ -90,20 +104,13 @@ export async function openKiosk(ports: ClientPorts, sessions: Sessions): Promise
       holdDevice();
     },
     async end(pin) {
-      if (!lock) return;
-      if (lock.waitMs) throw new Refusal('rate_limited');
-      // Counted as a miss before it is checked, so that killing the app buys no free guess.
-      const missed = { ...lock, misses: lock.misses + 1, waitMs: waitAfter(lock.misses + 1) };
-      await save(missed);
-      if (!(await pinMatches(pin, missed.pin))) {
-        enforce(missed);
-        throw new Refusal('forbidden', 'That PIN is wrong.', 'pin');
-      }
-      await save(null);
-      state.setState({ userId: null });
+      const lock = await read();
+      if (lock) await requirePin(pin, lock);
       taskLock?.release();
       await sessions.forget();
-      seatReturns.add(missed.token);
+      if (lock) seatReturns.add(lock.token);
+      await secrets.removeItem(LOCK_KEY);
+      state.setState({ userId: null });
     },
     close() {
       wait.clear();

@@ -23,8 +23,8 @@ export async function openParts(base: Base) {
   const radio = await openRadio(base, link, liveHub);
   const keys = await openTalkKeys(base, radio);
   const floatingButton = await openFloatingButton(base, radio);
-  const tally = createTally(base, link, liveHub);
   const linkedCamera = await openLinkedCamera(base, link, liveHub);
+  const tally = createTally(base, link, liveHub, linkedCamera);
   const messages = await openMessages(base, link, liveHub);
   keepOnDuty(base, liveHub, radio);
 

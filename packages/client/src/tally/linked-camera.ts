@@ -20,9 +20,20 @@ export type CameraMapping = Pick<PairedCamera, 'label' | 'channelId'>;
 
 const savedCameras = z.object({ byHub: z.record(z.string(), camera.nullable()).catch({}) });
 
+interface LinkedState extends CameraReading {
+  camera: PairedCamera | null;
+}
+
+/** What the hub is told: all but the camera's Bluetooth address and name. */
+export function reportOf({ camera, status }: LinkedState): CameraReport | null {
+  if (!camera) return null;
+  const { device, ...shared } = camera;
+  return { ...shared, status };
+}
+
 /** The camera that this device watches for the live hub. */
 export interface LinkedCamera {
-  state: Store<CameraReading & { camera: PairedCamera | null }>;
+  state: Store<LinkedState>;
   pair: (device: NearbyDevice, mapping: CameraMapping) => Promise<void>;
   remap: (mapping: CameraMapping) => void;
   unlink: () => void;
@@ -35,7 +46,7 @@ export async function openLinkedCamera(
 ): Promise<LinkedCamera> {
   const { bluetooth, clock, newId } = base.ports;
   const saved = await openSavedStore(base.storage, 'cameras', savedCameras);
-  const state = createStore<ReturnType<LinkedCamera['state']['getState']>>(() => ({
+  const state = createStore<LinkedState>(() => ({
     camera: null,
     connected: false,
     status: 'unknown',
@@ -45,10 +56,9 @@ export async function openLinkedCamera(
   let stopWatching: Cancel | undefined;
 
   function report() {
-    const { camera, status } = state.getState();
-    if (!camera) return;
-    const { device, ...shared } = camera;
-    link.send({ type: 'tally.report', ...shared, status });
+    const current = reportOf(state.getState());
+    if (!current) return;
+    link.send({ type: 'tally.report', ...current });
     repeat.set(TALLY_REPEAT_MS, report);
   }
 

@@ -6,6 +6,7 @@ import type { Store } from '../core/store';
 import type { LiveHub } from '../hubs/live-hub';
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
+import { reportOf, type LinkedCamera } from './linked-camera';
 
 const UNKNOWN_AFTER_MS = 3 * TALLY_REPEAT_MS;
 const FORGET_AFTER_MS = 10 * MINUTE;
@@ -30,15 +31,18 @@ export interface Tally {
 export const cameraKey = (camera: Pick<HubCamera, 'reporterId' | 'cameraId'>): string =>
   `${camera.reporterId} ${camera.cameraId}`;
 
-export function createTally(base: Base, link: Link, liveHub: LiveHub): Tally {
+export function createTally(base: Base, link: Link, liveHub: LiveHub, own: LinkedCamera): Tally {
   const { clock } = base.ports;
   const state = createStore<TallyState>(() => ({ cameras: [], recording: false }));
   const entries = new Map<string, { camera: HubCamera; cancel: Cancel }>();
 
   function publish() {
-    const cameras = [...entries.values()]
-      .map(({ camera }) => camera)
-      .sort((a, b) => a.label.localeCompare(b.label));
+    const byKey = new Map([...entries].map(([key, { camera }]) => [key, camera]));
+    // This device knows its own camera first-hand, with or without a network.
+    const report = reportOf(own.state.getState());
+    const seen = report && { ...report, reporterId: base.userId };
+    if (seen) byKey.set(cameraKey(seen), seen);
+    const cameras = [...byKey.values()].sort((a, b) => a.label.localeCompare(b.label));
     state.setState({ cameras, recording: cameras.some(({ status }) => status === 'recording') });
   }
 
@@ -60,6 +64,7 @@ export function createTally(base: Base, link: Link, liveHub: LiveHub): Tally {
 
   base.onStop(
     forgetAll,
+    own.state.subscribe(publish),
     link.on('tally.state', ({ type, ...camera }) =>
       keep(camera, UNKNOWN_AFTER_MS, () => doubt(camera)),
     ),

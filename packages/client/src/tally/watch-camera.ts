@@ -35,6 +35,7 @@ export async function pairCamera(bluetooth: Bluetooth, deviceId: string): Promis
   try {
     gatt = await bluetooth.connect(deviceId, () => undefined);
     const { service, reports, pairing, send } = speakTo(gatt);
+    await gatt.bond?.();
     await send(pairing);
     await gatt.subscribe(service, reports, () => undefined);
   } catch (error) {

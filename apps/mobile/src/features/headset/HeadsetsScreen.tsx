@@ -11,7 +11,8 @@ import { modeWords } from './words';
 const limits = Platform.select({
   android: 'Headset, Bluetooth and PTT keys work with the screen off. Volume keys do not.',
   ios: 'Bluetooth buttons work with the screen off, while the radio is on.',
-  default: 'Keyboard keys work while this window is in front. Space always talks.',
+  default:
+    'Keyboard keys work while this window is in front. After a reload, add a Bluetooth button again.',
 });
 
 function ProfileRow({ profile }: { profile: HeadsetProfile }) {

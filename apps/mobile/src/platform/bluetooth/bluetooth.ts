@@ -94,6 +94,7 @@ export const bluetooth: Bluetooth | undefined = {
 
     return {
       services: services.map(({ uuid }) => fullUuid(uuid)),
+      bond: Platform.OS === 'android' ? () => Ble.createBond(id) : undefined,
       subscribe(service, characteristic, listener) {
         listeners.push(
           Ble.onDidUpdateValueForCharacteristic((update) => {

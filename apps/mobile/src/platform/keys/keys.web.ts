@@ -31,7 +31,6 @@ export function createKeys(): Keys {
 
   function wanted(event: KeyboardEvent, id: string) {
     if (inTextField(event) && !NOT_FOR_TYPING.test(id)) return false;
-    // A Mac sends no key-up while Command is down.
     if (event.metaKey || event.repeat) return false;
     return claimed === 'all' ? !NAVIGATION.test(id) : claimed.includes(keyOf(id).code);
   }
@@ -40,6 +39,8 @@ export function createKeys(): Keys {
     // Some media keys come with no code.
     const id = event.code || event.key;
     const down = event.type === 'keydown';
+    // A Mac sends no key-up while Command is down.
+    if (event.metaKey) held.forEach(release);
     if (held.has(id)) {
       if (!down) release(id);
     } else if (down && wanted(event, id)) {

@@ -56,6 +56,10 @@ export const broadcastKeys: Record<string, BroadcastKey> = {
     'com.kyocera.android.intent.action.PTT_BUTTON',
   ),
   zebra: carriesKeyEvent('Zebra PTT key', 'com.symbol.button.L2'),
+  honeywell: carriesKeyEvent(
+    'Honeywell PTT key',
+    'com.honeywell.intent.action.AUDIO_PTT_STATE_CHANGE',
+  ),
   kodiak: carriesKeyEvent('PTT key', 'com.kodiak.intent.action.PTT_BUTTON'),
   runbo: actionPair('Runbo PTT key', 'com.runbo.ptt.key.down', 'com.runbo.ptt.key.up'),
   // RugGear, and many network radios.
