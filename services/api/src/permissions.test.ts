@@ -16,6 +16,9 @@ import { openPermissionTable } from '@goodcheck/test/support/permission-table';
 import { openSocket } from '@goodcheck/test/support/socket';
 import sharp from 'sharp';
 
+const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } })
+  .jpeg()
+  .toBuffer();
 const { server, route, request, event, unlisted } = await openPermissionTable();
 
 // Each row is tried with no session (nobody), and as a stranger, a removed member, a kiosk, a member,
@@ -125,9 +128,6 @@ route(kiosks.endKiosk, each(notKiosks, 'forbidden'));
 
 const text = 'Rolling';
 const post = ({ owner, id }, body) => owner.api.call(messages.sendMessage, onHub(body)({ id }));
-const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } })
-  .jpeg()
-  .toBuffer();
 const upload = async ({ api }) =>
   (await api.http.post('/media', jpeg, { headers: { 'content-type': 'image/jpeg' } })).data;
 
