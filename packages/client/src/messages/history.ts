@@ -133,7 +133,7 @@ export function withThreadList(
 ): History {
   const earliest = Math.max(0, list.cursor - RECENT);
   const usable = since >= earliest && since <= list.cursor;
-  const kept = usable ? { ...all, cursor: since } : { ...all, cursor: earliest, threads: {} };
+  const kept: History = usable ? all : { ...all, cursor: earliest, threads: {} };
   const threads = list.items.map(({ id, last, readSeq, ...told }): [string, Thread] => {
     const known = threadIn(kept, id);
     const counted = { through: last.seq, count: told.unread, mentioned: told.mentioned };
@@ -143,7 +143,14 @@ export function withThreadList(
       { ...known, ...read, from: Math.min(known.from, last.seq), peerName: told.peerName },
     ];
   });
-  const listed = { ...kept, listed: true, threads: Object.fromEntries(threads) };
+  const begunSince = Object.entries(kept.threads).filter(([, { messages }]) =>
+    messages.some(({ seq }) => seq > list.cursor),
+  );
+  const listed = {
+    ...kept,
+    listed: true,
+    threads: Object.fromEntries([...begunSince, ...threads]),
+  };
   return withMessages(
     withDeletedUsers(listed, list.deletedUserIds),
     list.items.map(({ last }) => last),
