@@ -1,4 +1,3 @@
-import { createKeys } from '@goodcheck/mobile/platform/keys/keys';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openClient } from '@goodcheck/client/client';
 import { createSignal } from '@goodcheck/client/core/signal';
@@ -37,7 +36,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     vibrate: (pattern) => vibrations.push(pattern),
     transceiver: audio.transceiver,
     sound: audio.sound,
-    keys: createKeys(null),
+    keys: { builtIn: [], claim: () => undefined, onKey: () => () => undefined },
     ...replaced,
   };
 

@@ -58,7 +58,13 @@ export function ButtonsStep({ wizard, state: { buttons } }: StepProps<'buttons'>
   );
 
   return (
-    <StepPage step={1} title="Press each button" text={whatWorks} footer={footer}>
+    <StepPage
+      step={1}
+      mark={{ icon: 'headset', stage: latest ? 'active' : 'waiting' }}
+      title="Press each button"
+      text={whatWorks}
+      footer={footer}
+    >
       <Section title={latest ? 'Choose one to talk with' : 'Buttons found'}>
         <Card rows aria-live="polite">
           {!latest && <Row icon="ellipsis-horizontal" colour="quiet" title="Waiting for a press" />}

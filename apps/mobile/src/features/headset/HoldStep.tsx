@@ -1,10 +1,10 @@
 import { HOLD_MS, isVoice } from '@goodcheck/client/keys/judge';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, Button, Card } from '../../design-system';
+import { Banner, Button, Card, Row } from '../../design-system';
 import { usePlatform } from '../../shell/context';
 import { useNow } from '../../shell/use-now';
-import { CheckRow } from './CheckRow';
+import { StageMark } from './StageMark';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
 
@@ -22,19 +22,23 @@ export function HoldStep({ wizard, state: { button, press, levelsUp } }: StepPro
   );
 
   return (
-    <StepPage step={2} title="Count aloud to ten" text="Nobody hears this step." footer={footer}>
+    <StepPage
+      step={2}
+      mark={{ icon: 'mic', stage: press ? 'active' : 'waiting' }}
+      title="Count aloud to ten"
+      text="Nobody hears this step."
+      footer={footer}
+    >
       {microphone !== 'ready' && (
         <Banner tone="warning" text="The microphone is off, so only the button is checked." />
       )}
       <Card rows aria-live="polite">
-        <CheckRow
-          icon="mic"
-          stage={heard ? 'done' : 'waiting'}
+        <Row
+          leading={<StageMark icon="mic" stage={heard ? 'done' : 'waiting'} />}
           title={heard ? 'The microphone hears you' : 'Start counting'}
         />
-        <CheckRow
-          icon="hand-left"
-          stage={press ? 'active' : 'waiting'}
+        <Row
+          leading={<StageMark icon="hand-left" stage={press ? 'active' : 'waiting'} />}
           title={holding ?? 'Hold the button from five to ten'}
           detail={button.name}
         />

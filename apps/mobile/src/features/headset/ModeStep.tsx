@@ -14,6 +14,7 @@ export function ModeStep({ wizard, state: { button, verdict } }: StepProps<'mode
   return (
     <StepPage
       step={3}
+      mark={{ icon: modeWords[chosen].icon, stage: 'active' }}
       title={`Suggested: ${modeWords[best].name}`}
       text={findingWords[verdict.finding]}
       footer={footer}

@@ -2,18 +2,21 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, Text, useTheme } from '../../design-system';
 import { Page } from '../../shell/Page';
+import { Emblem } from './Emblem';
+import type { Mark } from './StageMark';
 
 const STEPS = [1, 2, 3, 4] as const;
 
 interface Props {
   step: (typeof STEPS)[number];
+  mark: Mark;
   title: string;
   text: string;
   footer: ReactNode;
 }
 
 /** The frame of each of the wizard's steps. */
-export function StepPage({ step, title, text, footer, children }: PropsWithChildren<Props>) {
+export function StepPage({ step, mark, title, text, footer, children }: PropsWithChildren<Props>) {
   const { colours, compact } = useTheme();
   return (
     <Page title="Headset Wizard" subtitle={`Step ${step} of ${STEPS.length}`} footer={footer}>
@@ -30,11 +33,17 @@ export function StepPage({ step, title, text, footer, children }: PropsWithChild
           ))}
         </View>
       )}
+      {!compact && <Emblem {...mark} />}
       <View role="alert" style={styles.words}>
-        <Text role="heading" aria-level={2} variant={compact ? 'heading' : 'title'}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={compact ? 'heading' : 'title'}
+          centred={!compact}
+        >
           {title}
         </Text>
-        <Text variant={compact ? 'small' : 'body'} colour="quiet">
+        <Text variant={compact ? 'small' : 'body'} colour="quiet" centred={!compact}>
           {text}
         </Text>
       </View>

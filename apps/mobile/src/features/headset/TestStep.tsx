@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, Button, Card, FormField, Row } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
-import { CheckRow } from './CheckRow';
+import { StageMark } from './StageMark';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
 import { modeWords } from './words';
@@ -35,12 +35,17 @@ export function TestStep({ wizard, state: { button, mode, passed } }: StepProps<
   );
 
   return (
-    <StepPage step={4} title="Say “radio check”" text={modeWords[mode].how} footer={footer}>
+    <StepPage
+      step={4}
+      mark={{ icon: 'radio', stage }}
+      title="Say “radio check”"
+      text={modeWords[mode].how}
+      footer={footer}
+    >
       {trouble && <Banner tone="warning" text={trouble} />}
       <Card rows aria-live="polite">
-        <CheckRow
-          icon="mic"
-          stage={stage}
+        <Row
+          leading={<StageMark icon="mic" stage={stage} />}
           title={titles[stage]}
           detail={channel && `Goes out on ${channel.order} ${channel.name}`}
         />

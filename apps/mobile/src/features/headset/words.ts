@@ -3,13 +3,13 @@ import type { KeyMode } from '@goodcheck/client/keys/profiles';
 import type { IconName } from '../../design-system';
 
 export const modeWords: Record<KeyMode, { name: string; icon: IconName; how: string }> = {
-  hold: { name: 'Hold', icon: 'hand-left', how: 'Hold the button to talk. Let go to stop.' },
-  toggle: { name: 'Toggle', icon: 'toggle', how: 'Press once to talk. Press again to stop.' },
-  dedicated: { name: 'Dedicated key', icon: 'radio', how: 'Hold the key to talk. Let go to stop.' },
+  hold: { name: 'Hold', icon: 'hand-left', how: 'Hold to talk, let go to stop.' },
+  toggle: { name: 'Toggle', icon: 'toggle', how: 'Press to talk, again to stop.' },
+  dedicated: { name: 'Dedicated key', icon: 'radio', how: 'Hold to talk, like a walkie.' },
 };
 
 export const findingWords: Record<Finding, string> = {
-  dedicated: 'This key is made for talking, like a walkie’s.',
+  dedicated: 'This key is made for talking.',
   holds: 'This button reports both press and release.',
   noHold: 'This button did not report being held.',
   mutes: 'The microphone goes silent while this button is down, so holding it would send no sound.',

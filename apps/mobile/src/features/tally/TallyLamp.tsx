@@ -37,9 +37,9 @@ const styles = StyleSheet.create({
   lamp: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 64,
+    width: target.main,
     minHeight: target.usual,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + 2,
     borderRadius: radius.capsule,
   },
   label: { maxWidth: '100%', marginTop: -2 },

@@ -11,7 +11,7 @@ export function TallyRow() {
     <Row
       icon="videocam-outline"
       title="Tally Setup"
-      detail={camera ? `Linked to ${camera.label}` : 'Show the crew when a camera records'}
+      detail={camera ? `Linked to ${camera.label}` : 'Show when a camera records'}
       onPress={() => navigation.navigate('Tally')}
     />
   );
