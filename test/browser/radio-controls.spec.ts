@@ -25,6 +25,15 @@ async function pointOn(control, degrees = 0, reach = 0) {
   };
 }
 
+function exposeSpeaker() {
+  window.AudioContext = class extends AudioContext {
+    constructor(options) {
+      super(options);
+      Object.assign(window, { speaker: this });
+    }
+  };
+}
+
 const setVisibility = (page, state) =>
   page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -81,6 +90,36 @@ test('a touch holds through drift and a second finger, and lets go when it is ta
   }
 });
 
+test('Space and the talk bar talk from other screens, and a text field keeps its spaces', async ({
+  server,
+  open,
+}) => {
+  const { page, b, taken, freed } = await openPair({ server, open });
+  await hold(talkButton(page));
+  await taken();
+  await page.getByRole('tab', { name: 'Messages' }).dispatchEvent('click');
+  await freed();
+  await page.mouse.up();
+
+  await hold(talkButton(page));
+  await taken();
+  await page.mouse.up();
+  await freed();
+
+  const search = page.getByRole('button', { name: 'Search' });
+  await search.focus();
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('Space');
+  await taken();
+  await page.keyboard.up('Space');
+  await freed();
+
+  await search.click();
+  await page.getByRole('textbox').pressSequentially('a b');
+  await expect(page.getByRole('textbox')).toHaveValue('a b');
+  await b.flush();
+  expect(b.all('floor.state').filter(({ talkerId }) => talkerId)).toHaveLength(3);
+});
+
 test('the dial turns by tap, drag, wheel and keys, and not while on air', async ({
   server,
   open,
@@ -117,13 +156,22 @@ test('the dial turns by tap, drag, wheel and keys, and not while on air', async 
 
 test('the radio says why it cannot talk, and leads to the remedy', async ({ server, open }) => {
   const { hub, owner } = await addCrew(server);
-  const page = await open({ as: owner, hubId: hub.id, permissions: [] });
+  const page = await open({
+    as: owner,
+    hubId: hub.id,
+    permissions: [],
+    prepare: (page) => page.addInitScript(exposeSpeaker),
+  });
   await page.getByRole('button', { name: /microphone is blocked/ }).click();
   await page.context().grantPermissions(['microphone']);
   await page.getByRole('button', { name: 'Try again' }).click();
   await radioReady(page);
 
   await page.getByRole('switch', { name: 'Radio power' }).click();
+  await page.getByText('Tap to turn the radio on').click();
+  await radioReady(page);
+
+  await page.evaluate('speaker.suspend()');
   await page.getByText('Tap to turn the radio on').click();
   await radioReady(page);
 
