@@ -20,6 +20,13 @@ export interface Transmission {
   reach: { reached: number; listening: number } | null;
 }
 
+interface Setback {
+  text: string;
+  obstacle?: Obstacle;
+  /** The channel that was busy. */
+  busyOn?: string;
+}
+
 export interface Keying {
   /** Every key that is down, whether or not it is transmitting. */
   down: string[];
@@ -29,7 +36,7 @@ export interface Keying {
   /** A released transmission that keeps its floor until the last syllable has left. */
   tail: Transmission | null;
   /** Why the last press was refused or cut off, for a few seconds. */
-  setback: { text: string; until: number } | null;
+  setback: (Setback & { until: number }) | null;
 }
 
 export type KeyingEvent =
@@ -60,13 +67,19 @@ export const idle: Keying = {
 
 const goAhead = { hold: 'granted', latch: 'latched', allCall: 'allCall' } as const;
 
-const cutText = ({ reason, talkerName }: Pick<ServerEvent<'floor.cut'>, 'reason' | 'talkerName'>) =>
-  ({
+const cutFor = ({
+  reason,
+  talkerName,
+}: Pick<ServerEvent<'floor.cut'>, 'reason' | 'talkerName'>): Setback => ({
+  text: {
     cap: 'Time limit reached',
     silence: 'Your voice was not getting through',
     allCall: `Cut off by All Call: ${talkerName ?? 'an admin'}`,
     access: 'You can no longer talk here',
-  })[reason];
+  }[reason],
+});
+
+const blockedBy = (obstacle: Obstacle): Setback => ({ text: obstacleText[obstacle], obstacle });
 
 const giveBack = ({ id, channelId }: Transmission): KeyingEffect => ({
   type: 'send',
@@ -108,19 +121,19 @@ function finish(state: Keying, tail: Transmission): Step {
   ];
 }
 
-const complain = (state: Keying, cue: Cue, text: string, now: number): Step => [
-  { ...state, setback: { text, until: now + SETBACK_SHOWN_MS } },
+const complain = (state: Keying, cue: Cue, setback: Setback, now: number): Step => [
+  { ...state, setback: { ...setback, until: now + SETBACK_SHOWN_MS } },
   { type: 'cue', cue },
 ];
 
 /** Stops against the user's will. Keys that are still down stay dead until pressed afresh. */
-function abort(state: Keying, cue: Cue, text: string, now: number): Step {
-  const [next, ...told] = complain({ ...state, transmission: null, tail: null }, cue, text, now);
+function abort(state: Keying, cue: Cue, setback: Setback, now: number): Step {
+  const [next, ...told] = complain({ ...state, transmission: null, tail: null }, cue, setback, now);
   return [next, ...dropAtOnce(state.transmission ?? state.tail), ...told];
 }
 
-const cutOff = (state: Keying, text: string, now: number, cue: Cue = 'cutOff'): Step =>
-  abort({ ...state, armed: 'hold' }, cue, text, now);
+const cutOff = (state: Keying, setback: Setback, now: number, cue: Cue = 'cutOff'): Step =>
+  abort({ ...state, armed: 'hold' }, cue, setback, now);
 
 /** What a device does about its own transmissions: an event and the time in, effects out. */
 export function stepKeying(state: Keying, event: KeyingEvent, now: number): Step {
@@ -137,7 +150,7 @@ export function stepKeying(state: Keying, event: KeyingEvent, now: number): Step
       const pressed = { ...state, down: [...state.down, event.key] };
       if (transmission?.kind === 'latch') return finish(pressed, transmission);
       if (event.type === 'blockedPress') {
-        return complain(pressed, 'refused', obstacleText[event.obstacle], now);
+        return complain(pressed, 'refused', blockedBy(event.obstacle), now);
       }
       if (!transmission) return begin(pressed, event, now);
       if (transmission.channelId !== event.channelId) return [pressed];
@@ -158,13 +171,13 @@ export function stepKeying(state: Keying, event: KeyingEvent, now: number): Step
     case 'interrupt': {
       if (!transmission && !tail) return [{ ...state, armed: 'hold' }];
       const cue = event.obstacle === 'offline' ? 'linkLost' : 'cutOff';
-      return cutOff(state, obstacleText[event.obstacle], now, cue);
+      return cutOff(state, blockedBy(event.obstacle), now, cue);
     }
     case 'unkeyed':
       return tail?.id === event.transmission ? [{ ...state, tail: null }, giveBack(tail)] : [state];
     case 'deadline':
       if (transmission && now >= transmission.endsAt) {
-        return cutOff(state, cutText({ reason: 'cap' }), now);
+        return cutOff(state, cutFor({ reason: 'cap' }), now);
       }
       if (transmission?.phase === 'granted' && now >= transmission.endsAt - WARNING_MS) {
         return [amend({ phase: 'warned' }), { type: 'cue', cue: 'tenSecondsLeft' }];
@@ -180,15 +193,17 @@ export function stepKeying(state: Keying, event: KeyingEvent, now: number): Step
       ];
     case 'floor.busy':
     case 'floor.refused': {
-      const text =
-        event.type === 'floor.busy' ? `Channel busy: ${event.talkerName}` : event.message;
+      const setback =
+        event.type === 'floor.busy'
+          ? { text: `Channel busy: ${event.talkerName}`, busyOn: event.channelId }
+          : { text: event.message };
       // A short burst can be over before its refusal arrives, and the talker still has to know.
       const tell = (transmission ?? tail)?.id === event.transmission ? abort : complain;
-      return tell(state, 'refused', text, now);
+      return tell(state, 'refused', setback, now);
     }
     case 'floor.cut':
       if ((transmission ?? tail)?.id !== event.transmission) return [state];
-      return cutOff(state, cutText(event), now);
+      return cutOff(state, cutFor(event), now);
     case 'floor.reach': {
       const reach = { reached: event.reached, listening: event.listening };
       return [transmission?.id === event.transmission ? amend({ reach }) : state];

@@ -74,6 +74,13 @@ function sending(radio: RadioState, transmission: Transmission): Status {
   };
 }
 
+function stopped({ setback, obstacle }: RadioState, traffic: Traffic): Status | undefined {
+  if (!setback || (setback.obstacle && setback.obstacle !== obstacle)) return undefined;
+  const cleared = setback.busyOn !== undefined && !traffic[setback.busyOn]?.talker;
+  const detail = cleared ? 'Clear now. Press again' : undefined;
+  return { icon: 'hand-left', accent: 'warning', headline: setback.text, detail, brief: detail };
+}
+
 function hearing(radio: RadioState, traffic: Traffic): Status | undefined {
   const voice = (talker: Talker, accent: Accent, detail?: string): Status => ({
     headline: talker.name,
@@ -114,6 +121,5 @@ export function useRadioStatus(): Status {
   const traffic = useStore(radio.traffic);
   const now = useNow(30 * SECOND);
   if (state.transmission) return sending(state, state.transmission);
-  if (state.setback) return { icon: 'hand-left', accent: 'warning', headline: state.setback.text };
-  return hearing(state, traffic) ?? resting(state, traffic, now);
+  return stopped(state, traffic) ?? hearing(state, traffic) ?? resting(state, traffic, now);
 }
