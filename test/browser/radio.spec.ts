@@ -85,6 +85,7 @@ test('check 5: an admin’s All Call is heard on every channel', async ({ server
   await b.getByRole('switch', { name: 'Latch' }).click();
   await talkButton(b).click();
   await expect(radioStatus(b)).toContainText('Latched on air');
+  await expect(b.getByText('On air', { exact: true })).toBeVisible();
 
   const allCall = a.getByRole('switch', { name: 'All Call' });
   await allCall.click();

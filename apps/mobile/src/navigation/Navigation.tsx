@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Loading, space, useTheme } from '../design-system';
 import { resumeInvite } from '../features/invites/held-invite';
+import { OnAirFrame } from '../features/radio/OnAirFrame';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import { HubContext, usePlatform, useStation } from '../shell/context';
 import { navigationRef, type Routes } from './routes';
@@ -100,6 +101,7 @@ export function Navigation() {
           </Stack.Navigator>
         </View>
       </NavigationContainer>
+      <OnAirFrame />
     </HubContext>
   );
 }

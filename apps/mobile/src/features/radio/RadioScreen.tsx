@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Screen, space, useTheme } from '../../design-system';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTENT_WIDTH, Screen, space, useTheme } from '../../design-system';
 import { usePlatform } from '../../shell/context';
 import { HubHeader } from '../../shell/HubHeader';
 import { RoutePicker } from '../phone/RoutePicker';
@@ -15,12 +15,13 @@ import { StatusCard } from './StatusCard';
 
 /** It never scrolls: the dial takes whatever room is left, and a compact one has keys at its corners. */
 export function RadioScreen() {
-  const { compact } = useTheme();
+  const { compact, wide } = useTheme();
+  const sideways = useWindowDimensions().width >= CONTENT_WIDTH && !wide;
   const { audioRoutes } = usePlatform();
   return compact ? (
     <Screen inTab scroll={false} header={<CompactHeader />}>
-      <View style={[styles.fill, styles.tight]}>
-        <RadioBanner />
+      <View style={[styles.fill, styles.tight, sideways && styles.row]}>
+        {!sideways && <RadioBanner />}
         <View style={styles.fill}>
           <Dial />
           <PowerSwitch style={[styles.top, styles.left]} />
@@ -28,7 +29,10 @@ export function RadioScreen() {
           <ArmSwitch kind="latch" style={[styles.bottom, styles.left]} />
           <ArmSwitch kind="allCall" style={[styles.bottom, styles.right]} />
         </View>
-        <MonitorChips />
+        <View style={sideways && styles.aside}>
+          {sideways && <RadioBanner />}
+          <MonitorChips />
+        </View>
       </View>
     </Screen>
   ) : (
@@ -42,7 +46,7 @@ export function RadioScreen() {
           <TallyLamp style={[styles.top, styles.left]} />
           <PowerSwitch style={[styles.top, styles.right]} />
         </View>
-        <View style={styles.switches}>
+        <View style={styles.row}>
           <ArmSwitch kind="latch" style={styles.fill} />
           {audioRoutes && <RoutePicker audioRoutes={audioRoutes} />}
           <ArmSwitch kind="allCall" style={styles.fill} />
@@ -56,7 +60,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tight: { gap: space.xs + 2 },
   roomy: { gap: space.sm + 2, paddingTop: space.xs, paddingBottom: space.sm },
-  switches: { flexDirection: 'row', gap: space.sm + 2 },
+  aside: { flex: 1, justifyContent: 'center', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm + 2 },
   top: { position: 'absolute', top: 0 },
   bottom: { position: 'absolute', bottom: 0 },
   left: { left: 0 },

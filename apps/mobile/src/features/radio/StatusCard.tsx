@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Card, Disc, Icon, space, Text, useTheme } from '../../design-system';
+import { Card, Disc, Icon, space, Text, typeScale, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Avatar } from '../people/Avatar';
 import { LevelMeter } from './LevelMeter';
@@ -10,6 +10,7 @@ import { StatusLines } from './StatusLines';
 
 /** On a shorter screen, or with large text, the card gives way to the dial. */
 const WHOLE_FROM = 750;
+const LONG_NAME = 16;
 
 function Badge({ status: { talker, accent, icon } }: { status: Status }) {
   return talker ? (
@@ -44,6 +45,7 @@ export function StatusCard() {
   const channel = useStore(useStation().radio.state, (state) => state.channel);
   const status = useRadioStatus();
   const { accent, talker, headline, detail } = status;
+  const name = channel?.name ?? 'No channel';
   const edge = { borderWidth: 2, borderColor: colours[accent ?? 'card'] };
 
   if (height - top - bottom < WHOLE_FROM * Math.max(1, fontScale)) {
@@ -64,8 +66,13 @@ export function StatusCard() {
         </Text>
         <Listeners />
       </View>
-      <Text role="heading" variant="display" numberOfLines={1} style={styles.name}>
-        {channel?.name ?? 'No channel'}
+      <Text
+        role="heading"
+        variant={name.length > LONG_NAME ? 'heading' : 'display'}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
       </Text>
       <View style={styles.line}>
         <Badge status={status} />
@@ -93,7 +100,7 @@ const styles = StyleSheet.create({
   whole: { gap: 0, paddingVertical: space.md, paddingHorizontal: space.lg - 2 },
   slim: { padding: space.sm, paddingRight: space.md },
   labels: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-  name: { marginBottom: space.xs + 2 },
+  name: { lineHeight: typeScale.display.lineHeight, marginBottom: space.xs + 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
   fill: { flex: 1 },
 });

@@ -16,9 +16,7 @@ export function TalkBar() {
   const status = useRadioStatus();
   const { icon, ink, paint } = useTalkFace();
   return (
-    <View
-      style={[styles.bar, { backgroundColor: colours.raised, padding: compact ? 0 : space.xs }]}
-    >
+    <View style={[styles.bar, !compact && styles.roomy, { backgroundColor: colours.raised }]}>
       <Disc size={10} fill={status.accent ?? channel?.colour} />
       <StatusLines small status={status} />
       {transmission ? (
@@ -41,6 +39,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.md + 2,
     borderRadius: radius.capsule,
   },
+  roomy: { paddingVertical: space.xs, paddingRight: space.xs },
   key: {
     alignItems: 'center',
     justifyContent: 'center',
