@@ -1,20 +1,48 @@
-import { clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
-import { NavigationRoute, registerRoute } from 'workbox-routing';
+// Each release has a cache of its own, filled once. Nothing else is cached, so no API answer can be.
 
-/** The build lists them. Nothing else is ever cached, so no answer of the API can be. */
-declare const RELEASE_FILES: PrecacheEntry[];
-declare function skipWaiting(): Promise<void>;
+/** From the build. */
+declare const RELEASE: { name: string; files: string[] };
 
-// The page that installed it may lose its network before it has loaded all of its parts.
-clientsClaim();
-precacheAndRoute(RELEASE_FILES);
-registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/index.html'), {
-    denylist: [/^\/(v1|health|\.well-known)\//],
-  }),
-);
+interface WorkerEvent {
+  request: Request;
+  waitUntil: (work: Promise<unknown>) => void;
+  respondWith: (response: Promise<Response>) => void;
+}
+/** The project's types are a page's, which cannot be loaded together with a worker's. */
+const worker = self as unknown as {
+  addEventListener: (type: string, listener: (event: WorkerEvent) => void) => void;
+  skipWaiting: () => Promise<void>;
+  clients: { claim: () => Promise<void> };
+};
 
-addEventListener('message', ({ data }: MessageEvent<{ type: string }>) => {
-  if (data.type === 'SKIP_WAITING') void skipWaiting();
+const serverPaths = /^\/(v1|health|\.well-known)\//;
+
+async function install() {
+  await (await caches.open(RELEASE.name)).addAll(RELEASE.files);
+  await worker.skipWaiting();
+}
+
+async function activate() {
+  // The last release stays, for pages that are still open on it and have yet to load some part.
+  const older = (await caches.keys()).filter((name) => name !== RELEASE.name).slice(0, -1);
+  await Promise.all(older.map((name) => caches.delete(name)));
+  await worker.clients.claim();
+}
+
+async function answer(request: Request) {
+  const file = request.mode === 'navigate' ? '/index.html' : request.url;
+  const saved =
+    (await caches.match(file, { ignoreVary: true, cacheName: RELEASE.name })) ??
+    (await caches.match(file, { ignoreVary: true }));
+  return saved ?? fetch(request);
+}
+
+worker.addEventListener('install', (event) => event.waitUntil(install()));
+worker.addEventListener('activate', (event) => event.waitUntil(activate()));
+worker.addEventListener('fetch', (event) => {
+  const { origin, pathname } = new URL(event.request.url);
+  if (origin === location.origin && !serverPaths.test(pathname))
+    event.respondWith(answer(event.request));
 });
+
+export {};
