@@ -1,6 +1,6 @@
 import { Button, palettes, space, Text } from '@goodcheck/mobile/design-system';
 import type { ComponentType } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { holdButton, holdHeadsetKey, rig, tapPlayPause } from './simulated-devices';
 
@@ -51,14 +51,15 @@ function DeviceControls() {
 export const withDeviceControls = (App: ComponentType): ComponentType =>
   function AppWithControls() {
     return (
-      <>
+      <View style={styles.fill}>
         <App />
         <DeviceControls />
-      </>
+      </View>
     );
   };
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   strip: { flexGrow: 0, backgroundColor: palettes.dark.divider },
   keys: { alignItems: 'center', gap: space.sm, padding: space.sm },
 });
