@@ -4,8 +4,9 @@ import { threadIn } from '@goodcheck/client/messages/history';
 import fc from 'fast-check';
 import { addCrew, type Person } from './crew';
 import { openDevice, type Device } from './device';
-import { restarted, shownOn } from './messages';
+import { shownOn } from './messages';
 import { startProxy, type Proxy } from './proxy';
+import { restarted } from './restart';
 import { startServer, type TestServer } from './server';
 import { until } from './until';
 

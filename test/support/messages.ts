@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { messagesIn, threadIn } from '@goodcheck/client/messages/history';
 import { sendMessage, type Message, type NewMessage } from '@goodcheck/contracts/messages';
 import type { Person } from './crew';
-import { openDevice, type Device } from './device';
+import type { Device } from './device';
 import type { TestServer } from './server';
 
 /** Sends a message straight to the server. */
@@ -32,11 +32,4 @@ export async function fillThread(
      from messages, generate_series(2, $3) n where id = $1`,
     [first.id, first.hubId, count],
   );
-}
-
-/** Closes the app and opens it again, with what it had stored. */
-export function restarted(device: Device): Promise<Device> {
-  const { serverUrl, storage, secrets, photoFiles, clock } = device.ports;
-  device.close();
-  return openDevice(serverUrl, { storage, secrets, photoFiles, clock });
 }

@@ -4,9 +4,10 @@ import { DAY, HOUR } from '@goodcheck/rules/clock';
 import { createJumpingClock } from '@goodcheck/test/fakes/clock';
 import { addCrew } from '@goodcheck/test/support/crew';
 import { openDevice } from '@goodcheck/test/support/device';
-import { restarted, shownOn } from '@goodcheck/test/support/messages';
+import { shownOn } from '@goodcheck/test/support/messages';
 import { cameraPhoto } from '@goodcheck/test/support/photos';
 import { startProxy } from '@goodcheck/test/support/proxy';
+import { restarted } from '@goodcheck/test/support/restart';
 import { startServer } from '@goodcheck/test/support/server';
 import { until } from '@goodcheck/test/support/until';
 

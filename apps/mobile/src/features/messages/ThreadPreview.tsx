@@ -18,7 +18,7 @@ export function ThreadPreview({
   thread: Thread;
 }) {
   const { messages, userId } = useStation();
-  const { senderOf } = useNames();
+  const { leadOf } = useNames();
   const here = isIn({ hubId: useHub().id, threadId: conversation.threadId });
   const draft = useStore(messages.drafts.state, ({ drafts }) => drafts.find(here));
   const unsent = useStore(messages.outbox.state).queue.filter(here);
@@ -30,15 +30,17 @@ export function ThreadPreview({
 
   const line = (lead: string, message: { text: string | null }, colour: Colour = ink) => (
     <>
-      <Text variant="small" colour={colour}>{`${lead}: `}</Text>
+      <Text variant="small" colour={colour}>
+        {lead}
+      </Text>
       {oneLine(message)}
     </>
   );
   function lastLine() {
-    if (failed) return line('Not sent', failed, 'danger');
-    if (draft && count === 0) return line('Draft', draft, 'action');
-    if (queued) return line('Queued', queued, 'warning');
-    return last ? line(senderOf(last), last) : 'No messages yet';
+    if (failed) return line('Not sent: ', failed, 'danger');
+    if (draft && count === 0) return line('Draft: ', draft, 'action');
+    if (queued) return line('Queued: ', queued, 'warning');
+    return last ? line(leadOf(last), last) : 'No messages yet';
   }
 
   return (

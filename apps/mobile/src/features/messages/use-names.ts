@@ -8,5 +8,12 @@ export function useNames() {
   const { userId } = useStation();
   const nameOf = (id: string, known = 'A former member') =>
     id === userId ? 'You' : (findMember(hub, id)?.displayName ?? known);
-  return { nameOf, senderOf: ({ senderId, senderName }: Message) => nameOf(senderId, senderName) };
+  const senderOf = ({ senderId, senderName }: Message) => nameOf(senderId, senderName);
+  return {
+    nameOf,
+    senderOf,
+    /** Goes before a message in a list. A direct thread's title names the other person already. */
+    leadOf: (message: Message) =>
+      message.channelId || message.senderId === userId ? `${senderOf(message)}: ` : '',
+  };
 }

@@ -16,7 +16,7 @@ const LEAD_IN = 28;
 
 export function SearchHit({ message, query }: { message: Message; query: Query }) {
   const { colours } = useTheme();
-  const { senderOf } = useNames();
+  const { leadOf } = useNames();
   const all = useStore(useStation().messages.history);
   const conversation = conversationOf(useHub(), all, threadIdOf(message, all.userId));
   if (!conversation) return null;
@@ -40,10 +40,9 @@ export function SearchHit({ message, query }: { message: Message; query: Query }
         seq={message.seq}
       >
         <Text variant="small" numberOfLines={3} style={styles.text}>
-          <Text
-            variant="small"
-            colour="quiet"
-          >{`${senderOf(message)}: ${cut > 0 ? '…' : ''}`}</Text>
+          <Text variant="small" colour="quiet">
+            {leadOf(message) + (cut > 0 ? '…' : '')}
+          </Text>
           <MarkedText text={text.slice(cut)} marks={marks} />
         </Text>
       </ConversationRow>

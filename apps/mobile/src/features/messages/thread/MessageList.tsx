@@ -75,7 +75,7 @@ export function MessageList({ conversation, seq, ref }: Props) {
         renderItem={({ item }) => (
           <MessageRow row={item} sought={isSought(item)} onOpen={setOpened} />
         )}
-        initialScrollIndex={thread.at && first >= 0 ? Math.max(0, first - 1) : undefined}
+        initialScrollIndex={thread.at && first >= 0 ? first : undefined}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOWING,
