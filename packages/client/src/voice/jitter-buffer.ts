@@ -4,7 +4,9 @@ import { createRecentPeak, type RecentPeak } from './recent-peak';
 import { createRetimer, RETIME_SAMPLES, TOLERANCE_MS } from './retime';
 
 /** Kept in hand beyond the worst recent jitter. */
-const MARGIN_MS = 4;
+const MARGIN_MS = 6;
+/** How far back "recent" reaches. */
+const RECENT_FRAMES = 400;
 /** The most that is ever kept in hand, which leaves a slow network under 200 ms in all. */
 const MAX_HOLD_MS = 110;
 /** Sound that has fallen further behind than this is skipped, not hurried. */
@@ -15,7 +17,7 @@ const CONCEAL_MS = 10;
 const SILENT_MS = new Float32Array(SAMPLES_PER_MS);
 
 /** How unevenly frames have lately arrived. It outlives a transmission, so the next starts right. */
-export const createJitterGauge = (): RecentPeak => createRecentPeak(400, 10);
+export const createJitterGauge = (): RecentPeak => createRecentPeak(RECENT_FRAMES, 10);
 
 export interface Playout {
   /** Gaps in the speech, and how long they lasted in all. */
@@ -42,7 +44,9 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
   const seen = new Uint8Array(2 ** 16);
   const queue: Frame[] = [];
   /** Capture time less arrival time, which is greatest for the quickest frame. */
-  const lead = createRecentPeak(200);
+  const lead = createRecentPeak(RECENT_FRAMES);
+  /** The reverse, for the slowest. It counts once enough frames have come to go by. */
+  const lag = createRecentPeak(RECENT_FRAMES, Infinity);
   const playout: Playout = { underruns: 0, concealedMs: 0 };
   let played: Frame | undefined;
   let gapMs = 0;
@@ -77,7 +81,8 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
     while (queue[0] && queue.length > 1 && ageOf(queue[0]) > MAX_BACKLOG_MS) queue.shift();
     const [frame, second] = queue;
     if (!frame) return fillGap();
-    const behindMs = ageOf(frame) - Math.min(jitter.value() + MARGIN_MS, MAX_HOLD_MS);
+    const jitterMs = Math.min(jitter.value(), lead.value() + lag.value());
+    const behindMs = ageOf(frame) - Math.min(jitterMs + MARGIN_MS, MAX_HOLD_MS);
     if (behindMs < 0 && !follows(frame)) return fillGap();
 
     if (gapMs > 0) playout.underruns += 1;
@@ -95,6 +100,7 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
       if (seen[frame.sequence]) return;
       seen[frame.sequence] = 1;
       lead.add(frame.captureMs - now());
+      lag.add(now() - frame.captureMs);
       jitter.add(ageOf(frame));
       if (played && frame.sequence < played.sequence) return;
       let at = queue.length;

@@ -1,5 +1,5 @@
 import { Application, createDecoder, createEncoder } from 'libopus-wasm';
-import { BITRATE, SAMPLE_RATE, type Codec } from './codec';
+import { BITRATE, SAMPLE_RATE, SAMPLES_PER_MS, type Codec } from './codec';
 
 const FORMAT = { channels: 1, sampleRate: SAMPLE_RATE } as const;
 /** More than can start in one moment: a channel, four monitored ones and an All Call. */
@@ -16,13 +16,24 @@ async function keepReady<T>(make: () => Promise<T>): Promise<() => T> {
   };
 }
 
+/** WebAssembly is compiled on first use, which must not be in the middle of the first word. */
+function rehearse(codec: Codec): Codec {
+  const [encoder, decoder] = [codec.createEncoder(), codec.createDecoder()];
+  const sweep = new Float32Array(10 * SAMPLES_PER_MS).map((_, i) => Math.sin(i ** 2 / 500) / 2);
+  for (let i = 0; i < 3; i++) decoder.decode(encoder.encode(sweep));
+  decoder.conceal(sweep.length);
+  encoder.close();
+  decoder.close();
+  return codec;
+}
+
 /** libopus for browsers and Node. */
 export async function loadWasmCodec(): Promise<Codec> {
   const takeEncoder = await keepReady(() =>
     createEncoder({ ...FORMAT, application: Application.RestrictedLowDelay, bitrate: BITRATE }),
   );
   const takeDecoder = await keepReady(() => createDecoder(FORMAT));
-  return {
+  return rehearse({
     createEncoder() {
       const encoder = takeEncoder();
       return {
@@ -38,5 +49,5 @@ export async function loadWasmCodec(): Promise<Codec> {
         close: () => decoder.free(),
       };
     },
-  };
+  });
 }
