@@ -11,8 +11,10 @@ export function HubRow({ hub }: { hub: HubSummary }) {
   const { queries } = useStation();
   const enter = useEnterHub();
   const live = use(HubContext)?.id === hub.id;
+  const hubQuery = queries.of(getHub, { params: { id: hub.id } });
+  // A hub that was read before opens without the server.
   const open = useAction(async () =>
-    enter(await queries.client.ensureQueryData(queries.of(getHub, { params: { id: hub.id } }))),
+    enter(await queries.client.query({ ...hubQuery, staleTime: 'static' })),
   );
   const facts = [roleNames[hub.role], counted(hub.memberCount, 'member'), planNames[hub.plan]].join(
     ' · ',

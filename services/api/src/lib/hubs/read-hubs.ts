@@ -6,7 +6,7 @@ import { daysLeftAt, planAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
 import { readerOf } from '../messages/readable';
 import { countUnread } from '../messages/unread';
-import { ENTITLEMENT_OF_U } from '../plans/entitlement';
+import { ENTITLEMENT_OF_H } from '../plans/entitlement';
 import { readRoster, requireRole } from './roster';
 
 type HubRow = Pick<Hub, 'id' | 'name' | 'ownerId' | 'lat' | 'lon' | 'templateId' | 'createdAt'>;
@@ -42,12 +42,10 @@ export async function readHubList(ctx: Context, { userId }: Caller): Promise<Hub
   const rows = await ctx.db.rows<
     Omit<HubSummary, 'plan' | 'unread'> & { entitlement: Entitlement }
   >(
-    `select h.id, h.name, h.template_id as "templateId", m.role, ${ENTITLEMENT_OF_U} as entitlement,
+    `select h.id, h.name, h.template_id as "templateId", m.role, ${ENTITLEMENT_OF_H} as entitlement,
        (select count(*)::int from memberships where hub_id = h.id) as "memberCount"
      from memberships m
      join hubs h on h.id = m.hub_id
-     join memberships o on o.hub_id = h.id and o.role = 'owner'
-     join users u on u.id = o.user_id
      where m.user_id = $1 order by m.joined_at desc`,
     [userId],
   );

@@ -3,14 +3,13 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Roster } from '@goodcheck/contracts/roster';
 import { findMember, isAdmin } from '@goodcheck/rules/access';
 import type { Sql } from '../db/database';
-import { ENTITLEMENT_OF_U } from '../plans/entitlement';
+import { ENTITLEMENT_OF_H } from '../plans/entitlement';
 
 /** Reads a roster in one statement, so that its parts agree. Refuses if the hub is gone. */
 export async function readRoster(sql: Sql, hubId: string): Promise<Roster> {
   const [roster] = await sql.rows<Roster>(
     `select h.id as "hubId", h.version,
-       (select ${ENTITLEMENT_OF_U} from memberships m join users u on u.id = m.user_id
-        where m.hub_id = h.id and m.role = 'owner') as entitlement,
+       ${ENTITLEMENT_OF_H} as entitlement,
        array(
          select json_build_object(
            'userId', u.id, 'displayName', u.display_name, 'avatarKey', u.avatar_key,

@@ -2,9 +2,14 @@ import type { Entitlement } from '@goodcheck/contracts/plans';
 import type { Sql } from '../db/database';
 
 /** SQL for the {@link Entitlement} of the `users` row named `u`. */
-export const ENTITLEMENT_OF_U = `json_build_object(
+const ENTITLEMENT_OF_U = `json_build_object(
   'trialEndsAt', floor(extract(epoch from u.trial_ends_at) * 1000),
   'proUntil', floor(extract(epoch from u.pro_until) * 1000))`;
+
+/** SQL for that of the `hubs` row named `h`, which is its owner's. */
+export const ENTITLEMENT_OF_H = `(
+  select ${ENTITLEMENT_OF_U} from memberships o join users u on u.id = o.user_id
+  where o.hub_id = h.id and o.role = 'owner')`;
 
 export async function readEntitlement(sql: Sql, userId: string): Promise<Entitlement> {
   const row = await sql.one<{ entitlement: Entitlement }>(
