@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CLOSE_MISUSE, CLOSE_SIGNED_OUT, CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
 import { clientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
@@ -19,13 +21,23 @@ export interface Visit {
 }
 
 /** Sees one socket through its life. */
-export function attend(ctx: Context, features: Feature[], rooms: Rooms, socket: WebSocket): Visit {
+export function attend(
+  ctx: Context,
+  features: Feature[],
+  rooms: Rooms,
+  socket: WebSocket,
+  tcp: Socket,
+): Visit {
   const undo: Cancel[] = [];
-  let greeted: Promise<Dispatcher | undefined> | undefined;
+  let queue: Promise<Dispatcher | undefined> | undefined;
 
-  const wire = openWire(socket, ctx.clock, (message, isBinary) => {
-    if (greeted) void greeted.then((dispatcher) => dispatcher?.receive(message, isBinary));
-    else greeted = greet(message);
+  const wire = openWire(socket, tcp, ctx.clock, (message, isBinary) => {
+    queue =
+      queue?.then((dispatcher) => {
+        dispatcher?.receive(message, isBinary);
+        // One event for each turn of the event loop, so that a burst holds up no other socket.
+        return isBinary ? dispatcher : nextTurn(dispatcher);
+      }) ?? greet(message);
   });
   const turnAway = () => wire.close(CLOSE_MISUSE, 'Begin with hello {token, hubId}');
   const stopWaiting = ctx.clock.after(HELLO_WITHIN_MS, turnAway);
@@ -50,7 +62,7 @@ export function attend(ctx: Context, features: Feature[], rooms: Rooms, socket: 
 
   async function seeOff() {
     stopWaiting();
-    await (await greeted)?.leave();
+    await (await queue)?.leave();
     for (const step of undo) step();
   }
 

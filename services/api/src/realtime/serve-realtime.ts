@@ -15,8 +15,6 @@ const socketOptions = {
   maxPayload: MAX_EVENT_BYTES,
   /** How long a client has to answer a close before it is cut off. */
   closeTimeout: 2000,
-  /** One message for each turn of the event loop, so that a burst holds up no other socket. */
-  allowSynchronousEvents: false,
 };
 
 export async function serveRealtime(app: FastifyInstance, ctx: Context): Promise<void> {
@@ -58,8 +56,8 @@ export async function serveRealtime(app: FastifyInstance, ctx: Context): Promise
     for (const { wire } of visits) wire.close(CLOSE_TRY_AGAIN, 'The server is not ready');
   });
 
-  app.get(REALTIME_PATH, { websocket: true }, async (socket) => {
-    const visit = attend(ctx, features, rooms, socket);
+  app.get(REALTIME_PATH, { websocket: true }, async (socket, request) => {
+    const visit = attend(ctx, features, rooms, socket, request.socket);
     visits.add(visit);
     ctx.metrics.sockets.inc();
     await visit.over;

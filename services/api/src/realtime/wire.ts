@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
 import { every, SECOND, type Clock } from '@goodcheck/rules/clock';
 import type { WebSocket } from 'ws';
@@ -23,6 +24,7 @@ export interface Wire {
 
 export function openWire(
   socket: WebSocket,
+  tcp: Socket,
   clock: Clock,
   onMessage: (message: Buffer, isBinary: boolean) => void,
 ): Wire {
@@ -32,6 +34,7 @@ export function openWire(
   let pingedAt: number | undefined;
   let framesSincePing = 0;
   let bestRoundTripMs: number | undefined;
+  const uncork = () => tcp.uncork();
 
   function ping() {
     pingedAt = clock.now();
@@ -78,7 +81,10 @@ export function openWire(
     sendFrame(frame, now) {
       const overdueMs = now - (pingedAt ?? now) - (bestRoundTripMs ?? 0);
       if (overdueMs > BEHIND.ms && framesSincePing >= BEHIND.frames) return false;
+      // Frames that came in together leave in one write, which is how a loaded server catches up.
+      tcp.cork();
       socket.send(frame);
+      process.nextTick(uncork);
       if (++framesSincePing >= FRAMES_BETWEEN_PINGS && pingedAt === undefined) ping();
       return true;
     },
