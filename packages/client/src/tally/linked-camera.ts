@@ -1,4 +1,4 @@
-import { TALLY_REPEAT_MS } from '@goodcheck/contracts/tally';
+import { TALLY_REPEAT_MS, type CameraReport } from '@goodcheck/contracts/tally';
 import { createAlarm, type Cancel } from '@goodcheck/rules/clock';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
