@@ -14,7 +14,7 @@ export type FakeHandset = ReturnType<typeof createFakeHandset>;
 
 /** Stands in for the Android module. `system` is what the app has asked of Android, or may find there. */
 export function createFakeHandset(clock: Clock = systemClock) {
-  const events = new EventEmitter();
+  const events = new EventEmitter().setMaxListeners(0);
   const tick = createAlarm(clock);
   const system = {
     keptKeys: [] as number[],

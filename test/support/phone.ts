@@ -1,7 +1,9 @@
+import { AsyncResource } from 'node:async_hooks';
 import { createSignal } from '@goodcheck/client/core/signal';
 import type { ClientPorts } from '@goodcheck/client/ports';
 import { loadWasmCodec } from '@goodcheck/client/voice/wasm-codec';
 import { createAndroidSession } from '@goodcheck/mobile/platform/audio/phone/android-session';
+import { createNativeCodec } from '@goodcheck/mobile/platform/audio/phone/opus';
 import { createPhoneAudio } from '@goodcheck/mobile/platform/audio/phone/phone-audio';
 import {
   createAndroidService,
@@ -10,11 +12,11 @@ import {
 import { createTickClock } from '@goodcheck/mobile/platform/clock/tick-clock';
 import type { AudioOutput } from '@goodcheck/mobile/platform/handset/port';
 import { systemClock, type Clock } from '@goodcheck/rules/clock';
-import { AsyncResource } from 'node:async_hooks';
 import NodeSocket from 'ws';
 import { BLOCK_MS, createFakeAudioApi } from '../fakes/audio-api';
 import { createFakeHandset, type FakeHandset } from '../fakes/handset';
 import { createFakeNotifyKit } from '../fakes/notify-kit';
+import { createFakeOpusModule } from '../fakes/opus-module';
 import { openDevice } from './device';
 import { createJsThread } from './js-thread';
 import { until } from './until';
@@ -63,7 +65,7 @@ export async function openPhone(
   const clock = createTickClock(handset, { now: hardware.now, elapsed: hardware.now });
   const { audioRoutes, ...voice } = createPhoneAudio({
     clock,
-    codec: await loadWasmCodec(),
+    codec: createNativeCodec(createFakeOpusModule(await loadWasmCodec())),
     openSocket: (url) => thread.run(() => new NodeSocket(url) as unknown as WebSocket),
     library: audio.library,
     session: createAndroidSession(handset),
