@@ -2,9 +2,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { openClient } from '@goodcheck/client/client';
 import { createSignal } from '@goodcheck/client/core/signal';
 import type { ClientPorts } from '@goodcheck/client/ports';
+import { createSocketPush } from '@goodcheck/client/push/push-service';
+import type { Tone } from '@goodcheck/client/voice/ports';
 import type { Session } from '@goodcheck/contracts/accounts';
 import { systemClock } from '@goodcheck/rules/clock';
 import { createNodeAudio } from '../fakes/audio';
+import { createFakeNotifier } from '../fakes/notifier';
+import { createFakePeerConnection } from '../fakes/peer-connection';
 import { createMemoryPhotoFiles } from '../fakes/photo-files';
 import { createMemoryStorage } from '../fakes/storage';
 import { until } from './until';
@@ -23,6 +27,8 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
   const audio = await createNodeAudio(clock);
   const foreground = createSignal<boolean>();
   const vibrations: number[][] = [];
+  const chimes: Tone[] = [];
+  const notifier = createFakeNotifier();
   const ports: ClientPorts = {
     serverUrl,
     deviceName: 'Test device',
@@ -36,6 +42,10 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     vibrate: (pattern) => vibrations.push(pattern),
     transceiver: audio.transceiver,
     sound: audio.sound,
+    chime: (tone) => chimes.push(tone),
+    push: createSocketPush(),
+    notifier,
+    createPeerConnection: createFakePeerConnection,
     keys: { builtIn: [], claim: () => undefined, onKey: () => () => undefined },
     ...replaced,
   };
@@ -52,6 +62,8 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     ports,
     audio,
     vibrations,
+    chimes,
+    notifier,
     setForeground: foreground.emit,
     /** Resolves once the socket is up and the live hub is known. */
     online: () =>

@@ -6,6 +6,8 @@ import type { DeviceStorage, KeyValueStore } from './core/storage';
 import type { Keys, Overlay } from './keys/port';
 import type { TaskLock } from './kiosk/port';
 import type { PhotoFiles } from './messages/photos';
+import type { Chime, Notifier } from './push/notifier';
+import type { PushService } from './push/push-service';
 import type { SoundDevices, Transceiver } from './voice/ports';
 
 /** All that the client needs from the device it runs on. */
@@ -28,6 +30,10 @@ export interface ClientPorts {
   vibrate: (pattern: number[]) => void;
   transceiver: Transceiver;
   sound: SoundDevices;
+  chime: Chime;
+  push: PushService;
+  notifier: Notifier;
+  createPeerConnection: (configuration: RTCConfiguration) => RTCPeerConnection;
   /** Only Android needs one. */
   backgroundService?: BackgroundService;
   keys: Keys;

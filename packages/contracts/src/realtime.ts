@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { accountServerEvents } from './accounts';
+import { callClientEvents, callServerEvents } from './calls';
 import { floorClientEvents, floorServerEvents } from './floor';
 import { linkClientEvents, linkServerEvents } from './link';
 import { messageClientEvents, messageServerEvents } from './messages';
+import { presenceClientEvents, presenceServerEvents } from './presence';
 import { tallyClientEvents, tallyServerEvents } from './tally';
 
 export const clientEvent = z.discriminatedUnion('type', [
@@ -10,6 +12,8 @@ export const clientEvent = z.discriminatedUnion('type', [
   ...floorClientEvents,
   ...tallyClientEvents,
   ...messageClientEvents,
+  ...presenceClientEvents,
+  ...callClientEvents,
 ]);
 
 export const serverEvent = z.discriminatedUnion('type', [
@@ -18,6 +22,8 @@ export const serverEvent = z.discriminatedUnion('type', [
   ...floorServerEvents,
   ...tallyServerEvents,
   ...messageServerEvents,
+  ...presenceServerEvents,
+  ...callServerEvents,
 ]);
 
 type AnyClientEvent = z.infer<typeof clientEvent>;

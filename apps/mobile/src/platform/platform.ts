@@ -1,5 +1,6 @@
 import type { Billing } from '@goodcheck/client/hubs/billing';
 import type { ClientPorts } from '@goodcheck/client/ports';
+import { createSocketPush } from '@goodcheck/client/push/push-service';
 import { systemClock } from '@goodcheck/rules/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
@@ -23,7 +24,10 @@ import type { Passkeys } from './passkeys/port';
 import { photoFiles } from './photos/files';
 import { pickPhoto } from './photos/pick';
 import type { PickPhoto } from './photos/port';
+import { createChime } from './push/chime';
+import { createNotifier } from './push/notifier';
 import type { Releases } from './releases/port';
+import { createPeerConnection } from './rtc/peer-connection';
 
 /** The client's ports, and those that only screens use. An entry point hands it to `createApp`. */
 export interface Platform extends ClientPorts {
@@ -55,6 +59,10 @@ export function createPlatform(): Platform {
     keys: createKeys(handset),
     bluetooth,
     ...(handset && { overlay: createOverlay(handset), taskLock: createTaskLock(handset) }),
+    chime: createChime(clock),
+    push: createSocketPush(),
+    notifier: createNotifier(),
+    createPeerConnection,
     photoFiles,
     pickPhoto,
     passkeys: createPasskeys(),

@@ -7,6 +7,9 @@ import { openFloatingButton } from '../keys/floating-button';
 import { openTalkKeys } from '../keys/talk-keys';
 import { createCloudLink } from '../link/cloud-link';
 import { openMessages } from '../messages/messages';
+import { openPresence } from '../presence/presence';
+import { createNotifications } from '../push/notifications';
+import { registerForPush } from '../push/push-service';
 import { openRadio } from '../radio/radio';
 import { openLinkedCamera } from '../tally/linked-camera';
 import { createTally } from '../tally/tally';
@@ -26,11 +29,27 @@ export async function openParts(base: Base) {
   const linkedCamera = await openLinkedCamera(base, link, liveHub);
   const tally = createTally(base, link, liveHub, linkedCamera);
   const messages = await openMessages(base, link, liveHub);
+  const presence = await openPresence(base, link, liveHub);
+  const onPush = registerForPush(base, link);
+  const notifications = createNotifications(base, tally);
   keepOnDuty(base, liveHub, radio);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
   base.onStop(link.on('profile.changed', () => void base.queries.refresh(getMe)));
 
-  return { link, liveHub, planPrompts, radio, keys, floatingButton, tally, linkedCamera, messages };
+  return {
+    link,
+    liveHub,
+    planPrompts,
+    radio,
+    keys,
+    floatingButton,
+    tally,
+    linkedCamera,
+    messages,
+    presence,
+    onPush,
+    notifications,
+  };
 }

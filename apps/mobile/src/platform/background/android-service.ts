@@ -1,6 +1,7 @@
 import type { BackgroundService, Duty } from '@goodcheck/client/background/duty';
 import type * as NotifyKit from 'react-native-notify-kit';
 import type { Handset } from '../handset/port';
+import { escapeHtml } from '../push/phone-notifier';
 
 export interface ServiceLibraries {
   handset: Handset;
@@ -38,8 +39,7 @@ export function createAndroidService({
     });
     await notifications.displayNotification({
       id: 'radio',
-      // The library reads these as HTML.
-      title: duty.title.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`),
+      title: escapeHtml(duty.title),
       body: duty.text,
       android: {
         channelId,

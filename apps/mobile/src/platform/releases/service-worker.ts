@@ -1,10 +1,13 @@
 // Each release has a cache of its own, filled once. Nothing else is cached, so no API answer can be.
 
+import { PRESS_CHANNEL } from '../push/press-channel';
+
 /** From the build. */
 declare const RELEASE: { name: string; files: string[] };
 
 interface WorkerEvent {
   request: Request;
+  notification: Notification;
   waitUntil: (work: Promise<unknown>) => void;
   respondWith: (response: Promise<Response>) => void;
 }
@@ -12,7 +15,11 @@ interface WorkerEvent {
 const worker = self as unknown as {
   addEventListener: (type: string, listener: (event: WorkerEvent) => void) => void;
   skipWaiting: () => Promise<void>;
-  clients: { claim: () => Promise<void> };
+  clients: {
+    claim: () => Promise<void>;
+    matchAll: () => Promise<{ focus: () => Promise<unknown> }[]>;
+    openWindow: (url: string) => Promise<unknown>;
+  };
 };
 
 const serverPaths = /^\/(v1|health|\.well-known)\//;
@@ -37,6 +44,13 @@ async function answer(request: Request) {
   return saved ?? fetch(request);
 }
 
+async function openFrom(notification: Notification) {
+  notification.close();
+  new BroadcastChannel(PRESS_CHANNEL).postMessage(notification.tag);
+  const [page] = await worker.clients.matchAll();
+  await (page ? page.focus() : worker.clients.openWindow('/'));
+}
+
 worker.addEventListener('install', (event) => event.waitUntil(install()));
 worker.addEventListener('activate', (event) => event.waitUntil(activate()));
 worker.addEventListener('fetch', (event) => {
@@ -44,5 +58,6 @@ worker.addEventListener('fetch', (event) => {
   if (origin === location.origin && !serverPaths.test(pathname))
     event.respondWith(answer(event.request));
 });
-
-export {};
+worker.addEventListener('notificationclick', (event) =>
+  event.waitUntil(openFrom(event.notification)),
+);

@@ -1,0 +1,1 @@
+export const openAudioContext = (): AudioContext => new AudioContext();
