@@ -3,6 +3,7 @@ import { dateIn, type Caller, type Context } from '@goodcheck/api/context';
 import { addHub } from '@goodcheck/api/lib/hubs/add-hub';
 import { DAY } from '@goodcheck/rules/clock';
 import { demoRoles } from '../logins';
+import { seedConversations } from './demo-conversations';
 
 /** The crew member who answers a radio check. */
 export const RESPONDER = 'Base Camp';
@@ -40,4 +41,5 @@ export async function seedDemoHub(ctx: Context): Promise<void> {
       [hubId, userId, dateIn(ctx)],
     );
   }
+  await seedConversations(ctx, hubId);
 }

@@ -26,6 +26,8 @@ export function sendRefusal(
   reply: FastifyReply,
 ): void {
   const refusal = refusalFor(error);
-  if (refusal.code === 'server_error') request.log.error({ err: error }, 'Request failed');
+  // A request whose client has hung up can fail for that reason alone.
+  const level = request.socket.destroyed ? 'warn' : 'error';
+  if (refusal.code === 'server_error') request.log[level]({ err: error }, 'Request failed');
   void reply.status(refusal.status).send(refusal.body);
 }
