@@ -8,15 +8,15 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useHub, useStation } from '../../../shell/context';
 
+const AT_END = Infinity;
+
 /** What is being written in a thread. It is kept on the device until it is sent. */
 export function useDraft({ threadId, channel, readers }: Conversation) {
   const { messages, userId } = useStation();
   const place = { hubId: useHub().id, threadId };
   const draft = useStore(messages.drafts.state, ({ drafts }) => drafts.find(isIn(place)));
   const { text = '', pickedIds = [] } = draft ?? {};
-  // Counted from the end, where typing does not move it.
-  const [afterCaret, setAfterCaret] = useState(0);
-  const caret = Math.max(0, text.length - afterCaret);
+  const [caret, setCaret] = useState(AT_END);
   const others = readers.filter((reader) => reader.userId !== userId);
   const suggested = suggestMentions(text.slice(0, caret), others);
   const write = (next: string, picked = pickedIds) =>
@@ -27,7 +27,7 @@ export function useDraft({ threadId, channel, readers }: Conversation) {
     problem: messageText.safeParse(text).error?.issues[0]?.message,
     suggestions: suggested.people,
     setText: (next: string) => write(next),
-    setCaret: (at: number) => setAfterCaret(Math.max(0, text.length - at)),
+    setCaret,
     mention: (person: Member) =>
       write(`${text.slice(0, suggested.start)}@${person.displayName} ${text.slice(caret)}`, [
         ...pickedIds,
@@ -36,15 +36,21 @@ export function useDraft({ threadId, channel, readers }: Conversation) {
     async send(photo?: Photo) {
       const picked = others.filter((other) => pickedIds.includes(other.userId));
       const mentions = findMentions(text, [...picked, ...others]).map((found) => found.userId);
-      await messages.outbox.send({
-        ...place,
-        direct: !channel,
-        text: text.trim(),
-        mentions: [...new Set(mentions)],
-        photo,
-      });
-      write('');
-      setAfterCaret(0);
+      // Cleared first, so that what is typed while the message is being saved stays.
+      write('', []);
+      setCaret(AT_END);
+      try {
+        await messages.outbox.send({
+          ...place,
+          direct: !channel,
+          text: text.trim(),
+          mentions: [...new Set(mentions)],
+          photo,
+        });
+      } catch (error) {
+        write(text);
+        throw error;
+      }
     },
   };
 }

@@ -3,7 +3,14 @@ import type { Row } from '@goodcheck/client/messages/rows';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
-import { EmptyState, IconButton, Loading, space, useTheme } from '../../../design-system';
+import {
+  CountBadge,
+  EmptyState,
+  IconButton,
+  Loading,
+  space,
+  useTheme,
+} from '../../../design-system';
 import { MessageDialog, type Opened } from './MessageDialog';
 import { MessageRow } from './MessageRow';
 import { ThreadEnd } from './ThreadEnd';
@@ -29,12 +36,13 @@ interface Props {
 export function MessageList({ conversation, seq, ref }: Props) {
   const { colours } = useTheme();
   const { threadId, title, channel, closed } = conversation;
+  const [away, setAway] = useState(false);
   const { rows, error, hasOlder, hasNewer, loadOlder, loadNewer, ...thread } = useThread(
     threadId,
     seq,
+    away,
   );
   const list = useRef<FlashListRef<Row>>(null);
-  const [away, setAway] = useState(false);
   const [opened, setOpened] = useState<Opened>();
 
   function showNewest() {
@@ -90,13 +98,16 @@ export function MessageList({ conversation, seq, ref }: Props) {
         keyboardShouldPersistTaps="handled"
       />
       {(away || hasNewer) && (
-        <IconButton
-          look="raised"
-          icon="arrow-down"
-          label="Jump to newest"
-          onPress={showNewest}
-          style={[styles.jump, { borderColor: colours.divider }]}
-        />
+        <View style={styles.corner}>
+          <IconButton
+            look="raised"
+            icon="arrow-down"
+            label="Jump to newest"
+            onPress={showNewest}
+            style={[styles.jump, { borderColor: colours.divider }]}
+          />
+          <CountBadge count={thread.unread} style={styles.count} />
+        </View>
       )}
       {opened && openedRow && (
         <MessageDialog
@@ -112,5 +123,7 @@ export function MessageList({ conversation, seq, ref }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, paddingTop: space.xs },
-  jump: { position: 'absolute', right: space.xs, bottom: space.sm, borderWidth: 1 },
+  corner: { position: 'absolute', right: space.xs, bottom: space.sm },
+  jump: { borderWidth: 1 },
+  count: { position: 'absolute', top: -space.sm, right: -space.xs, pointerEvents: 'none' },
 });

@@ -7,16 +7,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useHub, useStation } from '../../../shell/context';
 
-/** A thread's rows, opened at the message `seq`, or else at the first unread one. */
-export function useThread(threadId: string, seq?: number) {
+/**
+ * A thread's rows, opened at the message `seq`, or else at the first unread one. What arrives while
+ * the user has scrolled `away` from the newest stays unread.
+ */
+export function useThread(threadId: string, seq: number | undefined, away: boolean) {
   const { messages, userId } = useStation();
   const hubId = useHub().id;
   const thread = threadIn(useStore(messages.history), threadId);
   const { queue } = useStore(messages.outbox.state);
 
-  const [unreadFrom] = useState(() =>
-    unreadOf(thread, userId).count > 0 ? thread.readSeq + 1 : undefined,
-  );
+  const unread = unreadOf(thread, userId).count;
+  const [unreadFrom] = useState(() => (unread > 0 ? thread.readSeq + 1 : undefined));
   const [at, setAt] = useState(seq ?? unreadFrom);
   const view = useMemo(
     () => messages.view({ hubId, threadId, at }),
@@ -32,7 +34,7 @@ export function useThread(threadId: string, seq?: number) {
     return rowsOf(messagesIn(thread, { from, to }), waiting, { userId, unreadFrom });
   }, [thread, from, to, hasNewer, queue, hubId, threadId, userId, unreadFrom]);
 
-  const watching = useIsFocused() && !hasNewer;
+  const watching = useIsFocused() && !hasNewer && !away;
   useEffect(
     () => (watching ? messages.watch(threadId) : undefined),
     [watching, messages, threadId],
@@ -40,6 +42,7 @@ export function useThread(threadId: string, seq?: number) {
 
   return {
     rows,
+    unread,
     /** Changes when the rows start again from another place. */
     at,
     opening,
