@@ -66,7 +66,9 @@ export function createDispatcher(
     const arrivedAt = ctx.clock.now();
     for (const lane of lanes) {
       const handle = lane.feature.frame;
-      if (handle) void run(lane, () => handle(connection, frame, arrivedAt));
+      if (!handle) continue;
+      if (lane.inTurn.activeCount === 0) handle(connection, frame, arrivedAt);
+      else void run(lane, () => handle(connection, frame, arrivedAt));
     }
   }
 

@@ -10,8 +10,8 @@ type Hook<Args extends unknown[]> = (...args: Args) => void | Promise<void>;
  */
 export interface Feature {
   events?: { [T in ClientEvent['type']]?: Hook<[Connection, ClientEvent<T>]> };
-  /** A binary message, with the time at which it came in. */
-  frame?: Hook<[Connection, Buffer, number]>;
+  /** A binary message. It waits only behind this feature's own events. */
+  frame?: (connection: Connection, frame: Buffer, arrivedAt: number) => void;
   /** Just after `ready`. */
   arrived?: Hook<[Connection]>;
   /** The socket has closed. */
