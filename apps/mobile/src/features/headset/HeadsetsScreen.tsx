@@ -31,7 +31,7 @@ function ProfileRow({ profile }: { profile: HeadsetProfile }) {
           verb="Remove"
           what={headsetName}
           consequence="Its button will no longer talk."
-          remove={() => Promise.resolve(keys.remove(profile))}
+          remove={() => keys.remove(profile)}
         />
       }
     />

@@ -17,7 +17,7 @@ const titles = { waiting: 'Ready when you are', active: 'You are on air', done: 
 export function TestStep({ wizard, state: { button, mode, passed } }: StepProps<'test'>) {
   const navigation = useNavigation();
   const { channel, transmission, obstacle, setback } = useStore(useStation().radio.state);
-  const { form, submit } = useCheckedForm(fields, { name: 'My headset' }, ({ name }) => {
+  const { form, submit } = useCheckedForm(fields, { name: button.name }, ({ name }) => {
     wizard.save(name);
     navigation.goBack();
     return Promise.resolve();

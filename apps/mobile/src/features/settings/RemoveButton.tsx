@@ -8,7 +8,7 @@ interface Props {
   verb: string;
   what: string;
   consequence: string;
-  remove: () => Promise<void>;
+  remove: () => void | Promise<void>;
 }
 
 /** Ends a row, and asks before it removes what the row stands for. */
