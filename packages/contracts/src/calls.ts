@@ -49,7 +49,12 @@ export type IceServer = z.infer<typeof iceServer>;
 
 const signal = z.object({
   description: z
-    .object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(64 * 1024) })
+    .object({
+      type: z.enum(['offer', 'answer']),
+      sdp: z.string().max(64 * 1024),
+      /** Counts the offers from 1. An answer repeats its offer's. */
+      round: z.int(),
+    })
     .optional(),
   candidate: z
     .object({

@@ -1,0 +1,68 @@
+import type { CurrentCall } from '@goodcheck/client/calls/call-state';
+import { useStore } from 'zustand';
+import { useStation } from '../../shell/context';
+import { CallKey } from './CallKey';
+import { SpeakerKey } from './SpeakerKey';
+
+/** What can be done in each phase of a call. */
+export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: CurrentCall }) {
+  const { calls, link } = useStation();
+  const { muted, ownPicture } = useStore(calls.media);
+  const { mode } = useStore(link.state);
+  const icon = kind === 'video' ? 'videocam' : 'call';
+  const endKey = (label: string) => (
+    <CallKey key={label} label={label} icon="hang-up" accent="danger" onPress={calls.hangUp} />
+  );
+
+  if (phase === 'incoming') {
+    return (
+      <>
+        {endKey('Decline')}
+        <CallKey label="Accept" icon={icon} accent="good" onPress={calls.accept} />
+      </>
+    );
+  }
+  if (phase === 'noCamera') {
+    return (
+      <>
+        {endKey('Hang up')}
+        <CallKey label="Go on by voice" icon="call" accent="good" onPress={calls.goOnByVoice} />
+      </>
+    );
+  }
+  if (phase === 'over') {
+    return (
+      <>
+        <CallKey label="Close" icon="close" onPress={calls.hangUp} />
+        {outcome !== 'ended' && mode === 'cloud' && (
+          <CallKey
+            label="Call again"
+            icon={icon}
+            accent="good"
+            onPress={() => calls.dial(peer, kind)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <CallKey
+        label="Mute"
+        icon={muted ? 'mic-off' : 'mic'}
+        on={muted}
+        onPress={() => calls.setMuted(!muted)}
+      />
+      <SpeakerKey />
+      {kind === 'video' && (
+        <CallKey
+          label="Flip"
+          icon="camera-reverse"
+          disabled={!ownPicture || phase !== 'connected'}
+          onPress={calls.flipCamera}
+        />
+      )}
+      {endKey('Hang up')}
+    </>
+  );
+}

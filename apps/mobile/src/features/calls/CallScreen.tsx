@@ -1,0 +1,70 @@
+import { callNames } from '@goodcheck/client/calls/ringer';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useStore } from 'zustand';
+import { Icon, Screen, space, Text, useTheme } from '../../design-system';
+import { useStation } from '../../shell/context';
+import { CallKeys } from './CallKeys';
+import { Stage } from './Stage';
+
+/** Hides the whole app, open dialogs too. Nothing leads out of it, since the phone may be locked. */
+function Cover({ children }: PropsWithChildren) {
+  useEffect(() => Keyboard.dismiss(), []);
+  // iOS shows no second modal while one is open.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay>
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal statusBarTranslucent aria-label="Call" onRequestClose={() => undefined}>
+      {children}
+    </Modal>
+  );
+}
+
+export function CallScreen() {
+  const { call } = useStore(useStation().calls.state);
+  const { compact } = useTheme();
+  if (!call) return null;
+
+  const header = (
+    // Takes the first focus, so that a key pressed for something else does not decline the call.
+    <View tabIndex={0} style={styles.header}>
+      <Icon name="lock-closed" colour="quiet" size={14} />
+      <Text variant="label" colour="quiet" numberOfLines={1} style={styles.title}>
+        {[callNames[call.kind], call.hubName].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+  const footer = (
+    <View style={[styles.keys, !compact && styles.roomy]}>
+      <CallKeys call={call} />
+    </View>
+  );
+  return (
+    <Cover>
+      <Screen scroll={false} header={header} footer={footer}>
+        <Stage call={call} />
+      </Screen>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    outlineWidth: 0,
+  },
+  title: { flexShrink: 1 },
+  keys: { flexDirection: 'row' },
+  roomy: { paddingVertical: space.md },
+});

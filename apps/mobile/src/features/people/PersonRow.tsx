@@ -1,0 +1,73 @@
+import type { Channel } from '@goodcheck/contracts/channels';
+import type { Member } from '@goodcheck/contracts/members';
+import type { Presence } from '@goodcheck/contracts/presence';
+import { DAY, HOUR, MINUTE } from '@goodcheck/rules/clock';
+import { useNavigation } from '@react-navigation/native';
+import { Text } from '../../design-system';
+import { useHub, useStation } from '../../shell/context';
+import { CallButton } from '../calls/CallButton';
+import { counted, roleNames } from '../hubs/words';
+import { PersonLine, RowButton } from './PersonLine';
+
+const dots = { online: 'good', busy: 'warning', offline: 'divider' } as const;
+
+function ago(ms: number): string {
+  if (ms < MINUTE) return 'just now';
+  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min ago`;
+  return ms < DAY
+    ? `${Math.floor(ms / HOUR)} h ago`
+    : `${counted(Math.floor(ms / DAY), 'day')} ago`;
+}
+
+function statusOf(presence: Presence, channels: Channel[], now: number): string {
+  const { state, lastSeen, inCall, channelId } = presence;
+  if (state === 'offline')
+    return lastSeen ? `Last seen ${ago(now - Date.parse(lastSeen))}` : 'Not seen yet';
+  if (inCall) return 'Busy · in a call';
+  // Nothing tells a radio that is off from one on a channel that the reader cannot open.
+  const channel = channels.find(({ id }) => id === channelId);
+  const word = state === 'busy' ? 'Busy' : 'Online';
+  return channel ? `${word} · ${channel.order}\u00A0${channel.name}` : word;
+}
+
+interface Props {
+  member: Member;
+  presence: Presence | undefined;
+  now: number;
+}
+
+export function PersonRow({ member, presence, now }: Props) {
+  const { channels } = useHub();
+  const navigation = useNavigation();
+  const own = member.userId === useStation().userId;
+  const tags = [
+    own && 'You',
+    member.role !== 'member' && roleNames[member.role],
+    member.shared && 'Shared',
+  ];
+  const buttons = !own && (
+    <>
+      <RowButton
+        icon="chatbubble-outline"
+        label={`Message ${member.displayName}`}
+        onPress={() => navigation.navigate('Thread', { threadId: member.userId })}
+      />
+      <CallButton peer={member} kind="voice" />
+      <CallButton peer={member} kind="video" />
+    </>
+  );
+  return (
+    <PersonLine
+      person={member}
+      tag={tags.filter(Boolean).join(' · ')}
+      dot={presence && dots[presence.state]}
+      buttons={buttons}
+    >
+      {presence && (
+        <Text variant="small" colour="quiet">
+          {statusOf(presence, channels, now)}
+        </Text>
+      )}
+    </PersonLine>
+  );
+}

@@ -1,0 +1,31 @@
+import type { CallKind } from '@goodcheck/contracts/calls';
+import type { Cancel } from '@goodcheck/rules/clock';
+import { isHeadset } from '../audio/phone/routing';
+import type { AudioRoutes, Route } from '../audio/port';
+
+/** Where a call is heard by its user alone. A tablet may have no such route. */
+export const privateRoute = (routes: Route[]): Route | undefined =>
+  routes.find(isHeadset) ?? routes.find(({ kind }) => kind === 'earpiece');
+
+/** Keeps a call off the loudspeaker unless it is wanted there, and then gives the radio its route back. */
+export function routeCall({ state, choose }: AudioRoutes, kind: CallKind): Cancel {
+  const { current: radioRoute } = state.getState();
+
+  function goPrivate() {
+    const route = privateRoute(state.getState().routes);
+    if (route) choose(route);
+  }
+
+  if (kind === 'voice' && radioRoute?.kind === 'speaker') goPrivate();
+  const stop = state.subscribe(({ routes }, { current: before }) => {
+    // After the change that is being announced, which would otherwise have the last word.
+    if (before && !routes.some(({ id }) => id === before.id)) queueMicrotask(goPrivate);
+  });
+
+  return () => {
+    stop();
+    const { routes, current } = state.getState();
+    const route = routes.find(({ id }) => id === radioRoute?.id);
+    if (route && !isHeadset(current)) choose(route);
+  };
+}

@@ -1,0 +1,41 @@
+import type { Messages } from '../messages/messages';
+import type { Base } from '../station/base';
+import type { Notifications } from './notifications';
+
+/** A catch-up brings many messages at once, and should sound like one. */
+const QUIET_MS = 2000;
+
+/** Direct messages and mentions ask for attention. The rest of a channel does not. */
+export function notifyOfMessages(
+  base: Base,
+  messages: Messages,
+  notifications: Notifications,
+): void {
+  const { clock, onForeground } = base.ports;
+  const raised = new Set<string>();
+  let soundedAt = -Infinity;
+
+  base.onStop(
+    messages.onArrival(({ message, threadId, onScreen }) => {
+      const { hubId, channelId, mentions, senderName, text } = message;
+      if (onScreen || (channelId && !mentions.includes(base.userId))) return;
+      const id = `thread ${hubId} ${threadId}`;
+      raised.add(id);
+      notifications.raise({
+        id,
+        kind: 'message',
+        title: channelId ? `${senderName} mentioned you` : senderName,
+        body: text ?? 'Photo',
+        opens: { hubId, threadId },
+      });
+      if (clock.now() - soundedAt < QUIET_MS) return;
+      soundedAt = clock.now();
+      notifications.sound('message');
+    }),
+    onForeground((inFront) => {
+      if (!inFront) return;
+      for (const id of raised) notifications.withdraw(id);
+      raised.clear();
+    }),
+  );
+}
