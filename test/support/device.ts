@@ -7,6 +7,7 @@ import type { Tone } from '@goodcheck/client/voice/ports';
 import type { Session } from '@goodcheck/contracts/accounts';
 import { systemClock } from '@goodcheck/rules/clock';
 import { createNodeAudio } from '../fakes/audio';
+import { createFakeCallMedia } from '../fakes/call-media';
 import { createFakeNotifier } from '../fakes/notifier';
 import { createFakePeerConnection } from '../fakes/peer-connection';
 import { createMemoryPhotoFiles } from '../fakes/photo-files';
@@ -29,6 +30,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
   const vibrations: number[][] = [];
   const chimes: Tone[] = [];
   const notifier = createFakeNotifier();
+  const callMedia = createFakeCallMedia();
   const ports: ClientPorts = {
     serverUrl,
     deviceName: 'Test device',
@@ -44,6 +46,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     sound: audio.sound,
     chime: (tone) => chimes.push(tone),
     push: createSocketPush(),
+    callMedia,
     notifier,
     createPeerConnection: createFakePeerConnection,
     keys: { builtIn: [], claim: () => undefined, onKey: () => () => undefined },
@@ -63,6 +66,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     audio,
     vibrations,
     chimes,
+    callMedia,
     notifier,
     setForeground: foreground.emit,
     /** Resolves once the socket is up and the live hub is known. */

@@ -1,6 +1,7 @@
 import type { Clock } from '@goodcheck/rules/clock';
 import type { Bluetooth } from './bluetooth/port';
 import type { BackgroundService } from './background/duty';
+import type { CallMedia } from './calls/port';
 import type { Listen } from './core/signal';
 import type { DeviceStorage, KeyValueStore } from './core/storage';
 import type { Keys, Overlay } from './keys/port';
@@ -33,6 +34,9 @@ export interface ClientPorts {
   chime: Chime;
   push: PushService;
   notifier: Notifier;
+  callMedia: CallMedia;
+  /** Lets Android show the app over its lock screen. */
+  showWhenLocked?: (on: boolean) => void;
   createPeerConnection: (configuration: RTCConfiguration) => RTCPeerConnection;
   /** Only Android needs one. */
   backgroundService?: BackgroundService;

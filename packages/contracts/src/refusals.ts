@@ -26,6 +26,7 @@ const catalogue = {
   invite_unknown: [404, 'No invite has that code. Check it and try again.'],
   invite_expired: [410, 'Invite expired. Ask an admin for a new one.'],
   hub_full: [409, 'Hub full. Ask an admin to free a seat or upgrade.'],
+  in_call: [409, 'You are already in a call.'],
 
   plan_limit: [403, 'That needs the Pro plan.'],
   read_only: [403, 'This channel is read-only on the Free plan.'],

@@ -14,6 +14,7 @@ import { serveWebApp } from './plugins/web-app';
 import { serveRealtime } from './realtime/serve-realtime';
 import { accountRoutes } from './routes/accounts';
 import { appLinkRoutes } from './routes/app-links';
+import { callRoutes } from './routes/calls';
 import { healthRoutes } from './routes/health';
 import { hubRoutes } from './routes/hubs';
 import { inviteRoutes } from './routes/invites';
@@ -67,6 +68,7 @@ export async function assembleApp(
   planRoutes(router);
   messageRoutes(router);
   mediaRoutes(router);
+  callRoutes(router);
 
   await serveWebApp(app, services.webRoot);
   return { app, ctx };

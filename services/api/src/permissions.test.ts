@@ -3,6 +3,7 @@ import { randomUUID as newId } from 'node:crypto';
 import { test } from 'node:test';
 import * as accounts from '@goodcheck/contracts/accounts';
 import * as billing from '@goodcheck/contracts/billing';
+import * as calls from '@goodcheck/contracts/calls';
 import * as channels from '@goodcheck/contracts/channels';
 import * as hubs from '@goodcheck/contracts/hubs';
 import * as invites from '@goodcheck/contracts/invites';
@@ -14,6 +15,7 @@ import * as passkeys from '@goodcheck/contracts/passkeys';
 import { createAuthenticator } from '@goodcheck/test/fakes/authenticator';
 import { openPermissionTable } from '@goodcheck/test/support/permission-table';
 import { openSocket } from '@goodcheck/test/support/socket';
+import { until } from '@goodcheck/test/support/until';
 import sharp from 'sharp';
 
 const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } })
@@ -254,5 +256,26 @@ event('tally.unlink', crew, async (socket) => {
     ? linked
     : answerTo(socket, { ...linked, type: 'tally.unlink' }, 'tally.unlinked');
 });
+
+event('presence.set', signedIn, (socket, { caller }) => {
+  socket.send({ type: 'presence.set', state: 'busy' });
+  const query = 'select from users where id = $1 and busy';
+  return until(async () => (await server.ctx.db.rows(query, [caller.id])).length);
+});
+
+const ring = async (socket, { newMember }) => {
+  const invite = { type: 'call.invite', clientId: newId(), calleeId: (await newMember()).id };
+  return answerTo(socket, { ...invite, kind: 'voice' }, 'call.state');
+};
+route(calls.listCalls, signedIn);
+event('call.invite', crew, ring);
+// Not even the owner has any part in a call between two others.
+const outsiders = { ...insiders, admin: 'not_found', owner: 'not_found' };
+for (const type of ['call.answer', 'call.end', 'call.check', 'call.resume', 'call.signal']) {
+  event(type, outsiders, async (socket, scene) => {
+    const { id } = await ring(await openSocket(server, await scene.newMember()), scene);
+    return answerTo(socket, { type, callId: id }, 'call.state');
+  });
+}
 
 test('the table has every route and every client event', () => assert.deepEqual([...unlisted], []));

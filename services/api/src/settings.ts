@@ -5,7 +5,7 @@ const address = (protocol: RegExp, example: string) =>
 
 const port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 
-const schema = z.object({
+const fields = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/goodcheck'),
   PUBLIC_URL: z
     .url({
@@ -22,6 +22,11 @@ const schema = z.object({
   PORT: port.default(3000),
   /** Needed to run more than one server. */
   REDIS_URL: address(/^rediss?:\/\//, 'redis://:password@host:6379').optional(),
+  /** The operator's coturn, with commas between its addresses, and its `static-auth-secret`. */
+  TURN_URL: address(/^turns?:[^/,\s]+(\s*,\s*turns?:[^/,\s]+)*$/, 'turn:turn.example.com:3478')
+    .transform((list) => list.split(/\s*,\s*/))
+    .optional(),
+  TURN_SECRET: z.string().optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */
@@ -39,6 +44,11 @@ const schema = z.object({
     )
     .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+const schema = fields.refine(({ TURN_URL, TURN_SECRET }) => !TURN_URL === !TURN_SECRET, {
+  path: ['TURN_URL'],
+  error: 'and TURN_SECRET must be set together',
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -14,6 +14,7 @@ import { navigationRef, type Routes } from './routes';
 import { screens, type StackScreen } from './screens';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
+import { useTappedNotification } from './use-tapped-notification';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -24,6 +25,7 @@ function useRadioBeside() {
 }
 
 function Home() {
+  useTappedNotification();
   const beside = useRadioBeside();
   return (
     <Tabs.Navigator

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../design-system';
+import { CallsScreen } from '../features/calls/CallsScreen';
+import { useMissedCount } from '../features/calls/use-missed-count';
 import { MessagesScreen } from '../features/messages/MessagesScreen';
 import { useUnreadCount } from '../features/messages/use-unread-count';
+import { PeopleScreen } from '../features/people/PeopleScreen';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import type { TabName } from './routes';
 
@@ -23,4 +26,12 @@ export const tabs: Tab[] = [
     activeIcon: 'chatbubble',
     useCount: useUnreadCount,
   },
+  {
+    name: 'Calls',
+    component: CallsScreen,
+    icon: 'call-outline',
+    activeIcon: 'call',
+    useCount: useMissedCount,
+  },
+  { name: 'People', component: PeopleScreen, icon: 'people-outline', activeIcon: 'people' },
 ];

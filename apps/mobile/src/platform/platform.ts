@@ -10,6 +10,7 @@ import { createAudio } from './audio/audio';
 import type { AudioRoutes } from './audio/port';
 import { createBackgroundService } from './background/background';
 import { bluetooth } from './bluetooth/bluetooth';
+import { createCallMedia } from './call-media/call-media';
 import { createTickClock } from './clock/tick-clock';
 import { device } from './device/device';
 import type { Handset } from './handset/port';
@@ -49,9 +50,10 @@ export interface Platform extends ClientPorts {
 /** The real adapters. Where phones and browsers differ, `x.web.ts` stands beside `x.ts`. */
 export function createPlatform(): Platform {
   const clock = handset ? createTickClock(handset) : systemClock;
+  const audio = createAudio(clock);
   return {
     ...device,
-    ...createAudio(clock),
+    ...audio,
     clock,
     newId: randomUUID,
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),
@@ -63,6 +65,8 @@ export function createPlatform(): Platform {
     push: createSocketPush(),
     notifier: createNotifier(),
     createPeerConnection,
+    callMedia: createCallMedia(audio),
+    showWhenLocked: (on) => void handset?.setShowWhenLocked(on),
     photoFiles,
     pickPhoto,
     passkeys: createPasskeys(),

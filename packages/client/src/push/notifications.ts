@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Radio } from '../radio/radio';
 import type { Base } from '../station/base';
 import type { Tally } from '../tally/tally';
 import type { Tone } from '../voice/ports';
@@ -29,7 +30,7 @@ export interface Notifications {
   tapped: StoreApi<{ destination?: Destination }>;
 }
 
-export function createNotifications(base: Base, tally: Tally): Notifications {
+export function createNotifications(base: Base, tally: Tally, radio: Radio): Notifications {
   const { notifier, chime, sound, transceiver, vibrate, onForeground } = base.ports;
   const tapped = createStore<{ destination?: Destination }>(() => ({}));
   const waiting = new Map<string, Notification>();
@@ -48,8 +49,9 @@ export function createNotifications(base: Base, tally: Tally): Notifications {
   }
 
   function isHushed(tone: Tone) {
+    if (tone === 'alert' || tone === 'ringback') return false;
     if (tone === 'message' && !base.preferences.getState().sounds) return true;
-    return (tone === 'ring' || tone === 'message') && tally.state.getState().recording;
+    return tally.state.getState().recording || radio.state.getState().obstacle === 'headsetLost';
   }
 
   base.onStop(

@@ -1,5 +1,8 @@
 import { getMe } from '@goodcheck/contracts/accounts';
 import { keepOnDuty } from '../background/duty';
+import { openCallLog } from '../calls/call-log';
+import { createCalls } from '../calls/calls';
+import { ringForCalls } from '../calls/ringer';
 import { openSavedStore } from '../core/store';
 import { chosenHub, createLiveHub } from '../hubs/live-hub';
 import { dismissedPrompts } from '../hubs/plan-prompt';
@@ -8,6 +11,7 @@ import { openTalkKeys } from '../keys/talk-keys';
 import { createCloudLink } from '../link/cloud-link';
 import { openMessages } from '../messages/messages';
 import { openPresence } from '../presence/presence';
+import { notifyOfMessages } from '../push/message-notifications';
 import { createNotifications } from '../push/notifications';
 import { registerForPush } from '../push/push-service';
 import { openRadio } from '../radio/radio';
@@ -31,8 +35,12 @@ export async function openParts(base: Base) {
   const messages = await openMessages(base, link, liveHub);
   const presence = await openPresence(base, link, liveHub);
   const onPush = registerForPush(base, link);
-  const notifications = createNotifications(base, tally);
-  keepOnDuty(base, liveHub, radio);
+  const notifications = createNotifications(base, tally, radio);
+  const calls = createCalls(base, link, onPush, radio);
+  const callLog = await openCallLog(base, link, notifications);
+  ringForCalls(base, calls, notifications);
+  notifyOfMessages(base, messages, notifications);
+  keepOnDuty(base, liveHub, radio, calls);
 
   // Anything may have changed while the socket was down.
   base.onStop(link.on('ready', () => void base.queries.client.invalidateQueries()));
@@ -51,5 +59,7 @@ export async function openParts(base: Base) {
     presence,
     onPush,
     notifications,
+    calls,
+    callLog,
   };
 }

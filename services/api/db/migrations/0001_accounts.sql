@@ -5,6 +5,8 @@ create table users (
   display_name text not null,
   avatar_key text,
   shared boolean not null default false,
+  -- Set by hand, to have calls declined.
+  busy boolean not null default false,
   -- Set once, when the user's one trial starts.
   trial_ends_at timestamptz,
   -- The latest end among the user's subscriptions and operator grants.

@@ -15,6 +15,7 @@ create table memberships (
   user_id uuid not null references users,
   role text not null check (role in ('owner', 'admin', 'member')),
   joined_at timestamptz not null,
+  last_seen_at timestamptz,
   primary key (hub_id, user_id)
 );
 create index on memberships (user_id);

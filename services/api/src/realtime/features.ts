@@ -1,7 +1,9 @@
 import type { Context } from '../context';
+import { callsFeature } from './calls';
 import type { Feature } from './feature';
 import { linkFeature } from './link';
 import { messagesFeature } from './messages';
+import { presenceFeature } from './presence';
 import { radioFeature } from './radio/radio';
 import { tallyFeature } from './tally';
 
@@ -11,4 +13,6 @@ export const featureMakers: ((ctx: Context) => Feature)[] = [
   radioFeature,
   tallyFeature,
   messagesFeature,
+  presenceFeature,
+  callsFeature,
 ];

@@ -44,7 +44,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
       await (typeof erase === 'string' ? tx.rows(erase, [userId]) : erase(tx, userId));
     }
     await tx.rows(
-      `update users set email = null, display_name = $2, avatar_key = null,
+      `update users set email = null, display_name = $2, avatar_key = null, busy = false,
          trial_ends_at = null, pro_until = null, deleted_at = $3
        where id = $1`,
       [userId, DELETED_USER, dateIn(ctx)],

@@ -11,6 +11,8 @@ export const topics = {
   sessions: (userId: string) => `sessions:${userId}`,
   /** A hub's roster must be read again. */
   roster: (hubId: string) => `roster:${hubId}`,
+  /** One of a hub's members has become busy or free. */
+  availability: (hubId: string) => `availability:${hubId}`,
 };
 
 type Announcer = Pick<Context, 'bus'>;

@@ -1,11 +1,10 @@
-import { createAlarm, DAY } from '@goodcheck/rules/clock';
+import { DAY } from '@goodcheck/rules/clock';
 import { planEndsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Context } from '../../context';
 import { announceHubChange } from '../bus/announce';
 import type { Sql } from '../db/database';
+import { keepWatch } from '../upkeep/watch';
 import { readEntitlement } from './entitlement';
-
-const WATCH_MS = 500;
 
 /** Has the members of a user's hubs told that the plan changed, by whichever server looks first. */
 export async function notePlanChange(tx: Sql, userId: string): Promise<void> {
@@ -48,16 +47,4 @@ async function announceDuePlans(ctx: Context): Promise<void> {
  * Tells open screens of what no request brought about: the clock's work, and the operator's.
  * Limits do not wait for it, since they are worked out at each use.
  */
-export function watchPlans(ctx: Context): () => Promise<void> {
-  const alarm = createAlarm(ctx.clock);
-  let looking = Promise.resolve();
-  function lookSoon() {
-    alarm.set(WATCH_MS, () => {
-      looking = announceDuePlans(ctx)
-        .catch((err: unknown) => ctx.log.warn({ err }, 'Plan changes could not be read'))
-        .then(lookSoon);
-    });
-  }
-  lookSoon();
-  return () => looking.then(alarm.clear);
-}
+export const watchPlans = (ctx: Context): (() => Promise<void>) => keepWatch(ctx, announceDuePlans);
