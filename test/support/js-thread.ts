@@ -5,7 +5,7 @@ interface Timers {
   overdue: Set<() => void>;
 }
 
-const current = new AsyncLocalStorage<Timers | undefined>();
+const current = new AsyncLocalStorage<Timers>();
 
 // The server and other devices share this process, so only timers set by a phone's code are held.
 for (const name of ['setTimeout', 'setInterval'] as const) {
@@ -18,9 +18,6 @@ for (const name of ['setTimeout', 'setInterval'] as const) {
     },
   }) as never;
 }
-// A phone's networking is native, and so are its timers.
-const nodeFetch = fetch;
-globalThis.fetch = (...request) => current.run(undefined, () => nodeFetch(...request));
 
 /** A phone's JavaScript thread: in a pocket it handles native events, but none of its timers fire. */
 export function createJsThread() {
