@@ -119,3 +119,33 @@ test('with the microphone denied and sound suspended, one tap lets a member list
   await talk(other, denied, 900);
   expect(await peakLevel(denied, 900)).toBeGreaterThan(AUDIBLE);
 });
+
+test('sending starts from the press, not from when a busy page hears of it', async ({
+  server,
+  open,
+}) => {
+  const [talker, listener] = await openPair({ server, open }, () => {
+    const speakWhileBusy = () => {
+      window.wiring.hum(900);
+      for (const end = performance.now() + 100; performance.now() < end;);
+      window.wiring.hum(1300);
+      for (const end = performance.now() + 100; performance.now() < end;);
+    };
+    addEventListener('pointerdown', speakWhileBusy, true);
+  });
+  await expect(async () => {
+    await talker.mouse.up();
+    await talk(talker, listener, 1300);
+    expect(await peakLevel(listener, 900)).toBeGreaterThan(SPOKEN / 2);
+  }).toPass();
+});
+
+test('the radio comes up although its Worker failed to load at first', async ({ server, open }) => {
+  const { hub, owner } = await addCrew(server);
+  const page = await open({
+    as: owner,
+    hubId: hub.id,
+    prepare: (page) => page.route('**/voice/worker.js', (route) => route.abort(), { times: 1 }),
+  });
+  await expect(page.getByText('Channel clear')).toBeVisible();
+});

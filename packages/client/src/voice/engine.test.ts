@@ -120,6 +120,19 @@ test('a start that was held up for 150 ms is still heard', async () => {
   for (const hz of TEN_PITCHES) assert.ok(peak(sound, hz) > SPOKEN / 2, `${hz} Hz`);
 });
 
+test('of speech that began during a stall, only what is still live is heard', async () => {
+  const listener = await openEngine();
+  listener.floor('side', 1);
+  listener.expect(await framesOf(1, sines([500], 800)), (ms) => 2000 - ms);
+  listener.floor('main', 2);
+  listener.expect(await framesOf(2, sines([900, 1300], 1500)), (ms) => Math.max(0, 2000 - ms));
+  const sound = listener.listen(3500);
+  assert.deepEqual(
+    [500, 900, 1300].map((hz) => peak(sound, hz) > AUDIBLE),
+    [false, false, true],
+  );
+});
+
 test('nothing leaves unless the key is down', async () => {
   const talker = await openEngine();
   const socket = talker.connect();

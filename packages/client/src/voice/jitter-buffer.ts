@@ -30,7 +30,7 @@ export interface JitterBuffer {
   push: (frame: Frame) => void;
   pull: (block: Float32Array) => void;
   status: () => 'waiting' | 'playing' | 'finished';
-  /** How long there has been nothing to play. */
+  /** How long it is since a new frame came. */
   starvedMs: () => number;
   playout: () => Playout;
 }
@@ -42,12 +42,14 @@ export interface JitterBuffer {
 export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): JitterBuffer {
   const retime = createRetimer();
   const seen = new Uint8Array(2 ** 16);
-  const queue: Frame[] = [];
   /** Capture time less arrival time, which is greatest for the quickest frame. */
   const lead = createRecentPeak(RECENT_FRAMES);
   /** The reverse, for the slowest. It counts once enough frames have come to go by. */
   const lag = createRecentPeak(RECENT_FRAMES, Infinity);
   const playout: Playout = { underruns: 0, concealedMs: 0 };
+  let queue: Frame[] = [];
+  let live = false;
+  let pushedAt = 0;
   let played: Frame | undefined;
   let gapMs = 0;
   let pulled = 0;
@@ -78,9 +80,13 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
   }
 
   function nextSound(): Float32Array {
-    while (queue[0] && queue.length > 1 && ageOf(queue[0]) > MAX_BACKLOG_MS) queue.shift();
+    if (queue[0] && ageOf(queue[0]) > MAX_BACKLOG_MS) {
+      queue = queue.filter((frame) => ageOf(frame) <= LATE_MS);
+      // Even the newest of a backlog may be stale. One more frame will show that it is not.
+      live = false;
+    }
     const [frame, second] = queue;
-    if (!frame) return fillGap();
+    if (!frame || !live) return fillGap();
     const jitterMs = Math.min(jitter.value(), lead.value() + lag.value());
     const behindMs = ageOf(frame) - Math.min(jitterMs + MARGIN_MS, MAX_HOLD_MS);
     if (behindMs < 0 && !follows(frame)) return fillGap();
@@ -99,6 +105,8 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
     push(frame) {
       if (seen[frame.sequence]) return;
       seen[frame.sequence] = 1;
+      live = true;
+      pushedAt = now();
       lead.add(frame.captureMs - now());
       lag.add(now() - frame.captureMs);
       jitter.add(ageOf(frame));
@@ -121,7 +129,7 @@ export function createJitterBuffer(decoder: Decoder, jitter: RecentPeak): Jitter
       if (!played) return 'waiting';
       return played.last && gapMs > 0 ? 'finished' : 'playing';
     },
-    starvedMs: () => gapMs,
+    starvedMs: () => now() - pushedAt,
     playout: () => playout,
   };
 }

@@ -16,6 +16,7 @@ export interface TransceiverCore {
   command: (command: TransceiverCommand) => void;
   /** Takes the microphone's samples, in blocks of any length, for as long as it is open. */
   capture: (pcm: Float32Array) => void;
+  isKeyed: () => boolean;
   /** While the speaker is not running, which it is not at first, what arrives is dropped. */
   setSpeaker: (running: boolean) => void;
 }
@@ -97,6 +98,7 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
       sender.capture(pcm);
       if (metering || sender.isKeyed()) meter.add(pcm);
     },
+    isKeyed: sender.isKeyed,
     setSpeaker(running) {
       if (!running) play({ type: 'clear' });
       speakerRunning = running;

@@ -1,17 +1,22 @@
 import { createSignal } from '@goodcheck/client/core/signal';
 import type { ClientPorts } from '@goodcheck/client/ports';
 import type { TransceiverReport } from '@goodcheck/client/voice/ports';
+import type { Clock } from '@goodcheck/rules/clock';
 import { createSoundDevices } from './web/devices';
-import { WORKER_URL, type TellWorker } from './web/messages';
+import { watchPressTime } from './web/press-time';
+import { startWorker } from './web/start-worker';
 
-/** The page only wires things up: no frame and no sample passes through its thread. */
-export function createAudio(): Pick<ClientPorts, 'transceiver' | 'sound'> {
+/** The page only wires things up: no sample, and none of the socket's frames, passes through it. */
+export function createAudio(clock: Clock): Pick<ClientPorts, 'transceiver' | 'sound'> {
   const reports = createSignal<TransceiverReport>();
-  const worker = new Worker(WORKER_URL, { type: 'module' });
-  worker.onmessage = ({ data }: MessageEvent<TransceiverReport>) => reports.emit(data);
-  const tell: TellWorker = (message, transfer = []) => worker.postMessage(message, transfer);
+  const tell = startWorker(clock, reports.emit);
+  const pressTime = watchPressTime();
   return {
-    transceiver: { command: (command) => tell(command), onReport: reports.listen },
+    transceiver: {
+      command: (command) =>
+        tell(command.type === 'key' ? { ...command, pressedAt: pressTime() } : command),
+      onReport: reports.listen,
+    },
     sound: createSoundDevices(tell, reports.emit),
   };
 }

@@ -8,7 +8,9 @@ export type ProcessorName = 'speaker' | 'microphone';
 
 /** From the page to the Worker. Sound then flows between the Worker and the devices directly. */
 export type WorkerMessage =
-  | TransceiverCommand
+  | Exclude<TransceiverCommand, { type: 'key' }>
+  /** Sending begins from `pressedAt`, which is already past. */
+  | { type: 'key'; transmission: number; pressedAt: number }
   | { type: 'microphone'; source: ReadableStream<AudioData> | MessagePort }
   | { type: 'player'; port: MessagePort }
   | { type: 'speaker'; running: boolean };
