@@ -7,13 +7,19 @@ import { onAirLook } from './status';
 
 /** Edges every screen during a Latch or an All Call, so that an open microphone is never forgotten. */
 export function OnAirFrame() {
-  const { colours } = useTheme();
+  const { colours, compact } = useTheme();
   const insets = useSafeAreaInsets();
   const transmission = useStore(useStation().radio.state, (state) => state.transmission);
   if (!transmission || transmission.kind === 'hold') return null;
   const colour = colours[onAirLook(transmission).accent];
   return (
-    <View style={[styles.frame, insets, { borderColor: colour }]}>
+    <View
+      style={[
+        styles.frame,
+        insets,
+        { borderColor: colour, alignItems: compact ? 'flex-end' : 'center' },
+      ]}
+    >
       <Text
         variant="label"
         colour="onAccent"
@@ -27,7 +33,7 @@ export function OnAirFrame() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', alignItems: 'center', borderWidth: 3, pointerEvents: 'none' },
+  frame: { position: 'absolute', borderWidth: 3, pointerEvents: 'none' },
   tab: {
     marginTop: -3,
     paddingHorizontal: space.md,
