@@ -7,11 +7,11 @@ import { openSocket } from './socket';
  * Two servers that share a database, a clock and the Redis in `CLUSTER_REDIS_URL`, which the system
  * tests set. Without it, `near` and `far` are the same server.
  */
-export async function startCluster() {
+export async function startCluster(settings: Record<string, string> = {}) {
   const { CLUSTER_REDIS_URL: REDIS_URL = '' } = process.env;
-  const near = await startServer({ env: { REDIS_URL } });
+  const near = await startServer({ env: { ...settings, REDIS_URL } });
   const { clock, ctx } = near;
-  const env = { REDIS_URL, DATABASE_URL: ctx.settings.DATABASE_URL };
+  const env = { ...settings, REDIS_URL, DATABASE_URL: ctx.settings.DATABASE_URL };
   const far = REDIS_URL ? await startServer({ env, clock }) : near;
 
   /** The owner `a` and a member `c` on `near`, and a member `b` on `far`, all on channel 1. */

@@ -48,9 +48,14 @@ export interface TestSocket {
   close: () => Promise<number>;
 }
 
+interface Target {
+  url: string;
+  headers?: Record<string, string>;
+}
+
 /** A socket that has not said hello. It closes with its server. */
-export async function dialSocket({ url }: { url: string }): Promise<TestSocket> {
-  const ws = new WebSocket(url.replace(/^http/, 'ws') + REALTIME_PATH);
+export async function dialSocket({ url, headers }: Target): Promise<TestSocket> {
+  const ws = new WebSocket(url.replace(/^http/, 'ws') + REALTIME_PATH, { headers });
   const events: ServerEvent[] = [];
   const untaken = new Set<ServerEvent>();
   const frames: Frame[] = [];
@@ -152,7 +157,7 @@ export async function dialSocket({ url }: { url: string }): Promise<TestSocket> 
 
 /** A socket that has said hello and had its `ready`. `server` may be a proxy in front of one. */
 export async function openSocket(
-  server: { url: string },
+  server: Target,
   { token }: { token: string },
   hubId?: string,
 ): Promise<TestSocket & { ready: ServerEvent<'ready'> }> {

@@ -4,6 +4,7 @@ import { callClientEvents, callServerEvents } from './calls';
 import { floorClientEvents, floorServerEvents } from './floor';
 import { linkClientEvents, linkServerEvents } from './link';
 import { messageClientEvents, messageServerEvents } from './messages';
+import { passClientEvents, passServerEvents } from './passes';
 import { presenceClientEvents, presenceServerEvents } from './presence';
 import { tallyClientEvents, tallyServerEvents } from './tally';
 
@@ -14,6 +15,7 @@ export const clientEvent = z.discriminatedUnion('type', [
   ...messageClientEvents,
   ...presenceClientEvents,
   ...callClientEvents,
+  ...passClientEvents,
 ]);
 
 export const serverEvent = z.discriminatedUnion('type', [
@@ -24,6 +26,7 @@ export const serverEvent = z.discriminatedUnion('type', [
   ...messageServerEvents,
   ...presenceServerEvents,
   ...callServerEvents,
+  ...passServerEvents,
 ]);
 
 type AnyClientEvent = z.infer<typeof clientEvent>;

@@ -278,4 +278,22 @@ for (const type of ['call.answer', 'call.end', 'call.check', 'call.resume', 'cal
   });
 }
 
+const joinPeers = (socket) =>
+  answerTo(
+    socket,
+    { type: 'peer.join', deviceId: newId(), deviceKey: '0'.repeat(64) },
+    'peer.pass',
+  );
+event('peer.join', crew, joinPeers);
+for (const type of ['peer.offer', 'peer.answer']) {
+  event(type, crew, async (socket, { id, owner }) => {
+    const { pass, code } = await joinPeers(socket);
+    const neighbour = await openSocket(server, owner, id);
+    const { pass: description } = await joinPeers(neighbour);
+    const { deviceId = newId() } = code ? {} : await socket.next('peer.nearby');
+    socket.send({ type, deviceId, greeting: { pass: pass ?? description, description } });
+    return code ? socket.next('error') : neighbour.next(type);
+  });
+}
+
 test('the table has every route and every client event', () => assert.deepEqual([...unlisted], []));

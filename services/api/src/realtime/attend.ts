@@ -26,7 +26,7 @@ export function attend(
   features: Feature[],
   rooms: Rooms,
   socket: WebSocket,
-  tcp: Socket,
+  { socket: tcp, ip }: { socket: Socket; ip: string },
 ): Visit {
   const undo: Cancel[] = [];
   let queue: Promise<Dispatcher | undefined> | undefined;
@@ -47,7 +47,7 @@ export function attend(
     const { data: hello } = clientEvent.safeParse(parseJson(message));
     try {
       if (hello?.type === 'hello')
-        return createDispatcher(ctx, features, await connect(ctx, rooms, wire, hello, undo));
+        return createDispatcher(ctx, features, await connect(ctx, rooms, wire, ip, hello, undo));
       turnAway();
     } catch (err) {
       if (err instanceof Refusal && err.code === 'signed_out') {

@@ -13,6 +13,7 @@ import type { Wire } from './wire';
 export interface Connection {
   id: string;
   caller: Caller;
+  ip: string;
   wire: Wire;
   send: (event: ServerEvent) => void;
   /** The hub named in `hello`, for as long as the user is a member of it. */
@@ -28,6 +29,7 @@ export async function connect(
   ctx: Context,
   rooms: Rooms,
   wire: Wire,
+  ip: string,
   { token, hubId }: ClientEvent<'hello'>,
   undo: Cancel[],
 ): Promise<Connection> {
@@ -44,6 +46,7 @@ export async function connect(
   const connection: Connection = {
     id,
     caller,
+    ip,
     wire,
     send: (event) => sendText(JSON.stringify(event)),
     tuning: { channelId: null, monitored: [] },

@@ -3,6 +3,7 @@ import { callsFeature } from './calls';
 import type { Feature } from './feature';
 import { linkFeature } from './link';
 import { messagesFeature } from './messages';
+import { peersFeature } from './peers';
 import { presenceFeature } from './presence';
 import { radioFeature } from './radio/radio';
 import { tallyFeature } from './tally';
@@ -15,4 +16,5 @@ export const featureMakers: ((ctx: Context) => Feature)[] = [
   messagesFeature,
   presenceFeature,
   callsFeature,
+  peersFeature,
 ];

@@ -57,7 +57,7 @@ export async function serveRealtime(app: FastifyInstance, ctx: Context): Promise
   });
 
   app.get(REALTIME_PATH, { websocket: true }, async (socket, request) => {
-    const visit = attend(ctx, features, rooms, socket, request.socket);
+    const visit = attend(ctx, features, rooms, socket, request);
     visits.add(visit);
     ctx.metrics.sockets.inc();
     await visit.over;
