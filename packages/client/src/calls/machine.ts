@@ -88,6 +88,8 @@ function hearOfOwn(state: CallState, before: CurrentCall, news: News, held: bool
   if (news.state !== 'active') return [finish(state, call, outcomeOf(news, call))];
   // The other side's resume can cross ours, and name our old socket.
   if (!held) return [isAnswered(call) || call.outgoing ? state : finish(state, call, 'ended')];
+  // Whatever the server says, only the user answers a call.
+  if (call.phase !== 'waiting' && !isAnswered(call)) return hangUp(state, call);
   const { id: callId, kind, iceServers } = news;
   return [
     { ...state, call: { ...call, kind, phase: isAnswered(call) ? call.phase : 'connecting' } },
