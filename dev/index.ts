@@ -3,6 +3,7 @@ import { createPlatform } from '@goodcheck/mobile/platform/platform';
 import { createFakeBilling } from '@goodcheck/test/fakes/billing';
 import { registerRootComponent } from 'expo';
 import { withDeviceControls } from './app/DeviceControls';
+import { createFakePush } from './app/fake-push';
 import { simulatedDevices } from './app/simulated-devices';
 import { tabStorage } from './app/tab-storage';
 import { TestLogins } from './app/TestLogins';
@@ -16,6 +17,7 @@ const App = createApp({
   ...simulatedDevices(real.keys),
   serverUrl,
   OtherSignIn: TestLogins,
+  push: createFakePush(serverUrl),
   billing: createFakeBilling({ ...real, ...tabStorage }, `${serverUrl}/dev`),
 });
 

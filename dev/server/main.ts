@@ -11,6 +11,7 @@ import { startBundler } from './bundler';
 import { RESPONDER, seedDemoHub } from './demo-hub';
 import { clockPanel } from './page/clock-panel';
 import { devPage } from './page/dev-page';
+import { pushPanel } from './page/push-panel';
 import { storePanel } from './page/store-panel';
 import { startResponder } from './responder';
 import { serveTestLogins } from './test-logins';
@@ -53,7 +54,11 @@ runCommand(async () => {
   const { app, ctx } = await assembleApp(settings, { clock, verifyReceipt: store.verifyReceipt });
   await seedDemoHub(ctx);
   serveTestLogins(app, ctx);
-  await app.register(devPage, { appUrl, mailbox, panels: [clockPanel(clock), storePanel(store)] });
+  await app.register(devPage, {
+    appUrl,
+    mailbox,
+    panels: [clockPanel(clock), storePanel(store), pushPanel(app)],
+  });
   await app.listen({ host: 'localhost', port: apiPort });
   await startResponder(ctx, serverUrl);
 

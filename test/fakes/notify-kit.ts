@@ -1,22 +1,35 @@
 import type { ServiceLibraries } from '@goodcheck/mobile/platform/background/android-service';
+import type { NotifierLibrary } from '@goodcheck/mobile/platform/push/phone-notifier';
 
 const MICROPHONE = 128;
+const EventType = { PRESS: 1, ACTION_PRESS: 2 };
 
 interface Shown {
+  id: string;
   title: string;
   body: string;
-  android: { foregroundServiceTypes: number[] };
+  android: { foregroundServiceTypes?: number[] };
 }
 
-/** Stands in for react-native-notify-kit's foreground service, under the rules of Android 14. */
+/** Stands in for react-native-notify-kit, under the rules of Android 14. */
 export function createFakeNotifyKit(isInFront: () => boolean) {
+  let report: ((event: object) => void) | undefined;
   const system = {
     service: null as { title: string; body: string; microphone: boolean } | null,
     questions: 0,
+    tray: new Map<string, Shown>(),
+    press: (id: string, action: string) =>
+      report?.({
+        type: EventType.ACTION_PRESS,
+        detail: { notification: { id }, pressAction: { id: action } },
+      }),
   };
 
   const library = {
-    AndroidImportance: { LOW: 2 },
+    EventType,
+    AndroidCategory: { CALL: 'call' },
+    AndroidImportance: { LOW: 2, HIGH: 4 },
+    AndroidVisibility: { PRIVATE: 0, PUBLIC: 1 },
     AndroidForegroundServiceType: {
       FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: 2,
       FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE,
@@ -26,7 +39,12 @@ export function createFakeNotifyKit(isInFront: () => boolean) {
       createChannel: ({ id }: { id: string }) => Promise.resolve(id),
       requestPermission: () => Promise.resolve(system.questions++),
       stopForegroundService: () => Promise.resolve((system.service = null)),
-      displayNotification({ title, body, android }: Shown) {
+      onForegroundEvent: () => undefined,
+      onBackgroundEvent: (listener: typeof report) => (report = listener),
+      cancelNotification: (id: string) => Promise.resolve(system.tray.delete(id)),
+      displayNotification(shown: Shown) {
+        const { id, title, body, android } = shown;
+        if (!android.foregroundServiceTypes) return Promise.resolve(system.tray.set(id, shown));
         const microphone = android.foregroundServiceTypes.includes(MICROPHONE);
         if (!isInFront() && microphone !== system.service?.microphone) {
           throw new Error('A foreground service was started from the background');
@@ -35,5 +53,5 @@ export function createFakeNotifyKit(isInFront: () => boolean) {
       },
     },
   };
-  return { system, library: library as unknown as ServiceLibraries['notifyKit'] };
+  return { system, library: library as unknown as ServiceLibraries['notifyKit'] & NotifierLibrary };
 }

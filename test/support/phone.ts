@@ -11,6 +11,7 @@ import {
 } from '@goodcheck/mobile/platform/background/android-service';
 import { createTickClock } from '@goodcheck/mobile/platform/clock/tick-clock';
 import type { AudioOutput } from '@goodcheck/mobile/platform/handset/port';
+import { createPhoneNotifier } from '@goodcheck/mobile/platform/push/phone-notifier';
 import { systemClock, type Clock } from '@goodcheck/rules/clock';
 import NodeSocket from 'ws';
 import { BLOCK_MS, createFakeAudioApi } from '../fakes/audio-api';
@@ -76,6 +77,8 @@ export async function openPhone(
       clock,
       onForeground: foreground.listen,
       backgroundService: createAndroidService({ handset, appState, notifyKit: notifyKit.library }),
+      notifier: createPhoneNotifier(notifyKit.library, true),
+      showWhenLocked: (on) => void handset.setShowWhenLocked(on),
       ...adapters?.(handset),
       ...options,
     }),
