@@ -13,11 +13,9 @@ import { createFakePush, PUSH_HOOK_PATH } from '../../app/fake-push';
 import { pushPanel } from './push-panel';
 
 const server = await startServer();
-const { app } = await assembleApp(server.ctx.settings, {
-  clock: { ...server.clock, after: () => () => undefined },
-});
+const { app } = await assembleApp(server.ctx.settings, { clock: server.clock });
 const panel = pushPanel(app);
-const hookUrl = await app.listen({ host: '127.0.0.1' });
+const hookUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 after(() => app.close().then(server.close));
 
 async function callWithPushesHeld(t) {
