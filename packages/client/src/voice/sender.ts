@@ -41,7 +41,11 @@ export function createSender({ clock, codec, onFrame, onUnkeyed }: SenderOptions
   let packetMs: PacketMs = 10;
   let press: Press | undefined;
 
-  const emptyPacket = () => ({ pcm: new Float32Array(packetMs * SAMPLES_PER_MS), filled: 0 });
+  const room = new Float32Array(20 * SAMPLES_PER_MS);
+  const emptyPacket = () => ({
+    pcm: room.fill(0).subarray(0, packetMs * SAMPLES_PER_MS),
+    filled: 0,
+  });
 
   function finish() {
     if (!press) return;
@@ -55,10 +59,10 @@ export function createSender({ clock, codec, onFrame, onUnkeyed }: SenderOptions
   function send(from: Press, last: boolean) {
     const { transmission, sequence, captureMs, pcm } = from;
     from.encoder ??= codec.createEncoder();
+    const packet = from.encoder.encode(pcm);
     from.sequence += 1;
     from.captureMs += pcm.length / SAMPLES_PER_MS;
     Object.assign(from, emptyPacket());
-    const packet = from.encoder.encode(pcm);
     onFrame(writeFrame({ transmission, sequence, captureMs, last, packet }));
     if (last) finish();
   }

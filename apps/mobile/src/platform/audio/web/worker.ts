@@ -19,15 +19,17 @@ const { command, capture, isKeyed, setSpeaker } = createTransceiver({
 
 function hear(pcm: Float32Array) {
   const now = systemClock.now();
-  if (!isKeyed()) unsent.push({ pcm, at: now });
+  if (!isKeyed()) unsent.push({ pcm: pcm.slice(), at: now });
   while (unsent[0] && unsent[0].at < now - REWIND_MS) unsent.shift();
   capture(pcm);
 }
 
 async function readTrack(track: ReadableStream<AudioData>) {
   const reader = track.getReader();
+  let pcm = new Float32Array(0);
   for (let block = await reader.read(); !block.done; block = await reader.read()) {
-    const pcm = new Float32Array(block.value.numberOfFrames);
+    const { numberOfFrames } = block.value;
+    if (pcm.length !== numberOfFrames) pcm = new Float32Array(numberOfFrames);
     block.value.copyTo(pcm, { planeIndex: 0, format: 'f32-planar' });
     block.value.close();
     hear(pcm);
