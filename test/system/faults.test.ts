@@ -57,13 +57,13 @@ async function talkOn(nodes, hubs = 5) {
 }
 
 /** Sends messages until its socket closes. `assertKept` looks for each one that was acknowledged. */
-async function keepWriting({ talker, channelId }) {
+async function keepWriting({ talker, listeners, channelId }) {
   const timer = setInterval(
     () => talker.send({ type: 'message.send', clientId: randomUUID(), channelId, text: 'Copy' }),
     100,
   );
   void talker.closed.then(() => clearInterval(timer));
-  await talker.next('message.new');
+  for (const reader of [talker, listeners.at(-1)]) await reader.next('message.new');
   return async function assertKept() {
     const ids = talker.all('message.new').map(({ id }) => id);
     const rows = await seed.ctx.db.rows('select from messages where id = any($1)', [ids]);

@@ -1,10 +1,10 @@
 import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_MISUSE, CLOSE_SIGNED_OUT, CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
 import { clientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { SECOND, type Cancel } from '@goodcheck/rules/clock';
-import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { connect } from './connection';
 import { createDispatcher, parseJson, type Dispatcher } from './dispatch';

@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
+import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
 import { every, SECOND, type Clock } from '@goodcheck/rules/clock';
-import type { WebSocket } from 'ws';
 
 const HEARTBEAT_MS = 10 * SECOND;
 const MISSED_HEARTBEATS = 2;
