@@ -48,7 +48,7 @@ export const MessageRow = memo(function MessageRow({ row, sought, onOpen }: Prop
       {row.startsDay && <DayDivider at={row.at} />}
       {row.startsUnread && <UnreadDivider />}
       <View style={[styles.message, own && styles.own]}>
-        {row.startsRun && <Byline row={row} own={own} />}
+        {(row.startsRun || sought) && <Byline row={row} own={own} />}
         <Bubble row={row} own={own} sought={sought} onOpen={open} />
         {row.status === 'sent' && (
           <ReactionChips message={row.message} onMenu={() => open('menu')} />
