@@ -1,0 +1,76 @@
+import { buttonFamilies } from '@goodcheck/client/keys/bluetooth-buttons';
+import { cameraFamilies } from '@goodcheck/client/tally/watch-camera';
+import { bluetooth } from '@goodcheck/mobile/platform/bluetooth/bluetooth';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+jest.mock('react-native-ble-manager', () => {
+  const events = new (require('node:events').EventEmitter)();
+  const on = (name) => (listener) => {
+    events.on(name, listener);
+    return { remove: () => events.off(name, listener) };
+  };
+  const calls = ['start', 'scan', 'stopScan', 'connect', 'disconnect', 'startNotification'];
+  return {
+    __esModule: true,
+    BleState: { Unknown: 'unknown', Unauthorized: 'unauthorized', On: 'on' },
+    default: {
+      ...Object.fromEntries(calls.map((name) => [name, jest.fn(async () => undefined)])),
+      events,
+      checkState: jest.fn(async () => 'on'),
+      retrieveServices: async () => ({ services: [{ uuid: 'FFE0' }] }),
+      onDiscoverPeripheral: on('found'),
+      onDisconnectPeripheral: on('lost'),
+      onDidUpdateState: on('state'),
+      onDidUpdateValueForCharacteristic: on('value'),
+    },
+  };
+});
+
+const Ble = jest.requireMock('react-native-ble-manager').default;
+const ask = jest
+  .spyOn(PermissionsAndroid, 'requestMultiple')
+  .mockResolvedValue({ scan: 'granted' });
+jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+jest.useFakeTimers();
+afterEach(() => expect(Ble.events.eventNames()).toEqual([]));
+
+test('a scan lists cameras by service or by maker, and nothing else', async () => {
+  const names = [];
+  const scan = bluetooth.scan(cameraFamilies, ({ name }) => names.push(name));
+  await jest.advanceTimersByTimeAsync(1);
+  for (const [name, advertising] of Object.entries({
+    GoPro: { serviceUUIDs: ['FEA6'] },
+    Sony: { manufacturerData: { '012d': {} } },
+    Watch: { serviceUUIDs: ['180d'], manufacturerData: { '004c': {} } },
+  })) {
+    Ble.events.emit('found', { id: name, name, advertising });
+  }
+  await jest.runAllTimersAsync();
+  await scan;
+  expect(names).toEqual(['GoPro', 'Sony']);
+  expect(Ble.stopScan).toHaveBeenCalled();
+});
+
+test('a scan says when Bluetooth is off, or is not allowed', async () => {
+  const scan = () => bluetooth.scan(cameraFamilies, jest.fn());
+  Ble.checkState.mockResolvedValueOnce('off');
+  await expect(scan()).rejects.toThrow('Turn on Bluetooth');
+  if (Platform.OS === 'ios') Ble.checkState.mockResolvedValueOnce('unauthorized');
+  else ask.mockResolvedValueOnce({ scan: 'denied' });
+  await expect(scan()).rejects.toThrow('Allow Goodcheck to use Bluetooth');
+});
+
+test('a connection hears only its own device', async () => {
+  const [{ service, reports }] = buttonFamilies;
+  const [onLost, onBytes] = [jest.fn(), jest.fn()];
+  const gatt = await bluetooth.connect('ours', onLost);
+  await gatt.subscribe(service, reports, onBytes);
+  for (const peripheral of ['other', 'ours']) {
+    Ble.events.emit('value', { peripheral, characteristic: 'FFE1', value: [1] });
+    Ble.events.emit('lost', { peripheral });
+  }
+  gatt.close();
+  expect(gatt.services).toEqual([service]);
+  expect(onBytes.mock.calls).toEqual([[Uint8Array.of(1)]]);
+  expect(onLost).toHaveBeenCalledTimes(1);
+});
