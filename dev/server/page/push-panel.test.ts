@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { assembleApp } from '@goodcheck/api/app';
 import { RING_MS } from '@goodcheck/contracts/calls';
 import { SECOND } from '@goodcheck/rules/clock';
+import { createManualClock } from '@goodcheck/test/fakes/clock';
 import { callOn, dial, logOf, reaches } from '@goodcheck/test/support/calls';
 import { addCrew } from '@goodcheck/test/support/crew';
 import { openDevice } from '@goodcheck/test/support/device';
@@ -13,7 +14,7 @@ import { createFakePush, PUSH_HOOK_PATH } from '../../app/fake-push';
 import { pushPanel } from './push-panel';
 
 const server = await startServer();
-const { app } = await assembleApp(server.ctx.settings, { clock: server.clock });
+const { app } = await assembleApp(server.ctx.settings, { clock: createManualClock() });
 const panel = pushPanel(app);
 const hookUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 after(() => app.close().then(server.close));

@@ -1,8 +1,10 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 import { RTCView, type MediaStream as NativeStream } from 'react-native-webrtc';
 import type { PictureProps } from './picture-props';
 
 export function Picture({ stream, label, mirrored, inset }: PictureProps) {
+  useKeepAwake();
   return (
     <RTCView
       aria-label={label}
