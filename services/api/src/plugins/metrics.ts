@@ -53,6 +53,8 @@ export function serveMetrics(
   side.get('/metrics', async (_, reply) =>
     reply.type(registry.contentType).send(await registry.metrics()),
   );
-  app.addHook('onReady', () => side.listen({ host, port }));
+  app.addHook('onReady', async () => {
+    await side.listen({ host, port });
+  });
   app.addHook('preClose', () => side.close());
 }

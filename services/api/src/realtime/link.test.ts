@@ -78,6 +78,10 @@ test('an oversized message or a flood closes its own socket while others talk on
 
 test('an idle link costs under 1 kB a minute, with both sides’ pings', async (t) => {
   const { proxy, socket } = await joinThroughProxy(t, await tuneIn(t));
+  await socket.next(
+    'presence.update',
+    ({ userId, channelId }) => userId === socket.ready.userId && channelId,
+  );
   let pings = 0;
   socket.ws.on('ping', () => pings++);
   await socket.flush();
