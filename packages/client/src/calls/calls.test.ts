@@ -17,7 +17,7 @@ after(server.close);
 
 /** `b` is behind a proxy. */
 async function openPair(t) {
-  const { hub, owner, members } = await addCrew(server, ['Key Grip']);
+  const { hub, owner, members } = await addCrew(server, ['Key Grip'], { pro: true });
   const proxy = await startProxy(server.port);
   const network = { hasRoute: true };
   t.after(proxy.close);
@@ -169,6 +169,19 @@ test('a call rings with the radio off, and only vibrates while a camera records'
   dial(a, b);
   await until(() => b.vibrations.length);
   assert.deepEqual(b.chimes, []);
+});
+
+test('a ring ends a latch', async (t) => {
+  const { a, b } = await openPair(t);
+  const { radio } = b.station;
+  await until(() => !radio.state.getState().obstacle);
+  radio.arm('latch');
+  radio.press('screen');
+  radio.release('screen');
+  await until(() => b.audio.speaker.tones.includes('latched'));
+  dial(a, b);
+  await reaches(b, 'incoming');
+  assert.equal(radio.state.getState().transmission, null);
 });
 
 test('busy that was set offline reaches the server and the user’s other devices', async (t) => {

@@ -89,6 +89,8 @@ export function createCalls(base: Base, link: Link, onPush: OnPush, radio: Radio
     for (const cancel of timers) cancel();
     timers = call ? [clock.after(timeLimit(call), () => dispatch({ type: 'timeout' }))] : [];
     if (!isEngaged(call)) release();
+    // A ring covers the talk button, which would leave a latched microphone open unseen.
+    if (call && radio.state.getState().transmission?.kind === 'latch') radio.arm('hold');
     if (call?.phase === 'preparing') void engage(call.kind);
     if (call?.phase === 'reconnecting' && call.id) {
       const callId = call.id;

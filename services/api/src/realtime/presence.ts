@@ -33,11 +33,13 @@ function createBoard(ctx: Context, room: Room): Board {
 
   function presenceOf({ lastSeen, ...member }: Availability): Presence {
     const seats = room.seats.filter(({ userId }) => userId === member.userId);
+    // A device's seat is shared a moment after it arrives.
+    const here = [...room.connections].some(({ caller }) => caller.userId === member.userId);
     const state = member.inCall || member.busyByChoice ? 'busy' : 'online';
     return {
       ...member,
       hubId: room.hubId,
-      state: seats.length > 0 ? state : 'offline',
+      state: here || seats.length > 0 ? state : 'offline',
       lastSeen: seenHere.get(member.userId) ?? lastSeen,
       mode: 'cloud',
       channelId: seats.find(({ channelId }) => channelId)?.channelId ?? null,
@@ -50,10 +52,10 @@ function createBoard(ctx: Context, room: Room): Board {
     const canOpen = (channelId: string) =>
       channelAccess(room.roster, connection.caller.userId, channelId, ctx.clock.now()) !== 'none';
     for (const presence of everyone) {
-      const { userId, state, inCall, busyByChoice } = presence;
+      const { userId, state, inCall, busyByChoice, lastSeen } = presence;
       const channelId =
         presence.channelId && canOpen(presence.channelId) ? presence.channelId : null;
-      now.set(userId, [state, channelId, inCall, busyByChoice].join());
+      now.set(userId, [state, channelId, inCall, busyByChoice, lastSeen === null].join());
       if (now.get(userId) !== before?.get(userId))
         connection.send({ type: 'presence.update', ...presence, channelId });
     }
@@ -99,16 +101,15 @@ export function presenceFeature(ctx: Context): Feature {
       const board = boards.get(room) ?? createBoard(ctx, room);
       boards.set(room, board);
       const note = () =>
-        void noteSeen(ctx, room.hubId, caller.userId).catch((err: unknown) =>
+        noteSeen(ctx, room.hubId, caller.userId).catch((err: unknown) =>
           ctx.log.debug({ err }, 'A visit could not be noted'),
         );
       farewells.set(connection, [
         await ctx.bus.subscribe(topics.availability(room.hubId), () => board.reload()),
-        every(ctx.clock, NOTE_SEEN_MS, note),
-        note,
+        every(ctx.clock, NOTE_SEEN_MS, () => void note()),
+        () => void note(),
       ]);
-      note();
-      board.reload();
+      void note().then(board.reload);
     },
     roomChanged: (room) => boards.get(room)?.tell(),
     left(connection) {

@@ -4,7 +4,7 @@ import { useStation } from '../../shell/context';
 import { CallKey } from './CallKey';
 import { SpeakerKey } from './SpeakerKey';
 
-/** What can be done in each phase of a call. */
+/** The way out is always on the left, so that a second tap on Accept cannot hang up. */
 export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: CurrentCall }) {
   const { calls, link } = useStation();
   const { muted, ownPicture } = useStore(calls.media);
@@ -47,6 +47,7 @@ export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: Curre
   }
   return (
     <>
+      {endKey('Hang up')}
       <CallKey
         label="Mute"
         icon={muted ? 'mic-off' : 'mic'}
@@ -62,7 +63,6 @@ export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: Curre
           onPress={calls.flipCamera}
         />
       )}
-      {endKey('Hang up')}
     </>
   );
 }

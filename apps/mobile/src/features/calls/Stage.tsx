@@ -28,7 +28,7 @@ function Caption({ call, large }: Props & { large: boolean }) {
   const { status, advice } = wordsFor(call, useNow(SECOND / 2));
   return (
     <View style={styles.caption}>
-      <Text role="heading" variant={large ? 'display' : 'heading'} centred numberOfLines={2}>
+      <Text role="heading" variant={large ? 'display' : 'heading'} centred numberOfLines={3}>
         {call.peer.displayName}
       </Text>
       <Text
@@ -56,7 +56,11 @@ function Portrait({ call }: Props) {
     <ScrollView contentContainerStyle={[styles.portrait, { gap: compact ? space.sm : space.lg }]}>
       <View style={[ring, { borderColor: colours.raised }]}>
         <View style={[ring, { borderColor: colours[accentOf(call) ?? 'divider'] }]}>
-          <Avatar person={call.peer} size={compact ? 72 : 128} />
+          <Avatar
+            person={call.peer}
+            size={compact ? 72 : 128}
+            accent={call.phase === 'incoming' ? 'good' : undefined}
+          />
         </View>
       </View>
       <Caption call={call} large={!compact} />

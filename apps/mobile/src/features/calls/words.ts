@@ -1,10 +1,13 @@
 import { isMissedBy, type CurrentCall, type Outcome } from '@goodcheck/client/calls/call-state';
 import type { Call } from '@goodcheck/contracts/calls';
-import { HOUR } from '@goodcheck/rules/clock';
+import { HOUR, MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { Duration } from 'luxon';
 
-export const callLength = (ms: number): string =>
+const callLength = (ms: number): string =>
   Duration.fromMillis(Math.max(0, ms)).toFormat(ms < HOUR ? 'm:ss' : 'h:mm:ss');
+
+const roughLength = (ms: number) =>
+  ms < MINUTE ? `${Math.ceil(ms / SECOND)} sec` : `${Math.round(ms / MINUTE)} min`;
 
 const outcomes: Record<Outcome, { status: string; advice?: string }> = {
   ended: { status: 'Call ended' },
@@ -53,7 +56,7 @@ export function resultOf(call: Call, userId: string): string {
   const { state, reason, answeredAt, endedAt } = call;
   if (isMissedBy(call, userId)) return 'Missed';
   if (answeredAt && endedAt && reason !== 'no_route')
-    return callLength(Date.parse(endedAt) - Date.parse(answeredAt));
+    return roughLength(Date.parse(endedAt) - Date.parse(answeredAt));
   if (reason === 'cancelled') return 'Cancelled';
   return outcomes[reason ?? (state === 'declined' ? 'declined' : 'missed')].status;
 }

@@ -1,9 +1,8 @@
-import type { Channel } from '@goodcheck/contracts/channels';
 import type { Member } from '@goodcheck/contracts/members';
 import type { Presence } from '@goodcheck/contracts/presence';
 import { DAY, HOUR, MINUTE } from '@goodcheck/rules/clock';
 import { useNavigation } from '@react-navigation/native';
-import { Text } from '../../design-system';
+import { Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { CallButton } from '../calls/CallButton';
 import { counted, roleNames } from '../hubs/words';
@@ -19,15 +18,21 @@ function ago(ms: number): string {
     : `${counted(Math.floor(ms / DAY), 'day')} ago`;
 }
 
-function statusOf(presence: Presence, channels: Channel[], now: number): string {
+function Status({ presence, now }: { presence: Presence; now: number }) {
+  const { channels } = useHub();
+  const { compact } = useTheme();
+  const own = presence.userId === useStation().userId;
   const { state, lastSeen, inCall, channelId } = presence;
+  if (state === 'offline' && own) return 'Offline';
   if (state === 'offline')
     return lastSeen ? `Last seen ${ago(now - Date.parse(lastSeen))}` : 'Not seen yet';
   if (inCall) return 'Busy · in a call';
   // Nothing tells a radio that is off from one on a channel that the reader cannot open.
   const channel = channels.find(({ id }) => id === channelId);
   const word = state === 'busy' ? 'Busy' : 'Online';
-  return channel ? `${word} · ${channel.order}\u00A0${channel.name}` : word;
+  if (!channel) return word;
+  const place = `${channel.order}\u00A0${channel.name}`;
+  return compact && state === 'online' ? place : `${word} · ${place}`;
 }
 
 interface Props {
@@ -37,7 +42,6 @@ interface Props {
 }
 
 export function PersonRow({ member, presence, now }: Props) {
-  const { channels } = useHub();
   const navigation = useNavigation();
   const own = member.userId === useStation().userId;
   const tags = [
@@ -65,7 +69,7 @@ export function PersonRow({ member, presence, now }: Props) {
     >
       {presence && (
         <Text variant="small" colour="quiet">
-          {statusOf(presence, channels, now)}
+          <Status presence={presence} now={now} />
         </Text>
       )}
     </PersonLine>
