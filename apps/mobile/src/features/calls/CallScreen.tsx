@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     padding: space.xs,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   title: { flexShrink: 1 },
