@@ -1,38 +1,38 @@
-import type { NetworkMode } from '@goodcheck/client/link/link';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import {
-  Icon,
-  radius,
-  space,
-  target,
-  Text,
-  useTheme,
-  type Accent,
-  type IconName,
-} from '../../design-system';
-import { useStation } from '../../shell/context';
-
-const looks: Record<NetworkMode, { label: string; icon: IconName; colour: Accent }> = {
-  cloud: { label: 'Cloud', icon: 'cloud-done', colour: 'good' },
-  local: { label: 'Local', icon: 'wifi', colour: 'info' },
-  offline: { label: 'Offline', icon: 'cloud-offline', colour: 'warning' },
-};
+import { Icon, radius, space, Tap, target, Text, useTheme } from '../../design-system';
+import { modeLooks } from './looks';
+import { NetworkSheet } from './NetworkSheet';
+import { useNetwork } from './use-network';
 
 export function NetworkBadge() {
   const { colours } = useTheme();
-  const { label, icon, colour } = looks[useStore(useStation().link.state).mode];
+  const { mode, inReach, alone } = useNetwork();
+  const [open, setOpen] = useState(false);
+  const { label, icon, colour } = modeLooks[mode];
+  const reach = mode === 'local' ? `, ${alone ? 'nobody' : inReach.length} in reach` : '';
   return (
-    <View
-      role="status"
-      aria-label={`Network: ${label}`}
-      style={[styles.badge, { backgroundColor: colours.card }]}
-    >
-      <Icon name={icon} colour={colour} size={18} />
-      <Text variant="smallStrong" colour={colour}>
-        {label}
-      </Text>
-    </View>
+    <>
+      <Tap
+        aria-label={`Network: ${label}${reach}`}
+        aria-live="polite"
+        onPress={() => setOpen(true)}
+        style={[styles.badge, { backgroundColor: colours.card }]}
+      >
+        <Icon name={icon} colour={colour} size={18} />
+        <Text variant="smallStrong" colour={colour}>
+          {label}
+        </Text>
+        {mode === 'local' && (
+          <View style={[styles.count, { backgroundColor: colours[alone ? 'warning' : colour] }]}>
+            <Text variant="smallStrong" colour="onAccent">
+              {inReach.length}
+            </Text>
+          </View>
+        )}
+      </Tap>
+      {open && <NetworkSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
@@ -43,6 +43,15 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: target.usual,
     paddingHorizontal: space.md - 2,
+    borderRadius: radius.capsule,
+  },
+  count: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: space.lg,
+    minHeight: space.lg,
+    marginRight: -2,
+    paddingHorizontal: space.xs,
     borderRadius: radius.capsule,
   },
 });
