@@ -90,7 +90,7 @@ test('with the camera denied a code can be typed, and a revoked one says “invi
     as: owner,
     hubId: hub.id,
     path: '/admin/invite',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
   });
   const copied = async (what) => {
     await button(admin, `Copy ${what}`).click();
@@ -112,7 +112,7 @@ test('with the camera denied a code can be typed, and a revoked one says “invi
   const page = await open({
     as: await addPerson(server, 'Day Player'),
     path: '/join',
-    permissions: [],
+    permissions: ['microphone'],
   });
   const enter = async (text) => {
     await page.getByLabel('Invite code or link').fill(text);

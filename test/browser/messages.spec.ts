@@ -57,7 +57,12 @@ test('a mention is drafted, sent, counted, read, reacted to, and hidden with its
   const { hubId, owner, grip, channelId, inThread } = await setUp(server);
   const [sender, reader] = await Promise.all([
     open({ as: owner, ...inThread }),
-    open({ as: grip, hubId, path: '/hubs', permissions: ['clipboard-read', 'clipboard-write'] }),
+    open({
+      as: grip,
+      hubId,
+      path: '/hubs',
+      permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    }),
   ]);
   await composer(sender).fill('<b>Marks</b> at https://example.com/24b @gr');
   await sender.reload();

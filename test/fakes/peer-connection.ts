@@ -15,6 +15,9 @@ export function createFakePeerConnection(
     connectionState: 'new',
     addEventListener: events.addEventListener.bind(events),
     addTrack: () => ({ replaceTrack: () => Promise.resolve() }),
+    createDataChannel() {
+      throw new Error('This connection carries no data, so its device finds no peers');
+    },
     addTransceiver: () => undefined,
     setConfiguration: (next: RTCConfiguration) => void (fake.configuration = next),
     createOffer: () => Promise.resolve({ type: 'offer', sdp: 'v=0' }),

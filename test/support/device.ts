@@ -49,6 +49,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     callMedia,
     notifier,
     createPeerConnection: createFakePeerConnection,
+    onNetwork: () => () => undefined,
     keys: { builtIn: [], claim: () => undefined, onKey: () => () => undefined },
     ...replaced,
   };

@@ -6,6 +6,7 @@ import type { Listen } from './core/signal';
 import type { DeviceStorage, KeyValueStore } from './core/storage';
 import type { Keys, Overlay } from './keys/port';
 import type { TaskLock } from './kiosk/port';
+import type { Lan } from './local/ports';
 import type { PhotoFiles } from './messages/photos';
 import type { Chime, Notifier } from './push/notifier';
 import type { PushService } from './push/push-service';
@@ -38,6 +39,10 @@ export interface ClientPorts {
   /** Lets Android show the app over its lock screen. */
   showWhenLocked?: (on: boolean) => void;
   createPeerConnection: (configuration: RTCConfiguration) => RTCPeerConnection;
+  /** Fires when the network may have changed. On a phone, the first report comes on listening. */
+  onNetwork: Listen<{ wifi: boolean }>;
+  /** Absent in a browser. */
+  lan?: Lan;
   /** Only Android needs one. */
   backgroundService?: BackgroundService;
   keys: Keys;

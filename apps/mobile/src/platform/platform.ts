@@ -14,6 +14,7 @@ import { createCallMedia } from './call-media/call-media';
 import { createTickClock } from './clock/tick-clock';
 import { device } from './device/device';
 import type { Handset } from './handset/port';
+import { createNetwork } from './network/network';
 import { notificationPermission } from './notifications/permission';
 import type { NotificationPermission } from './notifications/port';
 import { handset } from './handset/handset';
@@ -54,6 +55,7 @@ export function createPlatform(): Platform {
   return {
     ...device,
     ...audio,
+    ...createNetwork(),
     clock,
     newId: randomUUID,
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),

@@ -29,8 +29,10 @@ async function openPair(t) {
       hubId: hub.id,
       clock: createJumpingClock(),
       createPeerConnection(configuration) {
-        paths.push(createFakePeerConnection(configuration, () => network.hasRoute));
-        return paths.at(-1);
+        const connection = createFakePeerConnection(configuration, () => network.hasRoute);
+        // Those of Local mode have no policy.
+        if (configuration.bundlePolicy) paths.push(connection);
+        return connection;
       },
     });
     t.after(device.close);

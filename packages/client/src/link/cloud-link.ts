@@ -1,13 +1,17 @@
 import { REALTIME_PATH } from '@goodcheck/contracts/link';
 import type { ServerEvent } from '@goodcheck/contracts/realtime';
 import { createStore } from 'zustand/vanilla';
-import { byType, createSignal } from '../core/signal';
+import { byType, createSignal, type Listen } from '../core/signal';
 import type { Store } from '../core/store';
 import type { Base } from '../station/base';
 import type { Link, NetworkMode } from './link';
 
+export interface CloudLink extends Link {
+  onEvent: Listen<ServerEvent>;
+}
+
 /** The link over our server's socket, which follows the chosen hub. */
-export function createCloudLink(base: Base, chosen: Store<{ hubId: string | null }>): Link {
+export function createCloudLink(base: Base, chosen: Store<{ hubId: string | null }>): CloudLink {
   const { transceiver, serverUrl, onForeground } = base.ports;
   const state = createStore<{ mode: NetworkMode }>(() => ({ mode: 'offline' }));
   const events = createSignal<ServerEvent>();
@@ -46,5 +50,6 @@ export function createCloudLink(base: Base, chosen: Store<{ hubId: string | null
     state,
     send: (event) => transceiver.command({ type: 'send', event }),
     on: byType(events.listen),
+    onEvent: events.listen,
   };
 }

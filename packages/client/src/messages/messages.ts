@@ -6,6 +6,9 @@ import type { Listen } from '../core/signal';
 import type { Store } from '../core/store';
 import type { LiveHub } from '../hubs/live-hub';
 import type { Link } from '../link/link';
+import { runCourier } from '../local/messages/courier';
+import { openNearby, type Nearby } from '../local/messages/nearby';
+import type { Peers } from '../local/peers';
 import type { Base } from '../station/base';
 import { openDrafts, type Drafts } from './drafts';
 import { withMessages, type History } from './history';
@@ -21,6 +24,8 @@ export interface Messages {
   history: Store<History>;
   inbox: Pick<Inbox, 'state' | 'catchUp'>;
   outbox: Outbox;
+  /** What peers have sent, and the server has not yet. */
+  nearby: Nearby['state'];
   drafts: Drafts;
   photos: Photos;
   search: Search;
@@ -35,19 +40,30 @@ export interface Messages {
   onArrival: Listen<{ message: Message; threadId: string; onScreen: boolean }>;
 }
 
-export async function openMessages(base: Base, link: Link, liveHub: LiveHub): Promise<Messages> {
+export async function openMessages(
+  base: Base,
+  link: Link,
+  liveHub: LiveHub,
+  peers: Peers,
+): Promise<Messages> {
   const { api, userId } = base;
   const history = await openSavedHistory(base, liveHub);
   const take = (message: Message) => history.setState((all) => withMessages(all, [message]));
   const inbox = createInbox(base, link, history);
   const photos = createPhotos(base);
+  const outbox = await openOutbox(base, link, photos, take);
+  const nearby = await openNearby(base, peers, history, inbox);
+  runCourier(base, peers, outbox);
   const watched = new Set<{ threadId: string }>();
   let inFront = true;
 
   const threadsOnScreen = () => (inFront ? [...watched].map(({ threadId }) => threadId) : []);
-  const readWatched = () => threadsOnScreen().forEach(inbox.read);
+  function readWatched() {
+    for (const { read } of [inbox, nearby]) threadsOnScreen().forEach(read);
+  }
   base.onStop(
     history.subscribe(readWatched),
+    nearby.state.subscribe(readWatched),
     base.ports.onForeground((front) => {
       inFront = front;
       readWatched();
@@ -58,7 +74,8 @@ export async function openMessages(base: Base, link: Link, liveHub: LiveHub): Pr
     history,
     inbox,
     photos,
-    outbox: await openOutbox(base, link, photos, take),
+    outbox,
+    nearby: nearby.state,
     drafts: await openDrafts(base),
     search: createSearch(api, link, history),
     view: (place) => createThreadView(api, history, place),
@@ -77,7 +94,7 @@ export async function openMessages(base: Base, link: Link, liveHub: LiveHub): Pr
       }
     },
     onArrival: (listener) =>
-      inbox.onNew((message) => {
+      nearby.onNew((message) => {
         const threadId = threadIdOf(message, userId);
         const here = message.hubId === history.getState().hubId;
         listener({ message, threadId, onScreen: here && threadsOnScreen().includes(threadId) });

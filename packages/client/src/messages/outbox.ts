@@ -25,6 +25,7 @@ export interface Outbox {
   send: (message: Outgoing) => Promise<void>;
   retry: (message: Unsent) => void;
   remove: (clientId: string) => void;
+  markNearby: (clientId: string) => void;
 }
 
 export async function openOutbox(
@@ -124,11 +125,23 @@ export async function openOutbox(
     progress,
     remove,
     retry: (message) => void enqueue(message),
+    markNearby(clientId) {
+      const isNews = state
+        .getState()
+        .queue.some((each) => each.clientId === clientId && !each.nearby);
+      if (isNews) void change(marked(clientId, { nearby: true }));
+    },
     async send({ photo, mentions = [], ...message }) {
       const clientId = newId();
       if (photo) await photoFiles.write(clientId, photo.jpeg);
       const imageSize = photo ? { width: photo.width, height: photo.height } : null;
-      await enqueue({ ...message, clientId, mentions, imageSize });
+      await enqueue({
+        ...message,
+        clientId,
+        mentions,
+        imageSize,
+        photoBytes: photo?.jpeg.byteLength,
+      });
     },
   };
 }

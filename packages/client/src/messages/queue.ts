@@ -11,9 +11,12 @@ export const unsent = z.object({
   text: z.string(),
   mentions: z.array(z.string()),
   imageSize: z.object({ width: z.int(), height: z.int() }).nullable(),
+  photoBytes: z.int().optional(),
   /** Set once the photo is up, so that it is not sent twice. */
   imageKey: z.string().optional(),
   queuedAt: z.number(),
+  /** A peer has it. */
+  nearby: z.boolean().optional(),
   /** Why it failed. Without one it is queued. */
   failure: z.string().optional(),
 });
@@ -36,12 +39,13 @@ export const queued =
   ];
 
 export const marked =
-  (clientId: string, mark: Pick<Unsent, 'imageKey' | 'failure'>): QueueChange =>
+  (clientId: string, mark: Pick<Unsent, 'imageKey' | 'failure' | 'nearby'>): QueueChange =>
   (queue) =>
     queue.map((each) => (each.clientId === clientId ? { ...each, ...mark } : each));
 
+/** What peers have read goes to the server however long that takes. */
 export const overdue = (queue: Unsent[], now: number): Unsent[] =>
-  queue.filter(({ failure, queuedAt }) => !failure && now - queuedAt >= DAY);
+  queue.filter(({ failure, nearby, queuedAt }) => !failure && !nearby && now - queuedAt >= DAY);
 
 /** For each thread, the message whose turn it is. A failed one holds nothing up. */
 export function nextInLine(queue: Unsent[]): Map<string, Unsent> {

@@ -8,7 +8,10 @@ const RUN_MS = 5 * MINUTE;
 type Content = Pick<Message, 'senderId' | 'clientId' | 'text' | 'mentions' | 'imageSize'> & {
   /** Epoch milliseconds. */
   at: number;
-} & ({ status: 'sent'; message: Message } | { status: 'queued' | 'failed'; unsent: Unsent });
+} & (
+    | { status: 'sent' | 'nearby'; message: Message }
+    | { status: 'queued' | 'failed'; unsent: Unsent }
+  );
 
 /** A message as a thread shows it, with what stands above it. */
 export type Row = Content & {
@@ -19,8 +22,14 @@ export type Row = Content & {
   startsRun: boolean;
 };
 
-const keyOf = ({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>) =>
+export const keyOf = ({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>) =>
   `${senderId}/${clientId}`;
+const contentOf = (message: Message, status: 'sent' | 'nearby'): Content => ({
+  ...message,
+  status,
+  at: Date.parse(message.sentAt),
+  message,
+});
 const dayOf = (at: number) => new Date(at).setHours(0, 0, 0, 0);
 
 interface Reader {
@@ -29,21 +38,24 @@ interface Reader {
   unreadFrom?: number;
 }
 
-/** The server's messages in its order, then those that it does not have yet. */
+/** The server's messages in its order, then the user's and peers' that it does not have yet. */
 export function rowsOf(
   messages: Message[],
   waiting: Unsent[],
   { userId, unreadFrom = Infinity }: Reader,
+  nearby: Message[] = [],
 ): Row[] {
-  const stored = new Set(waiting.length > 0 ? messages.map(keyOf) : []);
-  const contents: Content[] = [
-    ...messages.map((message) => ({ ...message, at: Date.parse(message.sentAt), message })),
-    ...waiting
-      .map((unsent): Content => {
-        const status = unsent.failure ? 'failed' : 'queued';
-        return { ...unsent, senderId: userId, at: unsent.queuedAt, status, unsent };
-      })
-      .filter((content) => !stored.has(keyOf(content))),
+  const shown = new Set(waiting.length + nearby.length > 0 ? messages.map(keyOf) : []);
+  const unstored = [
+    ...waiting.map((unsent): Content => {
+      const status = unsent.failure ? 'failed' : 'queued';
+      return { ...unsent, senderId: userId, at: unsent.queuedAt, status, unsent };
+    }),
+    ...nearby.map((message) => contentOf(message, 'nearby')),
+  ].filter((content) => !shown.has(keyOf(content)) && shown.add(keyOf(content)));
+  const contents = [
+    ...messages.map((message) => contentOf(message, 'sent')),
+    ...unstored.sort((a, b) => a.at - b.at),
   ];
   const firstUnread = messages.findIndex(
     ({ seq, senderId }) => seq >= unreadFrom && senderId !== userId,
@@ -57,8 +69,8 @@ export function rowsOf(
     const startsUnread = index === firstUnread;
     const continues =
       before?.senderId === content.senderId &&
-      before.status === 'sent' &&
-      content.status === 'sent' &&
+      before.status === content.status &&
+      'message' in content &&
       content.at - before.at < RUN_MS;
     const startsRun = startsDay || startsUnread || !continues;
     return { ...content, key: keyOf(content), startsDay, startsUnread, startsRun };

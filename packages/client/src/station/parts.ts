@@ -9,6 +9,8 @@ import { dismissedPrompts } from '../hubs/plan-prompt';
 import { openFloatingButton } from '../keys/floating-button';
 import { openTalkKeys } from '../keys/talk-keys';
 import { createCloudLink } from '../link/cloud-link';
+import { createCrewLink } from '../link/crew-link';
+import { openMesh } from '../local/mesh/mesh';
 import { openMessages } from '../messages/messages';
 import { openPresence } from '../presence/presence';
 import { notifyOfMessages } from '../push/message-notifications';
@@ -24,15 +26,17 @@ export type Parts = Awaited<ReturnType<typeof openParts>>;
 /** A station's table of contents. Each part is handed the parts that it depends on. */
 export async function openParts(base: Base) {
   const chosen = await openSavedStore(base.storage, 'hub', chosenHub);
-  const link = createCloudLink(base, chosen);
-  const liveHub = createLiveHub(base, chosen, link);
+  const cloud = createCloudLink(base, chosen);
+  const liveHub = createLiveHub(base, chosen, cloud);
+  const peers = await openMesh(base, cloud, liveHub);
+  const link = createCrewLink(base, cloud, peers);
   const planPrompts = await openSavedStore(base.storage, 'plan-prompts', dismissedPrompts);
   const radio = await openRadio(base, link, liveHub);
   const keys = await openTalkKeys(base, radio);
   const floatingButton = await openFloatingButton(base, radio);
   const linkedCamera = await openLinkedCamera(base, link, liveHub);
   const tally = createTally(base, link, liveHub, linkedCamera);
-  const messages = await openMessages(base, link, liveHub);
+  const messages = await openMessages(base, link, liveHub, peers);
   const presence = await openPresence(base, link, liveHub);
   const onPush = registerForPush(base, link);
   const notifications = createNotifications(base, tally, radio);
@@ -48,6 +52,7 @@ export async function openParts(base: Base) {
 
   return {
     link,
+    peers,
     liveHub,
     planPrompts,
     radio,

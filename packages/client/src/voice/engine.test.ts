@@ -136,7 +136,7 @@ test('of speech that began during a stall, only what is still live is heard', as
 test('nothing leaves unless the key is down', async () => {
   const talker = await openEngine();
   const socket = talker.connect();
-  talker.command({ type: 'shareFrames', on: true });
+  talker.command({ type: 'shareFrames', peers: 1 });
   talker.command({ type: 'meter', on: true });
   talker.capture(sines([500], 300));
   assert.ok(talker.reported('level')[0].level > 0.5);

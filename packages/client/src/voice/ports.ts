@@ -39,8 +39,8 @@ export type VoiceCommand =
   | { type: 'tone'; tone: Tone }
   /** Whether to report the microphone's level while not keyed. Nothing is sent. */
   | { type: 'meter'; on: boolean }
-  /** Whether to report each outgoing frame too, for transports other than the socket. */
-  | { type: 'shareFrames'; on: boolean }
+  /** How many peers are sent each outgoing frame. For any, the frames are reported too. */
+  | { type: 'shareFrames'; peers: number }
   /** A floor change or a frame from another transport. What arrives twice is played once. */
   | { type: 'floor'; state: ServerEvent<'floor.state'> }
   | { type: 'frame'; frame: Uint8Array };

@@ -1,3 +1,4 @@
+import type { PacketMs } from '@goodcheck/contracts/floor';
 import { createSocketKeeper, type SocketKeeperOptions } from '../link/socket-keeper';
 import type { Codec } from './codec';
 import { createMeter } from './meter';
@@ -5,6 +6,9 @@ import type { PlayerCommand } from './player';
 import type { SocketReport, TransceiverCommand, TransceiverReport } from './ports';
 import { createReceiver } from './receiver';
 import { createSender } from './sender';
+
+/** Each peer is sent its own copy. For more than this many, packets are halved to spare the Wi-Fi. */
+const CROWD = 8;
 
 export interface TransceiverOptions extends Pick<SocketKeeperOptions, 'clock' | 'openSocket'> {
   codec: Codec;
@@ -26,16 +30,20 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
   const { clock, codec, openSocket, report } = options;
   let speakerRunning = false;
   let metering = false;
-  let sharing = false;
+  let peers = 0;
+  let relayPace: PacketMs = 10;
+
+  const setPace = () => sender.setPace(peers > CROWD ? 20 : relayPace);
 
   function play(command: PlayerCommand) {
     if (speakerRunning) options.play(command);
   }
 
   function onSocket(news: SocketReport) {
-    if (news.type === 'down') sender.setPace(10);
-    else if (news.event.type === 'relay.pace') sender.setPace(news.event.packetMs);
+    if (news.type === 'down') relayPace = 10;
+    else if (news.event.type === 'relay.pace') relayPace = news.event.packetMs;
     else if (news.event.type === 'floor.state') receiver.floor(news.event);
+    setPace();
     report(news);
   }
 
@@ -52,7 +60,7 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
     codec,
     onFrame(frame) {
       socket.sendFrame(frame);
-      if (sharing) report({ type: 'frame', frame });
+      if (peers > 0) report({ type: 'frame', frame });
     },
     onUnkeyed(transmission) {
       socket.setOnAir(false);
@@ -82,7 +90,8 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
           if (!metering) meter.rest();
           break;
         case 'shareFrames':
-          sharing = command.on;
+          peers = command.peers;
+          setPace();
           break;
         case 'floor':
           receiver.floor(command.state);

@@ -9,7 +9,16 @@ export function InboxStatus() {
   const { error } = useStore(messages.inbox.state);
   const listed = useStore(messages.history, (all) => all.listed);
   if (!listed && !error) return <Loading label="Loading messages…" />;
-  if (mode !== 'cloud') {
+  if (mode === 'local') {
+    return (
+      <Banner
+        tone="info"
+        icon="wifi"
+        text="Crew in reach get your messages now, and the rest when the internet is back."
+      />
+    );
+  }
+  if (mode === 'offline') {
     return (
       <Banner
         tone="warning"

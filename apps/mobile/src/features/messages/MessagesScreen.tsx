@@ -26,14 +26,17 @@ export function MessagesScreen() {
   const navigation = useNavigation();
   const { colours, compact } = useTheme();
   const hub = useHub();
-  const { history, outbox, drafts, inbox } = useStation().messages;
+  const { history, outbox, nearby, drafts, inbox } = useStation().messages;
   const all = useStore(history);
   const { error } = useStore(inbox.state);
   const [choosing, setChoosing] = useState(false);
 
   const threadsOf = (items: { hubId: string; threadId: string }[]) =>
     items.filter(({ hubId }) => hubId === hub.id).map(({ threadId }) => threadId);
-  const waiting = threadsOf(useStore(outbox.state).queue);
+  const waiting = threadsOf([
+    ...useStore(nearby).messages,
+    ...useStore(outbox.state).queue,
+  ]).reverse();
   const drafted = useStore(
     drafts.state,
     useShallow((state) => threadsOf(state.drafts)),

@@ -1,3 +1,4 @@
+import { withNearbyUnread } from '@goodcheck/client/local/messages/nearby';
 import type { Conversation } from '@goodcheck/client/messages/conversations';
 import { isIn } from '@goodcheck/client/messages/drafts';
 import { unreadOf, type Thread } from '@goodcheck/client/messages/history';
@@ -23,9 +24,11 @@ export function ThreadPreview({
   const draft = useStore(messages.drafts.state, ({ drafts }) => drafts.find(here));
   const unsent = useStore(messages.outbox.state).queue.filter(here);
   const failed = unsent.find(({ failure }) => failure);
-  const queued = unsent.at(-1);
-  const last = thread.messages.at(-1);
-  const { count, mentioned } = unreadOf(thread, userId);
+  const nearby = useStore(messages.nearby).messages.filter(here);
+  const heard = nearby.at(-1);
+  const queued = unsent.findLast(({ queuedAt }) => !heard || queuedAt > Date.parse(heard.sentAt));
+  const last = heard ?? thread.messages.at(-1);
+  const { count, mentioned } = withNearbyUnread(unreadOf(thread, userId), nearby, userId);
   const ink = count > 0 ? 'text' : 'quiet';
 
   const line = (lead: string, message: { text: string | null }, colour: Colour = ink) => (
@@ -39,6 +42,7 @@ export function ThreadPreview({
   function lastLine() {
     if (failed) return line('Not sent: ', failed, 'danger');
     if (draft && count === 0) return line('Draft: ', draft, 'action');
+    if (queued?.nearby) return line('Delivered nearby: ', queued, 'info');
     if (queued) return line('Queued: ', queued, 'warning');
     return last ? line(leadOf(last), last) : 'No messages yet';
   }

@@ -3,17 +3,20 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fixed, IconButton, space } from '../../design-system';
+import { DevicePhoto } from './DevicePhoto';
 import { StoredPhoto } from './StoredPhoto';
 import { useZoom } from './use-zoom';
 
 interface Props {
   imageKey: string;
+  /** It came from a peer, and `imageKey` names its file. */
+  onDevice?: boolean;
   label: string;
   onClose: () => void;
 }
 
 /** A photo over the whole screen. Its thumbnail stands in until the full one has loaded. */
-export function PhotoViewer({ imageKey, label, onClose }: Props) {
+export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const { gesture, style, zoomBy } = useZoom();
   return (
@@ -22,8 +25,14 @@ export function PhotoViewer({ imageKey, label, onClose }: Props) {
         <GestureDetector gesture={gesture}>
           <View role="img" aria-label={label} collapsable={false} style={styles.fill}>
             <Animated.View style={[styles.fill, style]}>
-              <StoredPhoto imageKey={imageKey} fit="contain" />
-              <StoredPhoto imageKey={imageKey} fit="contain" size="full" />
+              {onDevice ? (
+                <DevicePhoto id={imageKey} file={imageKey} fit="contain" />
+              ) : (
+                <>
+                  <StoredPhoto imageKey={imageKey} fit="contain" />
+                  <StoredPhoto imageKey={imageKey} fit="contain" size="full" />
+                </>
+              )}
             </Animated.View>
           </View>
         </GestureDetector>

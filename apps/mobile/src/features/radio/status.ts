@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import type { Accent, IconName } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useNow } from '../../shell/use-now';
+import { useNetwork } from '../network/use-network';
 
 /** The one thing most worth knowing about the radio, as the card, header and talk bar tell it. */
 export interface Status {
@@ -115,11 +116,20 @@ function resting({ obstacle, channel }: RadioState, traffic: Traffic, now: numbe
   };
 }
 
+const unreached: Status = {
+  icon: 'wifi',
+  accent: 'warning',
+  headline: 'Nobody in reach',
+  detail: 'Looking for crew on this Wi-Fi',
+};
+
 export function useRadioStatus(): Status {
   const { radio } = useStation();
   const state = useStore(radio.state);
   const traffic = useStore(radio.traffic);
   const now = useNow(30 * SECOND);
+  const { alone } = useNetwork();
   if (state.transmission) return sending(state, state.transmission);
+  if (alone && !state.obstacle && !state.setback) return unreached;
   return stopped(state, traffic) ?? hearing(state, traffic) ?? resting(state, traffic, now);
 }

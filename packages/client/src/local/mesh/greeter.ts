@@ -44,9 +44,10 @@ export function createGreeter(clock: Clock, signer: Signer, deviceId: string): G
       tookMs = clock.now() - began;
       return value;
     });
-    const rest = () =>
-      tookMs >= NOTICEABLE_MS &&
-      new Promise<void>((resolve) => clock.after(tookMs * REST_PER_WORK, resolve));
+    async function rest() {
+      if (tookMs >= NOTICEABLE_MS)
+        await new Promise<void>((resolve) => clock.after(tookMs * REST_PER_WORK, resolve));
+    }
     rested = result.then(rest, rest);
     return result;
   }

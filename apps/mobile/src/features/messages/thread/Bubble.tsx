@@ -18,7 +18,7 @@ interface Props {
 
 export function Bubble({ row, own, sought, onOpen }: Props) {
   const { colours } = useTheme();
-  const sent = row.status === 'sent';
+  const sent = 'message' in row;
   const fill: Colour = !sent ? 'raised' : own ? 'action' : 'card';
   const menu = menuGestures(() => onOpen('menu'));
   return (

@@ -1,7 +1,10 @@
+import { fitsNearby } from '@goodcheck/client/local/messages/courier';
+import type { Unsent } from '@goodcheck/client/messages/queue';
 import type { Row } from '@goodcheck/client/messages/rows';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, space, Text, type Colour } from '../../../design-system';
-import { useHub } from '../../../shell/context';
+import { useHub, useStation } from '../../../shell/context';
 import { useNames } from '../use-names';
 import { clockTime } from '../words';
 
@@ -18,24 +21,34 @@ const senderColours: Colour[] = [
 
 const unsentLooks = {
   queued: { icon: 'time-outline', colour: 'quiet', label: 'Queued' },
+  nearby: { icon: 'wifi', colour: 'info', label: 'Delivered nearby' },
+  tooLarge: { icon: 'time-outline', colour: 'warning', label: 'Over 2 MB: needs the internet' },
   failed: { icon: 'alert-circle', colour: 'danger', label: 'Failed' },
 } as const;
+
+function Progress({ message }: { message: Unsent }) {
+  const { mode } = useStore(useStation().link.state);
+  function stage() {
+    if (message.failure) return 'failed';
+    if (message.nearby) return 'nearby';
+    return mode === 'local' && !fitsNearby(message) ? 'tooLarge' : 'queued';
+  }
+  const { icon, colour, label } = unsentLooks[stage()];
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} colour={colour} size={16} />
+      <Text variant="label" colour={colour}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 /** Who sent a run of messages and when, or how far the user's own has got. */
 export function Byline({ row, own }: { row: Row; own: boolean }) {
   const { members } = useHub();
   const { senderOf } = useNames();
-  if (row.status !== 'sent') {
-    const { icon, colour, label } = unsentLooks[row.status];
-    return (
-      <View style={styles.line}>
-        <Icon name={icon} colour={colour} size={16} />
-        <Text variant="label" colour={colour}>
-          {label}
-        </Text>
-      </View>
-    );
-  }
+  if ('unsent' in row) return <Progress message={row.unsent} />;
   const seat = members.findIndex(({ userId }) => userId === row.senderId);
   return (
     <View style={styles.line}>
@@ -50,7 +63,7 @@ export function Byline({ row, own }: { row: Row; own: boolean }) {
         </Text>
       )}
       <Text variant="label" colour="quiet" style={styles.time}>
-        {clockTime(row.at) + (own ? ' · Sent' : '')}
+        {clockTime(row.at) + (row.status === 'nearby' ? ' · Nearby' : own ? ' · Sent' : '')}
       </Text>
     </View>
   );

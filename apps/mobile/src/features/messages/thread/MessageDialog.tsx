@@ -51,15 +51,24 @@ export function MessageDialog({ row, part, closed, onClose }: Props) {
   const { senderOf } = useNames();
   const { text, clientId, at } = row;
   const message = row.status === 'sent' ? row.message : undefined;
-  const title = message ? `${senderOf(message)}, ${clockTime(at)}` : 'Not sent yet';
+  const unseen = 'unsent' in row && !row.unsent.nearby;
+  const sender = 'message' in row ? senderOf(row.message) : 'You';
+  const title = unseen ? 'Not sent yet' : `${sender}, ${clockTime(at)}`;
 
   async function copy(words: string) {
     onClose();
     if (await setStringAsync(words)) notices.show({ tone: 'good', text: 'Copied.' });
   }
 
-  if (part === 'photo' && message?.imageKey) {
-    return <PhotoViewer imageKey={message.imageKey} label={`Photo: ${title}`} onClose={onClose} />;
+  if (part === 'photo' && 'message' in row && row.message.imageKey) {
+    return (
+      <PhotoViewer
+        imageKey={row.message.imageKey}
+        onDevice={row.status === 'nearby'}
+        label={`Photo: ${title}`}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet title={title} onClose={onClose}>
@@ -74,7 +83,7 @@ export function MessageDialog({ row, part, closed, onClose }: Props) {
           }}
         />
       )}
-      {(Boolean(text) || !message) && (
+      {(Boolean(text) || unseen) && (
         <Card rows>
           {text ? (
             <Row
@@ -84,7 +93,7 @@ export function MessageDialog({ row, part, closed, onClose }: Props) {
               onPress={() => void copy(text)}
             />
           ) : null}
-          {!message && (
+          {unseen && (
             <Row
               icon="trash-outline"
               colour="danger"

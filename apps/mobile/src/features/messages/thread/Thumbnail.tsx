@@ -1,10 +1,9 @@
 import type { Row } from '@goodcheck/client/messages/rows';
-import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, radius, space, useTheme } from '../../../design-system';
-import { usePlatform, useStation } from '../../../shell/context';
+import { useStation } from '../../../shell/context';
+import { DevicePhoto } from '../../photos/DevicePhoto';
 import { StoredPhoto } from '../../photos/StoredPhoto';
 
 /** A photo that is taller or wider than this is cropped until it is opened. */
@@ -29,26 +28,16 @@ function Progress({ clientId }: { clientId: string }) {
 
 export function Thumbnail({ row, width, height }: { row: Row; width: number; height: number }) {
   const { colours, compact } = useTheme();
-  const { photoFiles } = usePlatform();
-  // Once sent, the device's own copy stays on screen under the server's.
-  const { data: ownCopy } = useQuery({
-    queryKey: ['queued photo', row.key],
-    queryFn: async () => (await photoFiles.uri(row.clientId)) ?? null,
-    enabled: row.status !== 'sent',
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const file = 'unsent' in row ? row.clientId : row.message.imageKey;
   const tallest = compact ? 1 / ASPECT.tallest : ASPECT.tallest;
   const aspectRatio = Math.min(Math.max(width / height, tallest), ASPECT.widest);
   return (
     <View style={[styles.frame, { aspectRatio, backgroundColor: colours.raised }]}>
       <Icon name="image-outline" colour="quiet" size={32} />
-      {ownCopy && <Image key={ownCopy} alt="" source={ownCopy} style={StyleSheet.absoluteFill} />}
-      {row.status === 'sent' ? (
-        row.message.imageKey && <StoredPhoto imageKey={row.message.imageKey} />
-      ) : (
-        <Progress clientId={row.clientId} />
-      )}
+      {/* Once sent, the device's own copy stays on screen under the server's. */}
+      <DevicePhoto id={row.key} file={row.status === 'sent' ? null : file} />
+      {row.status === 'sent' && file && <StoredPhoto imageKey={file} />}
+      {'unsent' in row && <Progress clientId={row.clientId} />}
     </View>
   );
 }

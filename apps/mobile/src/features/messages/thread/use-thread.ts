@@ -16,6 +16,7 @@ export function useThread(threadId: string, seq: number | undefined, away: boole
   const hubId = useHub().id;
   const thread = threadIn(useStore(messages.history), threadId);
   const { queue } = useStore(messages.outbox.state);
+  const nearby = useStore(messages.nearby).messages;
 
   const unread = unreadOf(thread, userId).count;
   const [unreadFrom] = useState(() => (unread > 0 ? thread.readSeq + 1 : undefined));
@@ -30,9 +31,10 @@ export function useThread(threadId: string, seq: number | undefined, away: boole
   const { from, to } = spanShown(thread, excerpt);
   const hasNewer = hasMore({ from, to }, 'newer');
   const rows = useMemo(() => {
-    const waiting = hasNewer ? [] : queue.filter(isIn({ hubId, threadId }));
-    return rowsOf(messagesIn(thread, { from, to }), waiting, { userId, unreadFrom });
-  }, [thread, from, to, hasNewer, queue, hubId, threadId, userId, unreadFrom]);
+    const follows = hasNewer ? () => false : isIn({ hubId, threadId });
+    const stored = messagesIn(thread, { from, to });
+    return rowsOf(stored, queue.filter(follows), { userId, unreadFrom }, nearby.filter(follows));
+  }, [thread, from, to, hasNewer, queue, nearby, hubId, threadId, userId, unreadFrom]);
 
   const watching = useIsFocused() && !hasNewer && !away;
   useEffect(

@@ -1,0 +1,43 @@
+import { TONES } from '@goodcheck/client/voice/tones';
+import { addCrew } from '../support/crew';
+import { expect, test } from './fixtures';
+import { hold, playsAt, radioReady, radioStatus, talkButton } from './radio-controls';
+import { AUDIBLE, hum, peakLevel, wireSound } from './sound';
+
+const HZ = 700;
+const badge = (page, state) => page.getByRole('button', { name: `Network: ${state}` });
+
+test('check 6: with the server stopped, the badge shows Local and talk goes on', async ({
+  server,
+  open,
+}) => {
+  const { hub, owner, members } = await addCrew(server, ['Key Grip', 'Gaffer']);
+  const [a, b] = await Promise.all(
+    [owner, members[0]].map((as) => open({ as, hubId: hub.id, prepare: wireSound })),
+  );
+  for (const page of [a, b]) await radioReady(page);
+  await badge(a, 'Cloud').click();
+  const sheet = a.getByRole('dialog');
+  await expect(sheet).toContainText(
+    /In reach · 1.*Key GripOn this Wi-Fi.*Out of reach · 1.*Gaffer/,
+  );
+  await sheet.getByRole('button', { name: 'Close' }).click();
+
+  await server.stop();
+  for (const page of [a, b]) await expect(badge(page, 'Local, 1 in reach')).toBeVisible();
+  await hum(a, HZ);
+  await hold(talkButton(a));
+  await playsAt(b, HZ, 1);
+  await expect(radioStatus(b)).toHaveText('First AD');
+  await expect(radioStatus(a)).toContainText('Reaching 1 of 1');
+  await hold(talkButton(b));
+  await expect(radioStatus(b)).toHaveText('Channel busy: First AD');
+  await expect.poll(() => peakLevel(b, TONES.refused.notes[0][0])).toBeGreaterThan(AUDIBLE);
+  for (const page of [a, b]) await page.mouse.up();
+  await playsAt(b, HZ, 0);
+
+  await server.start();
+  for (const page of [a, b]) await expect(badge(page, 'Cloud')).toBeVisible();
+  await hold(talkButton(a));
+  await playsAt(b, HZ, 1);
+});
