@@ -8,6 +8,9 @@ export function createMemoryPhotoFiles(): PhotoFiles & { files: Map<string, Arra
     read: (name) => Promise.resolve(files.get(name)),
     uri: (name) => Promise.resolve(files.has(name) ? `memory:${name}` : undefined),
     remove: (name) => Promise.resolve(void files.delete(name)),
-    erase: () => Promise.resolve(files.clear()),
+    erase() {
+      files.clear();
+      return Promise.resolve();
+    },
   };
 }

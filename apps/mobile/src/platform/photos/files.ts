@@ -14,7 +14,8 @@ function existing(name: string) {
 export const photoFiles: PhotoFiles = {
   write(name, jpeg) {
     folder().create({ idempotent: true });
-    return Promise.resolve(fileOf(name).write(new Uint8Array(jpeg)));
+    fileOf(name).write(new Uint8Array(jpeg));
+    return Promise.resolve();
   },
   read: async (name) => existing(name)?.arrayBuffer(),
   uri: (name) => Promise.resolve(existing(name)?.uri),
