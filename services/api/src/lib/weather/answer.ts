@@ -73,7 +73,7 @@ function toMessages({ geometry, properties }: z.infer<typeof feature>): Message[
   const { sent = effective, onset = effective, ends = expires } = properties;
 
   // An upgrade can name both the event that it ends and the one that it starts.
-  const codes = parameters.VTEC.flatMap((code) => VTEC.exec(code)?.groups ?? []);
+  const codes = parameters.VTEC.map((text) => VTEC.exec(text)?.groups).filter((one) => !!one);
   const going = codes.find(({ action = '' }) => !ENDING_ACTIONS.includes(action));
   const code = going ?? codes[0];
   if (status !== 'Actual' || code?.kind === 'T' || ['Ack', 'Error'].includes(messageType))
