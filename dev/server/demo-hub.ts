@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dateIn, type Caller, type Context } from '@goodcheck/api/context';
 import { addHub } from '@goodcheck/api/lib/hubs/add-hub';
+import { editHub } from '@goodcheck/api/lib/hubs/manage-hub';
 import { DAY } from '@goodcheck/rules/clock';
 import { demoRoles } from '../logins';
 import { seedConversations } from './demo-conversations';
@@ -41,5 +42,6 @@ export async function seedDemoHub(ctx: Context): Promise<void> {
       [hubId, userId, dateIn(ctx)],
     );
   }
+  await editHub(ctx, owner, { params: { id: hubId }, body: { lat: 34.1808, lon: -118.309 } });
   await seedConversations(ctx, hubId);
 }

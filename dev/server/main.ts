@@ -13,8 +13,10 @@ import { clockPanel } from './page/clock-panel';
 import { devPage } from './page/dev-page';
 import { pushPanel } from './page/push-panel';
 import { storePanel } from './page/store-panel';
+import { weatherPanel } from './page/weather-panel';
 import { startResponder } from './responder';
 import { serveTestLogins } from './test-logins';
+import { openWeatherService } from './weather/service';
 
 function portFrom(setting: string, usual: number): Promise<number> {
   const port = Number(process.env[setting] ?? usual);
@@ -42,6 +44,7 @@ runCommand(async () => {
   console.log('2/3 Starting the server…');
   const mailbox = await openMailbox();
   const clock = createJumpingClock();
+  const weather = await openWeatherService(clock);
   const settings = readSettings({
     DATABASE_URL: database.url,
     PUBLIC_URL: appUrl,
@@ -49,6 +52,8 @@ runCommand(async () => {
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Goodcheck <radio@example.com>',
     LOG_LEVEL: 'warn',
+    ...weather.env,
+    WEATHER_POLL_SECONDS: '3',
   });
   const store = createFakeStore(clock);
   const { app, ctx } = await assembleApp(settings, { clock, verifyReceipt: store.verifyReceipt });
@@ -57,7 +62,7 @@ runCommand(async () => {
   await app.register(devPage, {
     appUrl,
     mailbox,
-    panels: [clockPanel(clock), storePanel(store), pushPanel(app)],
+    panels: [weatherPanel(weather, clock), clockPanel(clock), storePanel(store), pushPanel(app)],
   });
   await app.listen({ host: 'localhost', port: apiPort });
   await startResponder(ctx, serverUrl);

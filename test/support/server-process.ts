@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fromRoot } from './paths';
 import { freePort } from './ports';
-import type { TestServer } from './server';
+import { sharedSettings, type TestServer } from './server';
 import { until } from './until';
 
 const COLLECT_ON_SIGNAL = [
@@ -37,14 +37,13 @@ export async function startServerProcess(
   const [port, metricsPort] = await Promise.all([freePort(), freePort()]);
   const url = `http://127.0.0.1:${port}`;
   const folder = await mkdtemp(join(tmpdir(), 'goodcheck-server-'));
-  const { DATABASE_URL, PUBLIC_URL, APP_SECRET, SMTP_URL, MAIL_FROM } = beside.ctx.settings;
   const child = spawn(
     process.execPath,
     [...COLLECT_ON_SIGNAL, fromRoot('services/api/dist/server.js')],
     {
       cwd: folder,
       env: {
-        ...{ DATABASE_URL, PUBLIC_URL, APP_SECRET, SMTP_URL, MAIL_FROM },
+        ...sharedSettings(beside),
         ...{ HOME: folder, TMPDIR: folder, PORT: String(port), METRICS_PORT: String(metricsPort) },
         ...env,
       },

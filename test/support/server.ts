@@ -48,6 +48,9 @@ export async function startServer({
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Goodcheck <radio@goodcheck.test>',
     LOG_LEVEL: 'error',
+    // No test asks the real weather service: without a stand-in, this server refuses its own polls.
+    NWS_URL: `http://127.0.0.1:${port}/v1/nowhere`,
+    RADAR_URL: `http://127.0.0.1:${port}/v1/nowhere`,
     ...env,
   });
   await migrate(settings.DATABASE_URL);
@@ -82,4 +85,11 @@ export async function startServer({
     },
   };
   return server;
+}
+
+/** The settings that give another process this server's database, mailbox and weather. */
+export function sharedSettings({ ctx: { settings } }: TestServer): Record<string, string> {
+  const { DATABASE_URL, PUBLIC_URL, APP_SECRET, SMTP_URL, MAIL_FROM, NWS_URL, RADAR_URL } =
+    settings;
+  return { DATABASE_URL, PUBLIC_URL, APP_SECRET, SMTP_URL, MAIL_FROM, NWS_URL, RADAR_URL };
 }

@@ -7,6 +7,7 @@ import { messageClientEvents, messageServerEvents } from './messages';
 import { passClientEvents, passServerEvents } from './passes';
 import { presenceClientEvents, presenceServerEvents } from './presence';
 import { tallyClientEvents, tallyServerEvents } from './tally';
+import { weatherServerEvents } from './weather';
 
 export const clientEvent = z.discriminatedUnion('type', [
   ...linkClientEvents,
@@ -26,6 +27,7 @@ export const serverEvent = z.discriminatedUnion('type', [
   ...messageServerEvents,
   ...presenceServerEvents,
   ...callServerEvents,
+  ...weatherServerEvents,
   ...passServerEvents,
 ]);
 

@@ -27,6 +27,8 @@ const catalogue = {
   invite_expired: [410, 'Invite expired. Ask an admin for a new one.'],
   hub_full: [409, 'Hub full. Ask an admin to free a seat or upgrade.'],
   in_call: [409, 'You are already in a call.'],
+  no_radar: [404, 'There is no radar for this place.'],
+  radar_down: [502, 'The weather service’s radar is not answering.'],
 
   plan_limit: [403, 'That needs the Pro plan.'],
   read_only: [403, 'This channel is read-only on the Free plan.'],

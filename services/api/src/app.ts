@@ -23,6 +23,7 @@ import { mediaRoutes } from './routes/media';
 import { messageRoutes } from './routes/messages';
 import { planRoutes } from './routes/plans';
 import { passkeyRoutes } from './routes/passkeys';
+import { radarRoutes, weatherRoutes } from './routes/weather';
 import type { Settings } from './settings';
 
 const JSON_BODY_BYTES = 256 * 1024;
@@ -69,6 +70,8 @@ export async function assembleApp(
   messageRoutes(router);
   mediaRoutes(router);
   callRoutes(router);
+  weatherRoutes(router);
+  radarRoutes(router);
 
   await serveWebApp(app, services.webRoot);
   return { app, ctx };

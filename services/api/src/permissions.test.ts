@@ -12,6 +12,8 @@ import * as media from '@goodcheck/contracts/media';
 import * as members from '@goodcheck/contracts/members';
 import * as messages from '@goodcheck/contracts/messages';
 import * as passkeys from '@goodcheck/contracts/passkeys';
+import * as radar from '@goodcheck/contracts/radar';
+import * as weather from '@goodcheck/contracts/weather';
 import { createAuthenticator } from '@goodcheck/test/fakes/authenticator';
 import { openPermissionTable } from '@goodcheck/test/support/permission-table';
 import { openSocket } from '@goodcheck/test/support/socket';
@@ -295,5 +297,23 @@ for (const type of ['peer.offer', 'peer.answer']) {
     return code ? socket.next('error') : neighbour.next(type);
   });
 }
+
+async function onAlert({ id }) {
+  const alert = await server.ctx.db.one(
+    `with site as (insert into weather_sites values ($1, '34,-118', 'infinity') on conflict do nothing)
+     insert into alerts values (gen_random_uuid(), $1, null, '{}', '{}', 0, false, 'Severe', now(), '{}')
+     returning id`,
+    [id],
+  );
+  return { params: alert };
+}
+route(weather.listOwnAlerts, signedIn);
+route(weather.listAlerts, crew, onHub());
+route(weather.acknowledgeAlert, crew, onAlert);
+route(weather.listAcks, admins, onAlert);
+// The scene's hub has no location, and only its crew is told so.
+const unplaced = { ...each(['kiosk', 'member', 'admin', 'owner'], 'no_radar'), ...crew };
+route(radar.getRadar, unplaced, onHub());
+route(radar.getRadarTile, unplaced, ({ id }) => ({ params: { id, time: '2030-01-01T00:00:00Z' } }));
 
 test('the table has every route and every client event', () => assert.deepEqual([...unlisted], []));

@@ -5,6 +5,12 @@ const address = (protocol: RegExp, example: string) =>
 
 const port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 
+const serviceAt = (usual: string) =>
+  z
+    .url({ protocol: /^https?$/, error: `must look like ${usual}` })
+    .transform((url) => url.replace(/\/$/, ''))
+    .default(usual);
+
 const fields = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/goodcheck'),
   PUBLIC_URL: z
@@ -27,6 +33,9 @@ const fields = z.object({
     .transform((list) => list.split(/\s*,\s*/))
     .optional(),
   TURN_SECRET: z.string().optional(),
+  NWS_URL: serviceAt('https://api.weather.gov'),
+  RADAR_URL: serviceAt('https://opengeo.ncep.noaa.gov/geoserver'),
+  WEATHER_POLL_SECONDS: z.coerce.number('must be from 0.1 to 3600').min(0.1).max(3600).default(300),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */

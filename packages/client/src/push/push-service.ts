@@ -4,7 +4,7 @@ import { byType, createSignal, type Listen, type ListenByType } from '../core/si
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
 
-const pushTypes = ['call.incoming'] as const;
+const pushTypes = ['call.incoming', 'alert.new'] as const;
 
 /** What must reach a user who is not looking at the app. It may come late, twice or never. */
 export type Push = ServerEvent<(typeof pushTypes)[number]>;

@@ -19,6 +19,8 @@ import { registerForPush } from '../push/push-service';
 import { openRadio } from '../radio/radio';
 import { openLinkedCamera } from '../tally/linked-camera';
 import { createTally } from '../tally/tally';
+import { soundAlerts } from '../weather/siren';
+import { openWeather } from '../weather/weather';
 import type { Base } from './base';
 
 export type Parts = Awaited<ReturnType<typeof openParts>>;
@@ -42,6 +44,8 @@ export async function openParts(base: Base) {
   const notifications = createNotifications(base, tally, radio);
   const calls = createCalls(base, link, onPush, radio);
   const callLog = await openCallLog(base, link, notifications);
+  const weather = await openWeather(base, link, onPush);
+  soundAlerts(base, weather, onPush, notifications);
   ringForCalls(base, calls, notifications);
   notifyOfMessages(base, messages, notifications);
   keepOnDuty(base, liveHub, radio, calls);
@@ -66,5 +70,6 @@ export async function openParts(base: Base) {
     notifications,
     calls,
     callLog,
+    weather,
   };
 }

@@ -1,6 +1,7 @@
 import type { Parsed } from '@goodcheck/contracts/endpoint';
 import type { updateHub } from '@goodcheck/contracts/hubs';
 import type { Caller, Context } from '../../context';
+import { moveSite } from '../weather/sites';
 import { changeHub } from './change-hub';
 
 export function editHub(
@@ -12,6 +13,7 @@ export function editHub(
     if (name) await tx.rows('update hubs set name = $2 where id = $1', [hubId, name]);
     if (lat !== undefined) {
       await tx.rows('update hubs set lat = $2, lon = $3 where id = $1', [hubId, lat, lon]);
+      await moveSite(tx, hubId, lat, lon);
     }
   });
 }

@@ -2,6 +2,7 @@ import { every, HOUR, type Cancel } from '@goodcheck/rules/clock';
 import { dateIn, type Context } from '../../context';
 import { clearUnusedPhotos } from '../media/photos';
 import { followRenewals } from '../plans/receipts';
+import { clearOldAlerts } from '../weather/alerts';
 
 /** Each job clears away what has outlived its use, and is safe to run on several servers at once. */
 const jobs: ((ctx: Context) => Promise<unknown>)[] = [
@@ -10,6 +11,7 @@ const jobs: ((ctx: Context) => Promise<unknown>)[] = [
   (ctx) => ctx.db.rows('delete from attempts where resets_at < $1', [dateIn(ctx)]),
   followRenewals,
   clearUnusedPhotos,
+  clearOldAlerts,
 ];
 
 export const startUpkeep = (ctx: Context): Cancel =>

@@ -1,7 +1,7 @@
 import { createAlarm } from '@goodcheck/rules/clock';
 import type { Context } from '../../context';
 
-const WATCH_MS = 500;
+export const WATCH_MS = 500;
 
 /** Runs `look` twice a second, for what falls due by the clock. Gives the way to stop. */
 export function keepWatch(
