@@ -4,6 +4,7 @@ import { addCrew } from '../support/crew';
 import { fillThread, post } from '../support/messages';
 import { cameraPhoto, describePhoto, download } from '../support/photos';
 import { startProxy } from '../support/proxy';
+import { keepApart } from './apart';
 import { expect, test } from './fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -30,7 +31,7 @@ test('check 7: a text sent offline shows queued, then sent, with one copy on the
   const { owner, grip, inThread } = await setUp(server);
   const proxy = await startProxy(server.port);
   const [sender, reader] = await Promise.all([
-    open({ as: grip, origin: proxy.url, ...inThread }),
+    open({ as: grip, origin: proxy.url, prepare: keepApart, ...inThread }),
     open({ as: owner, ...inThread }),
   ]);
   await expect(sender.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
