@@ -23,9 +23,14 @@ async function talk(talker, listener, hz) {
   await expect.poll(() => levelNow(listener, hz)).toBeGreaterThan(SPOKEN * 0.8);
 }
 
-test('sound keeps flowing while both pages are frozen', async ({ server, open }) => {
+test('sound keeps flowing while both pages collect garbage and freeze', async ({
+  server,
+  open,
+}) => {
   const [talker, listener] = await openPair({ server, open });
   await talk(talker, listener, 700);
+
+  for (const page of [talker, listener]) await page.requestGC();
 
   // A synchronous request holds a page's thread until the test answers it.
   const held = [];

@@ -97,7 +97,10 @@ export async function createNodeAudio(clock: Clock): Promise<NodeAudio> {
     },
     sound: {
       state,
-      open: () => Promise.resolve(state.setState({ microphone: 'ready', speaker: 'running' })),
+      open: () => {
+        state.setState({ microphone: 'ready', speaker: 'running' });
+        return Promise.resolve();
+      },
       close: () => state.setState({ microphone: 'off', speaker: 'off' }),
     },
     microphone: {

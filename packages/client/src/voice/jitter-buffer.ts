@@ -7,6 +7,8 @@ import { createRetimer, RETIME_SAMPLES, TOLERANCE_MS } from './retime';
 const MARGIN_MS = 6;
 /** How far back "recent" reaches. */
 const RECENT_FRAMES = 400;
+/** Assumed until some is measured: what two devices' own sound blocks cause on a perfect link. */
+const FIRST_JITTER_MS = 16;
 /** The most that is ever kept in hand, which leaves a slow network under 200 ms in all. */
 const MAX_HOLD_MS = 110;
 /** Sound that has fallen further behind than this is skipped, not hurried. */
@@ -17,7 +19,7 @@ const CONCEAL_MS = 10;
 const SILENT_MS = new Float32Array(SAMPLES_PER_MS);
 
 /** How unevenly frames have lately arrived. It outlives a transmission, so the next starts right. */
-export const createJitterGauge = (): RecentPeak => createRecentPeak(RECENT_FRAMES, 10);
+export const createJitterGauge = (): RecentPeak => createRecentPeak(RECENT_FRAMES, FIRST_JITTER_MS);
 
 export interface Playout {
   /** Gaps in the speech, and how long they lasted in all. */
