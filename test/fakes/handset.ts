@@ -5,7 +5,7 @@ import type {
   HandsetEvents,
   OverlayLook,
 } from '@goodcheck/mobile/platform/handset/port';
-import { createAlarm, systemClock, type Clock } from '@goodcheck/rules/clock';
+import { createAlarm, systemClock } from '@goodcheck/rules/clock';
 
 export const EARPIECE: AudioOutput = { id: 1, type: 1, name: 'Earpiece' };
 export const LOUDSPEAKER: AudioOutput = { id: 2, type: 2, name: 'Loudspeaker' };
@@ -13,7 +13,7 @@ export const LOUDSPEAKER: AudioOutput = { id: 2, type: 2, name: 'Loudspeaker' };
 export type FakeHandset = ReturnType<typeof createFakeHandset>;
 
 /** Stands in for the Android module. `system` is what the app has asked of Android, or may find there. */
-export function createFakeHandset(clock: Clock = systemClock) {
+export function createFakeHandset(clock = systemClock) {
   const events = new EventEmitter().setMaxListeners(0);
   const tick = createAlarm(clock);
   const system = {

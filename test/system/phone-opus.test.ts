@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
 import { before, test } from 'node:test';
 import { BITRATE, SAMPLE_RATE, SAMPLES_PER_MS } from '@goodcheck/client/voice/codec';
 import { loadWasmCodec } from '@goodcheck/client/voice/wasm-codec';
-import { fetchLibopus } from '../../apps/mobile/plugins/with-libopus';
 import { fromRoot } from '../support/paths';
 import { AUDIBLE, levelsOf, sines, SPOKEN } from '../support/pitch';
+
+// Expo's plugins are CommonJS, and know their own folder only when they are required.
+const { fetchLibopus } = createRequire(import.meta.url)('../../apps/mobile/plugins/with-libopus');
 
 const build = fromRoot('.cache/opus');
 const pitches = [300, 700, 1500, 3100];

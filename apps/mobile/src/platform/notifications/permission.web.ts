@@ -7,6 +7,6 @@ export const notificationPermission: NotificationPermission | undefined =
   'Notification' in window
     ? {
         read: () => Promise.resolve(access[Notification.permission]),
-        request: async () => void (await Notification.requestPermission()),
+        request: () => Notification.requestPermission(),
       }
     : undefined;

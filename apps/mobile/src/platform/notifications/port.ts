@@ -7,5 +7,5 @@ export type NotificationAccess = 'on' | 'noFullScreen' | 'off' | 'blocked';
 export interface NotificationPermission {
   read: () => Promise<NotificationAccess>;
   /** Asks the user, or opens the system's settings where asking would not help. */
-  request: () => Promise<void>;
+  request: () => Promise<unknown>;
 }

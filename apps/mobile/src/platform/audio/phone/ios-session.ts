@@ -48,7 +48,7 @@ export function createIosSession(manager: SessionManager): AudioSession {
       manager.observeAudioInterruptions(true);
       return setActive(true);
     },
-    leave: async () => void (await setActive(false)),
+    leave: () => setActive(false),
     async routes() {
       const { availableInputs, currentOutputs } = await manager.getDevicesInfo();
       const inputs = asRoutes(availableInputs);

@@ -6,7 +6,7 @@ export interface AudioSession {
   playsDuringCalls: boolean;
   /** False while a phone call has the devices. */
   take: () => Promise<boolean>;
-  leave: () => Promise<void>;
+  leave: () => Promise<unknown>;
   routes: () => Promise<Route[]>;
   choose: (route: Route) => Promise<void>;
   onRoutes: (listener: () => void) => void;

@@ -1,0 +1,66 @@
+// Stand-ins for the native code that jest-expo does not cover. The app's own adapters all run.
+
+globalThis.WebSocket = require('ws');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('../fakes/storage').createMemoryStorage(),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
+jest.mock('react-native-ble-manager', () => ({}));
+jest.mock('react-native-webrtc', () => ({}));
+
+jest.mock('expo', () => {
+  const { Platform } = require('react-native');
+  const handset =
+    Platform.OS === 'android' ? require('../fakes/handset').createFakeHandset() : null;
+  const expo = jest.requireActual('expo');
+  return {
+    ...expo,
+    requireOptionalNativeModule: (name) =>
+      name === 'Handset' ? handset : expo.requireOptionalNativeModule(name),
+  };
+});
+
+jest.mock('expo-crypto', () => {
+  const { randomUUID, getRandomValues } = require('node:crypto');
+  return { randomUUID, getRandomValues };
+});
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `goodcheck:/${path}`,
+  useLinkingURL: () => null,
+  getLinkingURL: () => null,
+  clearInitialURL: jest.fn(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const { getItem, setItem, removeItem } = require('../fakes/storage').createMemoryStorage();
+  return { getItemAsync: getItem, setItemAsync: setItem, deleteItemAsync: removeItem };
+});
+
+jest.mock('react-native-audio-api', () => {
+  const { library } = require('../fakes/audio-api').createFakeAudioApi(() => null);
+  const availableInputs = [
+    { id: 'built-in', name: 'iPhone Microphone', category: 'MicrophoneBuiltIn' },
+    { id: 'headset', name: 'Speaker mic', category: 'BluetoothHFP' },
+  ];
+  return {
+    ...library,
+    AudioManager: {
+      ...library.AudioManager,
+      setAudioSessionOptions: jest.fn(),
+      observeAudioInterruptions: jest.fn(),
+      addSystemEventListener: jest.fn(),
+      setAudioSessionActivity: async () => undefined,
+      setInputDevice: async () => undefined,
+      getDevicesInfo: async () => ({ availableInputs, currentOutputs: [] }),
+    },
+  };
+});
+
+require('react-native').NativeModules.Opus = {};
