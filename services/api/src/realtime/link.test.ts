@@ -77,7 +77,12 @@ test('an oversized message or a flood closes its own socket while others talk on
 });
 
 test('an idle link costs under 1 kB a minute, with both sides’ pings', async (t) => {
-  const { proxy, socket } = await joinThroughProxy(t, await tuneIn(t));
+  const crew = await tuneIn(t);
+  const { proxy, socket } = await joinThroughProxy(t, crew);
+  let reports;
+  t.after(
+    await far.ctx.bus.subscribe(`seats:${crew.hub.id}`, (json) => (reports = JSON.parse(json))),
+  );
   await socket.next(
     'presence.update',
     ({ userId, channelId }) => userId === socket.ready.userId && channelId,
@@ -88,6 +93,9 @@ test('an idle link costs under 1 kB a minute, with both sides’ pings', async (
   const before = proxy.bytesCarried();
   for (let seconds = 0; seconds < 60; seconds += 5) {
     clock.advance(5 * SECOND);
+    // Jumps that outran a server's reports would make it look dead, and its devices gone.
+    const jumpedTo = clock.now() - SECOND;
+    await until(() => reports?.every(({ at }) => at > jumpedTo));
     await socket.flush();
   }
   assert.ok(pings >= 4);
