@@ -33,7 +33,7 @@ create table messages (
   unique (hub_id, revision)
 );
 create index on messages (thread_id, seq) include (sender_id, sent_at);
-create index on messages (thread_id, seq) where mentions <> '{}';
+create index on messages (thread_id, seq) include (sender_id, mentions) where mentions <> '{}';
 create index on messages (image_key) where image_key is not null;
 -- With a pending list, one send in some thousands would stall to merge it.
 create index on messages using gin (tokens) with (fastupdate = off);

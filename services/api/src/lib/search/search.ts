@@ -12,7 +12,8 @@ const RECENT = 5000;
 
 /**
  * A common word fills its page from the recent messages. Only if those fall short is the index
- * asked, since it gives all matches at once and in no order.
+ * asked, since it gives all matches at once and in no order. `offset 0` keeps the planner from
+ * walking all of history instead.
  */
 export async function search(
   sql: Sql,
@@ -29,8 +30,8 @@ export async function search(
        recent as (
          select id, thread_id, tokens from messages where hub_id = $1 and seq < $5 and seq >= $6
          order by seq desc limit ${RECENT}),
-       indexed as materialized (
-         select id, thread_id, seq from messages where $6 > 0 and tokens @@ $4::tsquery)
+       indexed as (
+         select id, thread_id, seq from messages where $6 > 0 and tokens @@ $4::tsquery offset 0)
      select * from messages where id = any(array(
        select id from recent where tokens @@ $4 and thread_id = any(array(table readable))
        union all (
