@@ -13,6 +13,20 @@ jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
 jest.mock('react-native-ble-manager', () => ({}));
 jest.mock('react-native-webrtc', () => ({}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-tcp-socket', () => ({
+  createServer: () => ({ on: jest.fn(), listen: jest.fn() }),
+}));
+jest.mock('react-native-zeroconf', () =>
+  jest.fn(() => ({
+    on: jest.fn(),
+    scan: jest.fn(),
+    stop: jest.fn(),
+    removeDeviceListeners: jest.fn(),
+  })),
+);
 
 jest.mock('expo', () => {
   const { Platform } = require('react-native');

@@ -13,9 +13,9 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
-const { session, hub, userId } = JSON.parse(process.env.SCENE);
+const { session, hub, userId } = JSON.parse(process.env.SCENES)[Platform.OS];
 /** For the parameters in a screen's path. */
 const samples = { channelId: hub.channels[0].id, threadId: hub.channels[0].id, userId };
 

@@ -7,12 +7,16 @@ import { startServer } from '../support/server';
 test('every screen mounts as Android and as iOS, on the real server', async (t) => {
   const server = await startServer();
   t.after(server.close);
-  const { hub, owner, members } = await addCrew(server, ['Key Grip'], { pro: true });
-  const scene = { session: { token: owner.token, user: owner.user }, hub, userId: members[0].id };
+  async function addScene() {
+    const { hub, owner, members } = await addCrew(server, ['Key Grip'], { pro: true });
+    return { session: { token: owner.token, user: owner.user }, hub, userId: members[0].id };
+  }
+  // In one hub, the two would try to link as peers.
+  const scenes = { android: await addScene(), ios: await addScene() };
 
   await assert.doesNotReject(
     run('npx', ['jest', '--config', 'test/phone/jest.config.cjs', '--max-workers', '2'], {
-      env: { ...process.env, EXPO_PUBLIC_SERVER_URL: server.url, SCENE: JSON.stringify(scene) },
+      env: { ...process.env, EXPO_PUBLIC_SERVER_URL: server.url, SCENES: JSON.stringify(scenes) },
     }),
   );
 });
