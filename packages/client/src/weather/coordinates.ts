@@ -48,7 +48,7 @@ function toDegrees(angle: string): number {
 }
 
 /** Reads a place as people copy it: decimal, degrees and minutes, a `geo:` address or a map's link. */
-export function readCoordinates(pasted: string): { place: Place } | { error: string } {
+export function readCoordinates(pasted: string): { place?: Place; error?: string } {
   const text = pasted.slice(0, MAX_LENGTH).trim();
   const isLink = /https?:|geo:/i.test(text);
   const halves = isLink

@@ -1,0 +1,42 @@
+import { lazy, Suspense, type PropsWithChildren } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, Text, useTheme } from '../../design-system';
+import type { CanvasProps } from './canvas-props';
+
+const Canvas = lazy(() => import('./Canvas'));
+
+export const MAP_CREDIT = 'Map: US Census, Natural Earth, GeoNames (CC BY 4.0)';
+
+/** A map that fills its parent, with its children laid over it. Its failure takes nothing else down. */
+export function MapCard({ children, ...canvas }: PropsWithChildren<CanvasProps>) {
+  const { colours, dark } = useTheme();
+  const failure = (
+    <Text variant="small" colour="quiet" centred>
+      The map can’t be drawn on this device.
+    </Text>
+  );
+  return (
+    <View style={[styles.card, { backgroundColor: colours.card }]}>
+      <ErrorBoundary fallback={failure}>
+        <Suspense>
+          <Canvas key={String(dark)} {...canvas} />
+          <View style={styles.chips}>{children}</View>
+        </Suspense>
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, justifyContent: 'center', borderRadius: radius.card, overflow: 'hidden' },
+  chips: {
+    position: 'absolute',
+    inset: space.sm + space.xs,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});
