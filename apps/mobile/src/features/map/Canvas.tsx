@@ -11,11 +11,10 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTheme } from '../../design-system';
+import { Disc, useTheme } from '../../design-system';
 import type { CanvasProps } from './canvas-props';
 import { ABOVE_RADAR, baseStyle, markLayers, radarLayer, zoomLimits } from './map-style';
 import { cornersOf, lonLat } from './marks';
-import { Pin } from './Pin';
 
 let radarFolder: Directory | undefined;
 
@@ -85,7 +84,9 @@ export default function Canvas({
       </GeoJSONSource>
       {placing?.pin && (
         <ViewAnnotation draggable lngLat={lonLat(placing.pin)} onDragEnd={place}>
-          <Pin />
+          <Disc fill="action" size={32}>
+            <Disc fill="onAccent" size={10} />
+          </Disc>
         </ViewAnnotation>
       )}
     </Map>

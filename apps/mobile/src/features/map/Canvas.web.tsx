@@ -7,18 +7,19 @@ import {
   type LngLat,
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
-import { useTheme } from '../../design-system';
+import { target, useTheme, type Palette } from '../../design-system';
 import type { CanvasProps } from './canvas-props';
 import { ABOVE_RADAR, baseStyle, markLayers, radarLayer, zoomLimits } from './map-style';
 import { cornersOf, lonLat, marksOf } from './marks';
-import { Pin } from './Pin';
 
 setWorkerUrl('/generated/maplibre-gl-worker.mjs');
 
-function createMarker() {
+/** The pin that can be dragged, with room around it for a thumb. */
+function createMarker({ action, onAccent }: Palette) {
   const element = document.createElement('div');
-  element.style.cssText = 'position: absolute; top: 0; left: 0; cursor: grab';
+  element.style.cssText = `position: absolute; top: 0; left: 0; cursor: grab;
+    width: ${target.usual}px; height: ${target.usual}px;
+    background: radial-gradient(${onAccent} 5px, ${action} 6px 15px, transparent 16px)`;
   element.ariaLabel = 'Hub pin';
   return new Marker({ element, draggable: true });
 }
@@ -34,7 +35,7 @@ export default function Canvas({
   const { colours } = useTheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-  const [marker] = useState(createMarker);
+  const [marker] = useState(() => createMarker(colours));
   const pin = placing?.pin;
 
   const place = useEffectEvent(({ lat, lng }: LngLat) => placing?.onPlace({ lat, lon: lng }));
@@ -103,8 +104,6 @@ export default function Canvas({
     <div
       ref={container}
       style={{ position: 'absolute', inset: 0, touchAction: interactive ? 'none' : undefined }}
-    >
-      {createPortal(<Pin />, marker.getElement())}
-    </div>
+    />
   );
 }
