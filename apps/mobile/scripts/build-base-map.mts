@@ -1,4 +1,5 @@
-import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { cp, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { Feature, Geometry } from 'geojson';
@@ -53,15 +54,20 @@ const towns = (): Feature[] =>
 const toFourDecimals = (_: string, value: unknown) =>
   typeof value === 'number' ? Math.round(value * 1e4) / 1e4 : value;
 
+const changedAt = (file: string | URL) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+
 /** Writes the outlines, towns and lettering that the map draws with no network. */
 export async function buildBaseMap(folder: string): Promise<void> {
-  await mkdir(folder, { recursive: true });
-  for (const [name, features] of Object.entries({ ground: ground(), towns: towns() })) {
-    const text = JSON.stringify({ type: 'FeatureCollection', features }, toFourDecimals);
-    await writeFile(join(folder, `${name}.geojson`), text);
-  }
+  const builtAt = changedAt(join(folder, 'towns.geojson'));
+  const inputs = [new URL(import.meta.url), new URL('../package.json', import.meta.url)];
+  if (inputs.every((input) => changedAt(input) < builtAt)) return;
+
   for (const range of GLYPH_RANGES) {
     const glyphs = require.resolve(`tileserver-gl-styles/fonts/Noto Sans Regular/${range}.pbf`);
     await cp(glyphs, join(folder, `noto-sans/${range}.pbf`));
+  }
+  for (const [name, features] of Object.entries({ ground: ground(), towns: towns() })) {
+    const text = JSON.stringify({ type: 'FeatureCollection', features }, toFourDecimals);
+    await writeFile(join(folder, `${name}.geojson`), text);
   }
 }

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ThemeProvider } from './design-system';
+import { AlertModal } from './features/alerts/AlertModal';
 import { CallScreen } from './features/calls/CallScreen';
 import { HoldInvite } from './features/invites/held-invite';
 import { KioskGate } from './features/kiosk/KioskGate';
@@ -32,6 +33,7 @@ function Root({ opening }: { opening: Promise<Client> }) {
             <StationContext key={station.userId} value={station}>
               <QueryClientProvider client={station.queries.client}>
                 <Navigation />
+                <AlertModal />
                 <CallScreen />
               </QueryClientProvider>
             </StationContext>

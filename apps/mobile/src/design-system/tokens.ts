@@ -3,7 +3,7 @@ import type { ChannelColour } from '@goodcheck/contracts/channels';
 export type Surface = 'page' | 'card' | 'raised';
 export type Accent = 'action' | 'good' | 'warning' | 'danger' | 'info';
 export type Colour =
-  Surface | Accent | ChannelColour | 'text' | 'quiet' | 'onAccent' | 'divider' | 'scrim';
+  Surface | Accent | ChannelColour | 'text' | 'quiet' | 'onAccent' | 'divider' | 'scrim' | 'water';
 export type Palette = Record<Colour, string>;
 
 export const palettes: Record<'dark' | 'light', Palette> = {
@@ -13,6 +13,7 @@ export const palettes: Record<'dark' | 'light', Palette> = {
     raised: '#242C37',
     divider: '#394453',
     scrim: '#000000B3',
+    water: '#0C2236',
     text: '#F5F0E6',
     quiet: '#B4BDC9',
     onAccent: '#14100C',
@@ -38,6 +39,7 @@ export const palettes: Record<'dark' | 'light', Palette> = {
     raised: '#ECE5D6',
     divider: '#CFC7B6',
     scrim: '#171D2580',
+    water: '#D5E5F2',
     text: '#171D25',
     quiet: '#414B58',
     onAccent: '#FFFFFF',

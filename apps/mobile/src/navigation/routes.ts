@@ -16,6 +16,8 @@ export type Routes = {
   /** `threadId` is a channel's id or a member's. `seq` is the message to open at. */
   Thread: { threadId: string; seq?: number };
   Search: undefined;
+  Radar: undefined;
+  HubLocation: undefined;
   Settings: undefined;
   Passkeys: undefined;
   SignedInDevices: undefined;

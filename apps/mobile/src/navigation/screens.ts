@@ -11,6 +11,8 @@ import { JoinScreen } from '../features/invites/JoinScreen';
 import { KioskSetupScreen } from '../features/kiosk/KioskSetupScreen';
 import { SearchScreen } from '../features/messages/search/SearchScreen';
 import { ThreadScreen } from '../features/messages/thread/ThreadScreen';
+import { HubLocationScreen } from '../features/map/HubLocationScreen';
+import { RadarScreen } from '../features/map/RadarScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PasskeysScreen } from '../features/settings/PasskeysScreen';
@@ -43,6 +45,8 @@ export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<Ro
     },
     Thread: { component: ThreadScreen, path: 'messages/:threadId', inHub: true },
     Search: { component: SearchScreen, path: 'search', inHub: true },
+    Radar: { component: RadarScreen, path: 'alerts/radar', inHub: true },
+    HubLocation: { component: adminsOnly(HubLocationScreen), path: 'admin/location', inHub: true },
     Settings: { component: SettingsScreen, path: 'settings' },
     Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
     SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../design-system';
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { useAlertCount } from '../features/alerts/use-hub-alerts';
 import { CallsScreen } from '../features/calls/CallsScreen';
 import { useMissedCount } from '../features/calls/use-missed-count';
 import { MessagesScreen } from '../features/messages/MessagesScreen';
@@ -34,4 +36,11 @@ export const tabs: Tab[] = [
     useCount: useMissedCount,
   },
   { name: 'People', component: PeopleScreen, icon: 'people-outline', activeIcon: 'people' },
+  {
+    name: 'Alerts',
+    component: AlertsScreen,
+    icon: 'thunderstorm-outline',
+    activeIcon: 'thunderstorm',
+    useCount: useAlertCount,
+  },
 ];

@@ -19,6 +19,8 @@ import { notificationPermission } from './notifications/permission';
 import type { NotificationPermission } from './notifications/port';
 import { handset } from './handset/handset';
 import { createKeys } from './keys/keys';
+import { locate } from './location/locate';
+import type { Locate } from './location/port';
 import { createTaskLock } from './kiosk/task-lock';
 import { createOverlay } from './overlay/overlay';
 import { createPasskeys } from './passkeys/passkeys';
@@ -34,6 +36,7 @@ import { createPeerConnection } from './rtc/peer-connection';
 /** The client's ports, and those that only screens use. An entry point hands it to `createApp`. */
 export interface Platform extends ClientPorts {
   pickPhoto: PickPhoto;
+  locate: Locate;
   /** Absent where the system has none. */
   passkeys?: Passkeys;
   audioRoutes?: AudioRoutes;
@@ -71,6 +74,7 @@ export function createPlatform(): Platform {
     showWhenLocked: (on) => void handset?.setShowWhenLocked(on),
     photoFiles,
     pickPhoto,
+    locate,
     passkeys: createPasskeys(),
     backgroundService: createBackgroundService(),
     notificationPermission,

@@ -1,31 +1,12 @@
 import { callNames } from '@goodcheck/client/calls/ringer';
-import { useEffect, type PropsWithChildren } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Screen, space, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
+import { Cover } from '../../shell/Cover';
+import { AlertBanner } from '../alerts/AlertModal';
 import { CallKeys } from './CallKeys';
 import { Stage } from './Stage';
-
-/** Hides the whole app, open dialogs too. Nothing leads out of it, since the phone may be locked. */
-function Cover({ children }: PropsWithChildren) {
-  useEffect(() => Keyboard.dismiss(), []);
-  // iOS shows no second modal while one is open.
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay>
-        <SafeAreaProvider>{children}</SafeAreaProvider>
-      </FullWindowOverlay>
-    );
-  }
-  return (
-    <Modal statusBarTranslucent aria-label="Call" onRequestClose={() => undefined}>
-      {children}
-    </Modal>
-  );
-}
 
 export function CallScreen() {
   const { call } = useStore(useStation().calls.state);
@@ -47,8 +28,9 @@ export function CallScreen() {
     </View>
   );
   return (
-    <Cover>
+    <Cover label="Call">
       <Screen scroll={false} header={header} footer={footer}>
+        <AlertBanner />
         <Stage call={call} />
       </Screen>
     </Cover>

@@ -3,6 +3,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useHub } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { planNames } from '../hubs/words';
+import { LocationRow } from '../map/LocationRow';
 import { ChannelList } from './ChannelList';
 import { ExitHubRow } from './ExitHubRow';
 import { MemberList } from './MemberList';
@@ -20,6 +21,7 @@ export function HubAdminScreen({ navigation }: RouteProps<'HubAdmin'>) {
       <Section title="Hub">
         <Card rows>
           <RenameRow />
+          <LocationRow />
           <Row
             icon="sparkles-outline"
             title="Plan"
