@@ -10,6 +10,7 @@ import { runCommand, SetupError } from '@goodcheck/test/support/setup-error';
 import { startBundler } from './bundler';
 import { RESPONDER, seedDemoHub } from './demo-hub';
 import { clockPanel } from './page/clock-panel';
+import { cloudPanel } from './page/cloud-panel';
 import { devPage } from './page/dev-page';
 import { pushPanel } from './page/push-panel';
 import { storePanel } from './page/store-panel';
@@ -62,7 +63,13 @@ runCommand(async () => {
   await app.register(devPage, {
     appUrl,
     mailbox,
-    panels: [weatherPanel(weather, clock), clockPanel(clock), storePanel(store), pushPanel(app)],
+    panels: [
+      cloudPanel(app),
+      weatherPanel(weather, clock),
+      clockPanel(clock),
+      storePanel(store),
+      pushPanel(app),
+    ],
   });
   await app.listen({ host: 'localhost', port: apiPort });
   await startResponder(ctx, serverUrl);
