@@ -150,3 +150,18 @@ test('a refused microphone is asked for once, leaves hearing alone, and works on
   phone.setForeground(true);
   await phone.ready();
 });
+
+test('with the radio off, an alert sounds from the loudspeaker, also after a phone call', async (t) => {
+  const { phone } = await openPhoneAndPeer(t, server);
+  const { sound } = phone.ports;
+  phone.setPhoneCall(true);
+  sound.close();
+  await until(() => sound.state.getState().speaker === 'off');
+  // Android tells only an app that still wants the focus that the call is over.
+  phone.handset.system.phoneCall = false;
+
+  phone.station.notifications.sound('alert');
+  await until(() => phone.chimedAt.length > 0);
+  assert.deepEqual(phone.chimedAt, [LOUDSPEAKER.id]);
+  assert.equal(phone.audio.isRecording(), false);
+});

@@ -63,6 +63,7 @@ export async function openPhone(
     for (; due <= performance.now(); due += BLOCK_MS) thread.run(() => audio.step());
   }, BLOCK_MS).unref();
 
+  const chimedAt: (number | null)[] = [];
   const clock = createTickClock(handset, { now: hardware.now, elapsed: hardware.now });
   const { audioRoutes, ...voice } = createPhoneAudio({
     clock,
@@ -70,6 +71,7 @@ export async function openPhone(
     openSocket: (url) => thread.run(() => new NodeSocket(url) as unknown as WebSocket),
     library: audio.library,
     session: createAndroidSession(handset),
+    chime: () => chimedAt.push(system.outputId),
   });
   const device = await thread.run(() =>
     openDevice(serverUrl, {
@@ -95,6 +97,8 @@ export async function openPhone(
     handset,
     audio,
     audioRoutes,
+    /** The output that each chime went to. */
+    chimedAt,
     notifications: notifyKit.system,
     run: thread.run,
     /** Resolves once the user could talk, and the service that allows it from a pocket is running. */

@@ -28,7 +28,6 @@ import type { Passkeys } from './passkeys/port';
 import { photoFiles } from './photos/files';
 import { pickPhoto } from './photos/pick';
 import type { PickPhoto } from './photos/port';
-import { createChime } from './push/chime';
 import { createNotifier } from './push/notifier';
 import type { Releases } from './releases/port';
 import { createPeerConnection } from './rtc/peer-connection';
@@ -66,7 +65,6 @@ export function createPlatform(): Platform {
     keys: createKeys(handset),
     bluetooth,
     ...(handset && { overlay: createOverlay(handset), taskLock: createTaskLock(handset) }),
-    chime: createChime(clock),
     push: createSocketPush(),
     notifier: createNotifier(),
     createPeerConnection,

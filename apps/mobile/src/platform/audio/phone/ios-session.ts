@@ -28,7 +28,40 @@ const asRoutes = (ports: { id: string; name: string; category: string }[]) =>
   });
 const isCabled = ({ kind }: Route) => kind === 'wired' || kind === 'usb';
 
-export function createIosSession(manager: SessionManager): AudioSession {
+/** The earpiece shares its microphone with the loudspeaker, so its id is that one's with this mark. */
+const EARPIECE = 'earpiece:';
+
+export function createIosSession(manager: SessionManager, hasEarpiece: boolean): AudioSession {
+  let loud = true;
+  let atEarpiece = false;
+
+  const configure = (toSpeaker: boolean) =>
+    manager.setAudioSessionOptions({
+      iosCategory: 'playAndRecord',
+      iosMode: 'voiceChat',
+      iosOptions: [
+        'allowBluetoothHFP',
+        'mixWithOthers',
+        ...(toSpeaker ? ['defaultToSpeaker' as const] : []),
+      ],
+      iosAllowHaptics: true,
+    });
+
+  /** As it connects, a call sets options of its own, which move the sound to the earpiece. */
+  async function stayLoud() {
+    const { currentOutputs } = await manager.getDevicesInfo();
+    const wasThere = atEarpiece;
+    atEarpiece = currentOutputs.some(({ category }) => category === 'Receiver');
+    // The library applies only options that differ from those it was last given.
+    if (loud && atEarpiece && !wasThere) [false, true].forEach(configure);
+  }
+  manager.addSystemEventListener('routeChange', () => void stayLoud());
+
+  const withEarpiece = (route: Route): Route[] =>
+    route.kind === 'speaker' && hasEarpiece
+      ? [route, { ...route, id: EARPIECE + route.id, kind: 'earpiece' }]
+      : [route];
+
   const setActive = (active: boolean) =>
     manager.setAudioSessionActivity(active).then(
       () => true,
@@ -38,13 +71,7 @@ export function createIosSession(manager: SessionManager): AudioSession {
   return {
     playsDuringCalls: false,
     take() {
-      // Set each time, since a call leaves options of its own behind.
-      manager.setAudioSessionOptions({
-        iosCategory: 'playAndRecord',
-        iosMode: 'voiceChat',
-        iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP', 'mixWithOthers'],
-        iosAllowHaptics: true,
-      });
+      configure(loud);
       manager.observeAudioInterruptions(true);
       return setActive(true);
     },
@@ -54,10 +81,16 @@ export function createIosSession(manager: SessionManager): AudioSession {
       const inputs = asRoutes(availableInputs);
       const cable = [...inputs, ...asRoutes(currentOutputs)].find(isCabled);
       // A cable keeps the sound from the loudspeaker, whichever microphone is chosen.
-      return cable ? [cable, ...inputs.filter(({ kind }) => kind === 'bluetooth')] : inputs;
+      return cable
+        ? [cable, ...inputs.filter(({ kind }) => kind === 'bluetooth')]
+        : inputs.flatMap(withEarpiece);
     },
-    // Refused for headphones with no microphone, which iOS has chosen already.
-    choose: ({ id }) => manager.setInputDevice(id).catch(() => undefined),
+    choose({ id, kind }) {
+      loud = kind !== 'earpiece';
+      configure(loud);
+      // Refused for headphones with no microphone, which iOS has chosen already.
+      return manager.setInputDevice(id.replace(EARPIECE, '')).catch(() => undefined);
+    },
     onRoutes: (listener) => manager.addSystemEventListener('routeChange', listener),
     onInterruption: (listener) =>
       manager.addSystemEventListener('interruption', ({ type }) => listener(type === 'began')),

@@ -1,3 +1,4 @@
+import type { Chime } from '@goodcheck/client/push/notifier';
 import { createEngine, type EngineOptions } from '@goodcheck/client/voice/engine';
 import type { SoundDevices, SoundState, Transceiver } from '@goodcheck/client/voice/ports';
 import { createAlarm, SECOND } from '@goodcheck/rules/clock';
@@ -11,24 +12,29 @@ import { openSpeaker, type Speaker } from './speaker';
 
 const OFF: SoundState = { microphone: 'off', speaker: 'off', headset: false };
 const RETRY_MS = SECOND;
+/** Longer than any tone, and than the gap between two rings. */
+const CHIME_MS = 4 * SECOND;
 
 interface Options extends Omit<EngineOptions, 'onWake'> {
   library: AudioLibrary;
   session: AudioSession;
+  chime: Chime;
 }
 
 export interface PhoneAudio {
   transceiver: Transceiver;
   sound: SoundDevices;
   audioRoutes: AudioRoutes;
+  chime: Chime;
 }
 
 /** Wires the voice engine to a phone's devices, and keeps them open through calls and cables. */
-export function createPhoneAudio({ library, session, ...options }: Options): PhoneAudio {
+export function createPhoneAudio({ library, session, chime, ...options }: Options): PhoneAudio {
   const state = createStore(() => OFF);
   const routing = createStore(() => NO_ROUTES);
   const retry = createAlarm(options.clock);
-  const wanted = { on: false, lent: false, interrupted: false };
+  const chimeOver = createAlarm(options.clock);
+  const wanted = { on: false, lent: false, chiming: false, interrupted: false };
   let speaker: Speaker | undefined;
   let work = Promise.resolve();
 
@@ -76,8 +82,10 @@ export function createPhoneAudio({ library, session, ...options }: Options): Pho
 
   /** Brings the devices to what is wanted now, from wherever they are. */
   async function settle() {
-    const { on, lent, interrupted } = wanted;
-    if (!on && !lent) {
+    const { on, lent, chiming, interrupted } = wanted;
+    if (!on && !lent && !chiming) {
+      // With the session given up, the end of an interruption will not be reported.
+      wanted.interrupted = false;
       await closeDevices(OFF);
       routing.setState(NO_ROUTES);
       await session.leave();
@@ -132,6 +140,15 @@ export function createPhoneAudio({ library, session, ...options }: Options): Pho
       open: () => want({ on: true, interrupted: false }),
       close: () => void want({ on: false }),
       lend: (lent) => want({ lent }),
+    },
+    chime(tone) {
+      if (wanted.on || wanted.lent) {
+        chime(tone);
+        return;
+      }
+      // Without the session, Android would play it at the earpiece and iOS would stop the user's music.
+      chimeOver.set(CHIME_MS, () => void want({ chiming: false }));
+      void want({ chiming: true }).then(() => chime(tone));
     },
     audioRoutes: {
       state: routing,

@@ -39,6 +39,12 @@ export async function openSpeaker(
     while (queued.size < QUEUED_BLOCKS) enqueue();
   }
 
+  function close() {
+    source.onBufferEnded = null;
+    queued.clear();
+    return context.close();
+  }
+
   source.onBufferEnded = ({ bufferId }) => {
     if (!queued.delete(bufferId) || !sounding) return;
     sounding = render(block);
@@ -47,7 +53,11 @@ export async function openSpeaker(
   source.connect(context.destination);
   // The library's default offset fails its own range check.
   source.start(0, 0);
-  await context.resume();
+  await context.resume().catch(async (error: unknown) => {
+    // The library holds the listener, and so the stream, which each retry would add to.
+    await close();
+    throw error;
+  });
   // The engine may have been in the middle of a sound when the last speaker closed.
   wake();
 
@@ -58,10 +68,6 @@ export async function openSpeaker(
       queued.clear();
       wake();
     },
-    close() {
-      source.onBufferEnded = null;
-      queued.clear();
-      return context.close();
-    },
+    close,
   };
 }
