@@ -12,7 +12,11 @@ jest.mock(
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
 jest.mock('react-native-ble-manager', () => ({}));
-jest.mock('react-native-webrtc', () => ({}));
+jest.mock('react-native-webrtc', () => {
+  const { capture } = require('../fakes/call-media').createFakeCallMedia();
+  const getUserMedia = async (wanted) => ({ ...(await capture(wanted)), toURL: () => 'stream' });
+  return { RTCView: require('react-native').View, mediaDevices: { getUserMedia } };
+});
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

@@ -91,6 +91,19 @@ test.each(Object.keys(screens))('%s', async (name) => {
   expectWhole();
 });
 
+test('Live-Sight rings with a self-view, and its speaker key leaves the headset', async () => {
+  await launch();
+  await show('People', 'Home', { screen: 'People' });
+  fireEvent.press(screen.getByLabelText('Live-Sight Key Grip'));
+  await screen.findByText('Ringing…');
+  expect(screen.getByLabelText('Your camera')).toBeTruthy();
+  fireEvent.press(screen.getByRole('switch', { name: /Speaker/, checked: false }));
+  await screen.findByRole('switch', { name: /Speaker/, checked: true });
+  expectWhole();
+  fireEvent.press(screen.getByText('Hang up'));
+  expect(screen.queryByLabelText('Your camera')).toBeNull();
+});
+
 test('the route picker moves the sound from a headset to the speaker', async () => {
   await launch();
   fireEvent.press(await screen.findByLabelText('Sound through: Bluetooth'));
