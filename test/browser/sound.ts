@@ -46,7 +46,7 @@ function wire(amplitude: number) {
       const count = Math.round((context.currentTime - readAt) * context.sampleRate);
       readAt = context.currentTime;
       const gain = volume();
-      const sound = recent.map((sample) => sample * gain);
+      const sound = recent.map((sample) => (Math.abs(sample) < 1e-9 ? 0 : sample * gain));
       const fresh = sound.subarray(Math.max(0, sound.length - count));
       if (fresh.some(Boolean)) tape.push(...fresh);
       return { latest: sound.subarray(-9600), tape };

@@ -7,6 +7,9 @@ declare class AudioWorkletProcessor {
 }
 declare function registerProcessor(name: ProcessorName, kind: typeof AudioWorkletProcessor): void;
 
+/** Chromium lets go of the speaker after 30 s of pure zeros, and takes it back during a word. */
+const INAUDIBLE = 1e-20;
+
 /** Decodes on the sound thread itself, so a frame can arrive until the moment it is needed. */
 class Speaker extends AudioWorkletProcessor {
   private player?: Player;
@@ -22,7 +25,7 @@ class Speaker extends AudioWorkletProcessor {
 
   process(_inputs: Float32Array[][], outputs: Float32Array[][]) {
     const block = outputs[0]?.[0];
-    if (block) this.player?.render(block);
+    if (block && !this.player?.render(block)) block[0] ||= INAUDIBLE;
     return true;
   }
 }
