@@ -23,7 +23,7 @@ export function InboxStatus() {
       <Banner
         tone="warning"
         icon="cloud-offline"
-        text="No server. What you send is kept until it is back."
+        text="Can’t reach the server. What you send goes as soon as it can."
       />
     );
   }
