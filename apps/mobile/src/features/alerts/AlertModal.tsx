@@ -28,7 +28,12 @@ function Heading({ alert, others }: { alert: Alert; others: number }) {
         <Text variant="label" colour="onAccent">
           {alert.severity} · National Weather Service
         </Text>
-        <Text role="heading" variant={compact ? 'title' : 'display'} colour="onAccent">
+        <Text
+          role="heading"
+          variant={compact ? 'title' : 'display'}
+          colour="onAccent"
+          style={!compact && styles.event}
+        >
           {alert.event}
         </Text>
         <Text variant="strong" colour="onAccent">
@@ -115,6 +120,8 @@ const styles = StyleSheet.create({
   scroller: { outlineWidth: 0, outlineStyle: 'solid' },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   heading: { gap: space.xs, padding: space.lg, paddingTop: space.xl },
+  // "Severe Thunderstorm" just fits one line of a phone.
+  event: { fontSize: 30, lineHeight: 38 },
   tight: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
   bulletin: { gap: space.md, padding: space.md },
   passages: { gap: space.md },

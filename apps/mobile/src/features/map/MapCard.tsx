@@ -6,7 +6,7 @@ import type { CanvasProps } from './canvas-props';
 
 const Canvas = lazy(() => import('./Canvas'));
 
-export const MAP_CREDIT = 'Map: US Census, Natural Earth, GeoNames (CC BY 4.0)';
+export const MAP_CREDIT = 'US Census · Natural Earth · © GeoNames, CC BY';
 
 /** A map that fills its parent, with its children laid over it. Its failure takes nothing else down. */
 export function MapCard({ children, ...canvas }: PropsWithChildren<CanvasProps>) {

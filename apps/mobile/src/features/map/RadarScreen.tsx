@@ -1,11 +1,12 @@
 import type { Place } from '@goodcheck/contracts/weather';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, space, Text } from '../../design-system';
+import { IconButton, space, Text, useTheme } from '../../design-system';
 import { useHub, usePlatform } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useHubAlerts } from '../alerts/use-hub-alerts';
 import { WeatherGate } from '../alerts/WeatherGate';
+import { TalkBar } from '../radio/TalkBar';
 import { MAP_CREDIT } from './MapCard';
 import { RadarControls } from './RadarControls';
 import { RadarMap } from './RadarMap';
@@ -65,8 +66,14 @@ function Loop({ site }: { site: Place }) {
 }
 
 export function RadarScreen() {
+  const { compact, wide } = useTheme();
   return (
-    <Page title="Radar" subtitle="National Weather Service" scroll={false}>
+    <Page
+      title="Radar"
+      subtitle="National Weather Service"
+      scroll={false}
+      footer={!compact && !wide && <TalkBar />}
+    >
       <WeatherGate>{(site) => <Loop site={site} />}</WeatherGate>
     </Page>
   );

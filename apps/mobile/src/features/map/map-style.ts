@@ -56,7 +56,7 @@ export const baseStyle = (folder: string, colours: Palette) =>
         layout: {
           ...lettering,
           'text-field': ['get', 'name'],
-          'text-padding': 14,
+          'text-padding': 8,
           'symbol-sort-key': ['-', 0, ['get', 'population']],
         },
         paint: {
