@@ -12,6 +12,7 @@ jest.mock('react-native-ble-manager', () => {
   const calls = ['start', 'scan', 'stopScan', 'connect', 'disconnect', 'startNotification'];
   return {
     __esModule: true,
+    BleScanMode: { LowLatency: 2 },
     BleState: { Unknown: 'unknown', Unauthorized: 'unauthorized', On: 'on' },
     default: {
       ...Object.fromEntries(calls.map((name) => [name, jest.fn(async () => undefined)])),
@@ -73,4 +74,17 @@ test('a connection hears only its own device', async () => {
   expect(gatt.services).toEqual([service]);
   expect(onBytes.mock.calls).toEqual([[Uint8Array.of(1)]]);
   expect(onLost).toHaveBeenCalledTimes(1);
+});
+
+test('a connection waits for Bluetooth to come up, and is refused while it is off', async () => {
+  Ble.connect.mockClear();
+  Ble.checkState.mockResolvedValueOnce('off').mockResolvedValueOnce('unknown');
+  await expect(bluetooth.connect('ours', jest.fn())).rejects.toThrow('Turn on Bluetooth');
+  const connecting = bluetooth.connect('ours', jest.fn());
+  await jest.advanceTimersByTimeAsync(1);
+  expect(Ble.connect).not.toHaveBeenCalled();
+
+  Ble.events.emit('state', { state: 'on' });
+  (await connecting).close();
+  expect(Ble.connect).toHaveBeenCalledTimes(1);
 });

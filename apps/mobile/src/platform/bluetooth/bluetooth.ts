@@ -1,14 +1,12 @@
 import { fullUuid, type Bluetooth, type DeviceFamily } from '@goodcheck/client/bluetooth/port';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { PermissionsAndroid, Platform } from 'react-native';
-import Ble, { BleState, type Peripheral } from 'react-native-ble-manager';
+import Ble, { BleScanMode, BleState, type Peripheral } from 'react-native-ble-manager';
 
 const SCAN_MS = 10_000;
 const ANDROID_12 = 31;
 
 let started: Promise<void> | undefined;
-/** Put off until first use, since on iOS this is what asks for permission. */
-const start = () => (started ??= Ble.start({ showAlert: false }));
 
 const notAllowed = () =>
   new Refusal('forbidden', 'Allow Goodcheck to use Bluetooth in the phone’s settings.');
@@ -25,6 +23,15 @@ const settledState = () =>
     Ble.checkState().then(settle, reject);
   });
 
+/** Put off until first use, since on iOS this is what asks for permission. */
+async function start() {
+  await (started ??= Ble.start({ showAlert: false }));
+  // Until Bluetooth is on, iOS drops what it is asked without an answer.
+  const state = await settledState();
+  if (state === BleState.Unauthorized) throw notAllowed();
+  if (state !== BleState.On) throw new Refusal('forbidden', 'Turn on Bluetooth, then scan again.');
+}
+
 async function prepareToScan() {
   if (Platform.OS === 'android') {
     const answers = await PermissionsAndroid.requestMultiple(
@@ -35,9 +42,6 @@ async function prepareToScan() {
     if (Object.values(answers).some((answer) => answer !== 'granted')) throw notAllowed();
   }
   await start();
-  const state = await settledState();
-  if (state === BleState.Unauthorized) throw notAllowed();
-  if (state !== BleState.On) throw new Refusal('forbidden', 'Turn on Bluetooth, then scan again.');
 }
 
 /** Android throws if a connection is made after the user has taken this permission back. */
@@ -62,7 +66,8 @@ export const bluetooth: Bluetooth | undefined = {
       onFound({ id: device.id, name: device.name ?? device.advertising.localName ?? 'Unnamed' });
     });
     try {
-      await Ble.scan();
+      // By default Android listens for a tenth of the time, and would miss a slow advertiser.
+      await Ble.scan({ scanMode: BleScanMode.LowLatency });
       await new Promise((resolve) => setTimeout(resolve, SCAN_MS));
       await Ble.stopScan();
     } finally {
