@@ -4,6 +4,10 @@ import * as notifyKit from 'react-native-notify-kit';
 import { handset } from '../handset/handset';
 import { createAndroidService } from './android-service';
 
-/** iOS needs none: it keeps an app running for as long as its sound does. */
+/** iOS keeps an app running for as long as its sound does, so it lacks only leave to notify. */
+const onIos: BackgroundService = (duty) => {
+  if (duty?.microphone) void notifyKit.default.requestPermission();
+};
+
 export const createBackgroundService = (): BackgroundService | undefined =>
-  handset ? createAndroidService({ handset, appState: AppState, notifyKit }) : undefined;
+  handset ? createAndroidService({ handset, appState: AppState, notifyKit }) : onIos;
