@@ -2,7 +2,6 @@ import type { ClientPorts } from '@goodcheck/client/ports';
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import TcpSocket from 'react-native-tcp-socket';
 import Zeroconf from 'react-native-zeroconf';
-import { device } from '../device/device';
 import { handset } from '../handset/handset';
 import { createLan } from './lan';
 
@@ -10,10 +9,7 @@ const localTypes = [NetInfoStateType.wifi, NetInfoStateType.ethernet];
 
 export function createNetwork(): Pick<ClientPorts, 'onNetwork' | 'lan'> {
   // Left to itself, the library would probe a third party's server.
-  NetInfo.configure({
-    reachabilityUrl: `${device.serverUrl}/health/live`,
-    reachabilityTest: ({ ok }) => Promise.resolve(ok),
-  });
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     lan: createLan(TcpSocket, () => new Zeroconf(), handset),
