@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
+import { Modal } from './Modal';
 import { Text } from './Text';
 import { InlineError } from './TextField';
 import { useTheme } from './theme';
@@ -17,7 +18,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>) {
   const { colours, wide } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, wide && styles.centred, { backgroundColor: colours.scrim }]}

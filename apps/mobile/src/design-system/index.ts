@@ -5,6 +5,7 @@ export { Choice } from './Choice';
 export { CountBadge } from './CountBadge';
 export { Disc, Icon, type IconName } from './Icon';
 export { Logo } from './Logo';
+export { Modal } from './Modal';
 export { Row, SwitchRow } from './Row';
 export { Header, Screen, type HeaderProps, type ScreenProps } from './Screen';
 export { Confirm, Sheet } from './Sheet';

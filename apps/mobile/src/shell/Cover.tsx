@@ -1,7 +1,8 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Modal } from '../design-system';
 
 /** Hides the whole app, open dialogs too. Neither Back nor Escape leads out of it. */
 export function Cover({ label, children }: PropsWithChildren<{ label: string }>) {
@@ -15,7 +16,7 @@ export function Cover({ label, children }: PropsWithChildren<{ label: string }>)
     );
   }
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={() => undefined}>
+    <Modal aria-label={label} onRequestClose={() => undefined}>
       {children}
     </Modal>
   );

@@ -1,8 +1,8 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fixed, IconButton, space } from '../../design-system';
+import { fixed, IconButton, Modal, space } from '../../design-system';
 import { DevicePhoto } from './DevicePhoto';
 import { StoredPhoto } from './StoredPhoto';
 import { useZoom } from './use-zoom';
@@ -20,7 +20,7 @@ export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const { gesture, style, zoomBy } = useZoom();
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <GestureDetector gesture={gesture}>
           <View role="img" aria-label={label} collapsable={false} style={styles.fill}>
