@@ -5,6 +5,12 @@ import globals from 'globals';
 import ts from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'test/phone/**'];
+const browserOnly = ['**/*.web.{ts,tsx}', '**/web/**', '**/{media-keys,service-worker}.ts'];
+const notOnPhones =
+  `window document navigator location history localStorage sessionStorage indexedDB
+  addEventListener crypto WebAssembly Worker BroadcastChannel Buffer RTCPeerConnection MediaStream`.split(
+    /\s+/,
+  );
 
 export default defineConfig(
   globalIgnores([
@@ -35,6 +41,46 @@ export default defineConfig(
     files: ['apps/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    // What type-checks, and works in Node and in a browser, but fails on a phone.
+    files: ['apps/mobile/src/**', 'packages/*/src/**', 'dev/app/**'],
+    ignores: [...tests, ...browserOnly],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...notOnPhones.map((name) => ({ name, message: 'Phones lack it.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
+    },
+  },
+  {
+    files: ['packages/client/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name=/^(setTimeout|setInterval|requestAnimationFrame)$/]',
+          message: 'Use the clock port: these stop when a phone goes dark.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: ['**/design-system/Modal.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Modal'], message: "Use the design system's." },
+      ],
+    },
   },
   { files: [...tests, '**/*.{js,cjs,mjs}'], extends: [ts.configs.disableTypeChecked] },
   {
