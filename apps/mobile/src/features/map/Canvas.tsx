@@ -11,6 +11,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Disc, useTheme } from '../../design-system';
 import type { CanvasProps } from './canvas-props';
 import { ABOVE_RADAR, baseStyle, markLayers, radarLayer, zoomLimits } from './map-style';
@@ -55,40 +56,42 @@ export default function Canvas({
   }
 
   return (
-    <Map
-      aria-label={label}
-      mapStyle={style}
-      // A surface view would ignore the card's round corners.
-      androidView="texture"
-      pointerEvents={interactive ? 'auto' : 'none'}
-      touchRotate={false}
-      touchPitch={false}
-      attribution={false}
-      logo={false}
-      onPress={place}
-    >
-      <Camera
-        ref={camera}
-        {...zoomLimits}
-        initialViewState={{ center: lonLat(first.centre), zoom: first.zoom }}
-      />
-      {frame && picture ? (
-        <ImageSource id={radarLayer.source} url={picture} coordinates={cornersOf(frame.bounds)}>
-          <Layer {...radarLayer} beforeId={ABOVE_RADAR} />
-        </ImageSource>
-      ) : null}
-      <GeoJSONSource id="marks" data={marks}>
-        {markLayers(colours).map((layer) => (
-          <Layer key={layer.id} {...layer} />
-        ))}
-      </GeoJSONSource>
-      {placing?.pin && (
-        <ViewAnnotation draggable lngLat={lonLat(placing.pin)} onDragEnd={place}>
-          <Disc fill="action" size={32}>
-            <Disc fill="onAccent" size={10} />
-          </Disc>
-        </ViewAnnotation>
-      )}
-    </Map>
+    // On Android the map's own view ignores `pointerEvents`, and would take a scroll for a pan.
+    <View style={{ flex: 1, pointerEvents: interactive ? 'auto' : 'none' }}>
+      <Map
+        aria-label={label}
+        mapStyle={style}
+        // A surface view would ignore the card's round corners.
+        androidView="texture"
+        touchRotate={false}
+        touchPitch={false}
+        attribution={false}
+        logo={false}
+        onPress={place}
+      >
+        <Camera
+          ref={camera}
+          {...zoomLimits}
+          initialViewState={{ center: lonLat(first.centre), zoom: first.zoom }}
+        />
+        {frame && picture ? (
+          <ImageSource id={radarLayer.source} url={picture} coordinates={cornersOf(frame.bounds)}>
+            <Layer {...radarLayer} beforeId={ABOVE_RADAR} />
+          </ImageSource>
+        ) : null}
+        <GeoJSONSource id="marks" data={marks}>
+          {markLayers(colours).map((layer) => (
+            <Layer key={layer.id} {...layer} />
+          ))}
+        </GeoJSONSource>
+        {placing?.pin && (
+          <ViewAnnotation draggable lngLat={lonLat(placing.pin)} onDragEnd={place}>
+            <Disc fill="action" size={32}>
+              <Disc fill="onAccent" size={10} />
+            </Disc>
+          </ViewAnnotation>
+        )}
+      </Map>
+    </View>
   );
 }
