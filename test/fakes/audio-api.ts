@@ -38,6 +38,7 @@ export function createFakeAudioApi(routedTo: () => number | null) {
     };
     destination = {};
     createBufferQueueSource = () => this.source;
+    createBufferSource = () => ({ connect: () => undefined, start: () => undefined });
     resume = () => Promise.resolve(speakers.add(this));
     close = () => Promise.resolve(speakers.delete(this));
 
