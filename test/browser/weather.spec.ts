@@ -1,5 +1,5 @@
+import { createRequire } from 'node:module';
 import { getHub } from '@goodcheck/contracts/hubs';
-import { palettes } from '@goodcheck/mobile/design-system/tokens';
 import { systemClock } from '@goodcheck/rules/clock';
 import sharp from 'sharp';
 import { warning } from '../../dev/server/weather/bulletins';
@@ -9,6 +9,9 @@ import { locate } from '../support/weather';
 import { test as base, expect } from './fixtures';
 import { hold, playsAt, radioReady, talkButton } from './radio-controls';
 import { hum, wireSound } from './sound';
+
+// The app is CommonJS.
+const { palettes } = createRequire(import.meta.url)('@goodcheck/mobile/design-system/tokens');
 
 const test = base.extend({
   weather: async ({ entry: _ }, use) => {
