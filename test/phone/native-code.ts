@@ -20,6 +20,10 @@ jest.mock('react-native-webrtc', () => {
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@maplibre/maplibre-react-native', () => {
+  const views = ['Map', 'Camera', 'GeoJSONSource', 'ImageSource', 'Layer', 'ViewAnnotation'];
+  return Object.fromEntries(views.map((name) => [name, name]));
+});
 jest.mock('react-native-tcp-socket', () => ({
   createServer: () => ({ on: jest.fn(), listen: jest.fn() }),
 }));

@@ -119,3 +119,17 @@ test('Settings warns of battery saving on Android alone, and asks to be exempt',
   fireEvent.press(await screen.findByText(handset ? 'At risk' : /Works with the screen off/));
   expect(handset?.system.batteryExempt).toBe(handset ? true : undefined);
 });
+
+test('a hub placed under a storm gets the modal, and its map gets radar', async () => {
+  await launch();
+  await show('HubLocation', 'HubLocation');
+  fireEvent(await screen.findByLabelText(/^Map of/), 'press', {
+    nativeEvent: { lngLat: [-97.4, 35.2] },
+  });
+  fireEvent.press(screen.getByText('Save location'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge', disabled: false }));
+  await show('Alerts', 'Home', { screen: 'Alerts' });
+  await screen.findByText('1 of 2 acknowledged');
+  await waitFor(() => expect(screen.UNSAFE_getByType('ImageSource').props.url).toMatch(/^file:/));
+  expectWhole();
+});

@@ -73,6 +73,12 @@ test('the Android project has its permissions, its service and its links', () =>
   assert.match(read(APP, 'android/gradle.properties'), /minSdkVersion=27/);
 });
 
+test('both projects carry the base map', () => {
+  for (const folder of ['android/app/src/main/assets', 'ios/Goodcheck'])
+    assert.match(read(APP, folder, 'map.bundle/towns.geojson'), /"Burbank"/);
+  assert.match(read(APP, 'ios/Goodcheck.xcodeproj/project.pbxproj'), /map\.bundle in Resources/);
+});
+
 test('the iOS project has its background modes, its reasons and its domains', () => {
   const info = read(APP, 'ios/Goodcheck/Info.plist');
   assert.deepEqual(plistStrings(info, 'UIBackgroundModes'), ['audio', 'bluetooth-central']);
