@@ -4,6 +4,7 @@ import { createAlarm, SECOND } from '@goodcheck/rules/clock';
 import { threadIdOf } from '@goodcheck/rules/threads';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { explain } from '../core/notices';
+import { isPassing, retryDelayMs } from '../core/retry';
 import { createSignal, type Listen } from '../core/signal';
 import type { Store } from '../core/store';
 import type { Link } from '../link/link';
@@ -17,7 +18,6 @@ import {
   withThreadList,
   type History,
 } from './history';
-import { isPassing, retryDelayMs } from './retry';
 
 /** A step of the cursor that no event brought is usually a message for other people. */
 const GAP_CHECK_MS = 5 * SECOND;

@@ -3,12 +3,12 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { createAlarm } from '@goodcheck/rules/clock';
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../core/notices';
+import { isPassing, retryDelayMs } from '../core/retry';
 import type { Store } from '../core/store';
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
 import type { Photo, Photos } from './photos';
 import { dropped, marked, nextInLine, overdue, queued, type Unsent } from './queue';
-import { isPassing, retryDelayMs } from './retry';
 import { openSavedQueue } from './saved-queue';
 
 export interface Outgoing extends Pick<Unsent, 'hubId' | 'threadId' | 'direct' | 'text'> {

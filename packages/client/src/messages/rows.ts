@@ -78,7 +78,7 @@ export function rowsOf(
 }
 
 /** Each emoji on a message with those who chose it, in the order of first use. */
-export function tally({ reactions }: Message): { emoji: string; userIds: string[] }[] {
+export function reactionsByEmoji({ reactions }: Message): { emoji: string; userIds: string[] }[] {
   return [...new Set(reactions.map(({ emoji }) => emoji))].map((emoji) => ({
     emoji,
     userIds: reactions.filter((each) => each.emoji === emoji).map(({ userId }) => userId),

@@ -1,10 +1,10 @@
 import { searchMessages, type MessagePage } from '@goodcheck/contracts/messages';
 import { findMatches, parseQuery } from '@goodcheck/rules/search';
 import type { Api } from '../core/api';
+import { isPassing } from '../core/retry';
 import type { Store } from '../core/store';
 import type { Link } from '../link/link';
 import type { History } from './history';
-import { isPassing } from './retry';
 
 export interface SearchPage extends MessagePage {
   /** The server could not be asked, so only the messages on this device were searched. */

@@ -1,10 +1,10 @@
 import type { PacketMs } from '@goodcheck/contracts/floor';
 import { createSocketKeeper, type SocketKeeperOptions } from '../link/socket-keeper';
 import type { Codec } from './codec';
+import { createFrameGate } from './frame-gate';
 import { createMeter } from './meter';
 import type { PlayerCommand } from './player';
 import type { SocketReport, TransceiverCommand, TransceiverReport } from './ports';
-import { createReceiver } from './receiver';
 import { createSender } from './sender';
 
 /** Each peer is sent its own copy. For more than this many, packets are halved to spare the Wi-Fi. */
@@ -42,18 +42,18 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
   function onSocket(news: SocketReport) {
     if (news.type === 'down') relayPace = 10;
     else if (news.event.type === 'relay.pace') relayPace = news.event.packetMs;
-    else if (news.event.type === 'floor.state') receiver.floor(news.event);
+    else if (news.event.type === 'floor.state') gate.floor(news.event);
     setPace();
     report(news);
   }
 
   const meter = createMeter((level) => report({ type: 'level', source: 'microphone', level }));
-  const receiver = createReceiver(clock, play);
+  const gate = createFrameGate(clock, play);
   const socket = createSocketKeeper({
     clock,
     openSocket,
     report: onSocket,
-    onFrame: receiver.frame,
+    onFrame: gate.frame,
   });
   const sender = createSender({
     clock,
@@ -80,7 +80,7 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
           sender.unkey(command.drain);
           break;
         case 'mix':
-          receiver.mix(command);
+          gate.mix(command);
           break;
         case 'tone':
           play(command);
@@ -94,10 +94,10 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
           setPace();
           break;
         case 'floor':
-          receiver.floor(command.state);
+          gate.floor(command.state);
           break;
         case 'frame':
-          receiver.frame(command.frame);
+          gate.frame(command.frame);
           break;
         default:
           socket.command(command);

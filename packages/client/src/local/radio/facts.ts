@@ -1,6 +1,7 @@
 import type { ServerEvent } from '@goodcheck/contracts/realtime';
 import type { Roster } from '@goodcheck/contracts/roster';
-import { floorState, isHeardOn, type Hold } from '@goodcheck/rules/floor';
+import type { Hold } from '@goodcheck/rules/floor';
+import { radioFacts } from '@goodcheck/rules/radio-facts';
 import type { OwnClaim } from './floors';
 import type { Posture } from './postures';
 
@@ -11,13 +12,7 @@ export type Fact = ServerEvent<(typeof factTypes)[number]>;
 export const isFact = (event: ServerEvent): event is Fact =>
   factTypes.some((type) => type === event.type);
 
-/** A fact replaces the one before it on the same subject. */
-export function subjectOf(fact: Fact): string {
-  if (fact.type === 'floor.reach') return fact.type;
-  return `${fact.type} ${fact.type === 'presence.update' ? fact.userId : fact.channelId}`;
-}
-
-export interface Scene {
+interface Scene {
   roster: Roster;
   self: Posture;
   /** The devices that the server's facts leave out. */
@@ -28,32 +23,8 @@ export interface Scene {
 
 /** What a server would say, if these devices were all that it had. */
 export function factsOf({ roster, self, others, holds, claim }: Scene): Fact[] {
-  const usersWho = (listens: (hears: string[]) => boolean) => [
-    ...new Set(
-      others
-        .filter(({ userId, hears }) => userId !== self.userId && listens(hears))
-        .map(({ userId }) => userId),
-    ),
-  ];
-
-  const facts = self.hears.flatMap((channelId): Fact[] => [
-    floorState(holds, roster, channelId),
-    {
-      type: 'channel.listeners',
-      channelId,
-      listening: usersWho((hears) => hears.includes(channelId)).length,
-    },
-  ]);
-
-  if (claim) {
-    const audience = usersWho((hears) => isHeardOn(claim, hears));
-    facts.push({
-      type: 'floor.reach',
-      transmission: claim.transmission,
-      reached: audience.filter((userId) => claim.heardBy.has(userId)).length,
-      listening: audience.length,
-    });
-  }
+  const reader = { ...self, press: claim, heardBy: claim?.heardBy };
+  const facts: Fact[] = radioFacts(reader, { roster, holds, listeners: others });
 
   const everyone = [self, ...others];
   for (const userId of new Set(everyone.map((device) => device.userId))) {
@@ -72,34 +43,4 @@ export function factsOf({ roster, self, others, holds, claim }: Scene): Fact[] {
     });
   }
   return facts;
-}
-
-/** One fact from two on the same subject. The server's talker gives way only to an All Call. */
-export function combine(near: Fact, far: Fact | undefined): Fact {
-  if (near.type === 'floor.state' && far?.type === near.type)
-    return far.talkerId && (far.allCall || !near.allCall) ? far : near;
-  if (near.type === 'presence.update' && far?.type === near.type)
-    return far.state === 'offline' ? near : far;
-  if (near.type === 'channel.listeners' && far?.type === near.type)
-    return { ...near, listening: near.listening + far.listening };
-  if (
-    near.type === 'floor.reach' &&
-    far?.type === near.type &&
-    far.transmission === near.transmission
-  )
-    return {
-      ...near,
-      reached: near.reached + far.reached,
-      listening: near.listening + far.listening,
-    };
-  return near;
-}
-
-/** What to say when nobody vouches for a fact any more, if it would mislead. */
-export function retraction(fact: Fact, now: number): Fact | undefined {
-  if (fact.type === 'floor.state' && fact.talkerId)
-    return { type: fact.type, channelId: fact.channelId, talkerId: null };
-  if (fact.type === 'presence.update' && fact.state !== 'offline')
-    return { ...fact, state: 'offline', channelId: null, lastSeen: new Date(now).toISOString() };
-  return undefined;
 }

@@ -2,10 +2,10 @@ import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
 import type { Link } from '../../link/link';
 import type { Base } from '../../station/base';
 import { directPeers, type Peers } from '../peers';
-import { createBriefing } from './briefing';
 import { createEarpiece } from './earpiece';
 import { factsOf, type Fact } from './facts';
 import { createFloors, type Floors } from './floors';
+import { createMerger } from './merger';
 import { sharePostures, type Postures } from './postures';
 
 /** Does among peers what the server's relay does, and answers with the same events. */
@@ -26,7 +26,7 @@ export function createLocalRadio(
   const steer = createEarpiece(base, peers);
   const holdOf = (transmission?: number) =>
     floors.holds().find((hold) => hold.transmission === transmission);
-  const briefing = createBriefing(base.ports.clock, (fact) => {
+  const merger = createMerger(base.ports.clock, (fact) => {
     if (fact.type === 'floor.state') steer(fact, holdOf(fact.transmission) !== undefined);
     emit(fact);
   });
@@ -40,7 +40,7 @@ export function createLocalRadio(
       roster && peersCount
         ? factsOf({ roster, self: postures.own(), others, holds, claim: floors.own() })
         : [];
-    briefing.update({ near, tuned: postures.tuned(), cloud });
+    merger.update({ near, tuned: postures.tuned(), cloud });
   }
 
   // A change of mode makes the radio and presence forget what they knew. This must come after that.
@@ -48,7 +48,7 @@ export function createLocalRadio(
     base.onStop(
       network.subscribe(() => {
         floors.review();
-        briefing.repeat();
+        merger.repeat();
       }),
     ),
   );
@@ -64,7 +64,7 @@ export function createLocalRadio(
         ?.send(receipt);
     },
     fromServer(fact) {
-      briefing.fromServer(fact);
+      merger.fromServer(fact);
       brief();
     },
   };

@@ -1,4 +1,4 @@
-import { tally, type Row as ThreadRow } from '@goodcheck/client/messages/rows';
+import { reactionsByEmoji, type Row as ThreadRow } from '@goodcheck/client/messages/rows';
 import type { Message } from '@goodcheck/contracts/messages';
 import { setStringAsync } from 'expo-clipboard';
 import { Card, Disc, Row, Section, Sheet, Text } from '../../../design-system';
@@ -20,7 +20,7 @@ function WhoReacted({ message }: { message: Message }) {
   return (
     <Section title="Reactions">
       <Card rows>
-        {tally(message).map(({ emoji, userIds }) => (
+        {reactionsByEmoji(message).map(({ emoji, userIds }) => (
           <Row
             key={emoji}
             leading={

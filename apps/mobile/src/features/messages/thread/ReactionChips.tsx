@@ -1,4 +1,4 @@
-import { tally } from '@goodcheck/client/messages/rows';
+import { reactionsByEmoji } from '@goodcheck/client/messages/rows';
 import type { Message } from '@goodcheck/contracts/messages';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, Tap, target, Text, useTheme } from '../../../design-system';
@@ -12,7 +12,7 @@ export function ReactionChips({ message, onMenu }: { message: Message; onMenu: (
   if (message.reactions.length === 0) return null;
   return (
     <View style={styles.chips}>
-      {tally(message).map(({ emoji, userIds }) => {
+      {reactionsByEmoji(message).map(({ emoji, userIds }) => {
         const chosen = userIds.includes(userId);
         return (
           <Tap

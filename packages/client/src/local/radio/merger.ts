@@ -1,9 +1,9 @@
 import type { Clock } from '@goodcheck/rules/clock';
 import { shallow } from 'zustand/vanilla/shallow';
-import { combine, retraction, subjectOf, type Fact } from './facts';
+import type { Fact } from './facts';
 
 /** Gives the radio one account of things, from what the server says and what peers do. */
-export interface Briefing {
+export interface Merger {
   fromServer: (fact: Fact) => void;
   /** `near` is all that peers now add. What is known of a channel that is not `tuned` is dropped. */
   update: (view: { near: Fact[]; tuned: string[]; cloud: boolean }) => void;
@@ -11,7 +11,43 @@ export interface Briefing {
   repeat: () => void;
 }
 
-export function createBriefing(clock: Clock, onFact: (fact: Fact) => void): Briefing {
+/** A fact replaces the one before it on the same subject. */
+function subjectOf(fact: Fact): string {
+  if (fact.type === 'floor.reach') return fact.type;
+  return `${fact.type} ${fact.type === 'presence.update' ? fact.userId : fact.channelId}`;
+}
+
+/** One fact from two on the same subject. The server's talker gives way only to an All Call. */
+function combine(near: Fact, far: Fact | undefined): Fact {
+  if (near.type === 'floor.state' && far?.type === near.type)
+    return far.talkerId && (far.allCall || !near.allCall) ? far : near;
+  if (near.type === 'presence.update' && far?.type === near.type)
+    return far.state === 'offline' ? near : far;
+  if (near.type === 'channel.listeners' && far?.type === near.type)
+    return { ...near, listening: near.listening + far.listening };
+  if (
+    near.type === 'floor.reach' &&
+    far?.type === near.type &&
+    far.transmission === near.transmission
+  )
+    return {
+      ...near,
+      reached: near.reached + far.reached,
+      listening: near.listening + far.listening,
+    };
+  return near;
+}
+
+/** What to say when nobody vouches for a fact any more, if it would mislead. */
+function retraction(fact: Fact, now: number): Fact | undefined {
+  if (fact.type === 'floor.state' && fact.talkerId)
+    return { type: fact.type, channelId: fact.channelId, talkerId: null };
+  if (fact.type === 'presence.update' && fact.state !== 'offline')
+    return { ...fact, state: 'offline', channelId: null, lastSeen: new Date(now).toISOString() };
+  return undefined;
+}
+
+export function createMerger(clock: Clock, onFact: (fact: Fact) => void): Merger {
   const far = new Map<string, Fact>();
   const told = new Map<string, Fact>();
 

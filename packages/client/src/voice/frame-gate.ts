@@ -25,14 +25,14 @@ interface Route {
   closesAt: number;
 }
 
-export interface Receiver {
+export interface FrameGate {
   floor: (state: ServerEvent<'floor.state'>) => void;
   frame: (frame: Uint8Array) => void;
   mix: (mix: Mix) => void;
 }
 
 /** Decides which frames reach the player, and how loud: the timely ones of a floor's holder. */
-export function createReceiver(clock: Clock, play: (command: PlayerCommand) => void): Receiver {
+export function createFrameGate(clock: Clock, play: (command: PlayerCommand) => void): FrameGate {
   const routes = new Map<number, Route>();
   const strays: { frame: Uint8Array; at: number }[] = [];
   let volumes: Mix = { channels: {}, allCall: 0 };
