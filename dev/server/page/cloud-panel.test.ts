@@ -12,7 +12,7 @@ test('cutting the cloud closes sockets and refuses requests, until it is restore
   const { app, ctx } = await assembleApp(server.ctx.settings, { clock: server.clock });
   t.after(() => app.close().then(server.close));
   const { buttons } = cloudPanel(app);
-  const url = await app.listen({ host: '127.0.0.1' });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const person = await addPerson({ ctx, url }, 'Key Grip');
   const socket = await openSocket({ url }, person);
 

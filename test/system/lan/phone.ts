@@ -64,7 +64,7 @@ setInterval(() => {
     mode: modeOf(device),
     found: found.length,
     peers: peersOf(device).length,
-    talker: radio.traffic.getState()[threadId]?.talker?.name,
+    talker: radio.traffic.getState()[threadId]?.talker?.name ?? null,
     heard: device.audio.speaker.heard(hz),
     texts: rowsOn(device, threadId).map(({ text }) => text),
     packets,

@@ -6,7 +6,7 @@ import { NetworkSheet } from './NetworkSheet';
 import { useNetwork } from './use-network';
 
 export function NetworkBadge() {
-  const { colours } = useTheme();
+  const { colours, compact } = useTheme();
   const { mode, inReach, alone } = useNetwork();
   const [open, setOpen] = useState(false);
   const { label, icon, colour } = modeLooks[mode];
@@ -19,7 +19,7 @@ export function NetworkBadge() {
         onPress={() => setOpen(true)}
         style={[styles.badge, { backgroundColor: colours.card }]}
       >
-        <Icon name={icon} colour={colour} size={18} />
+        {!(compact && mode === 'local') && <Icon name={icon} colour={colour} size={18} />}
         <Text variant="smallStrong" colour={colour}>
           {label}
         </Text>

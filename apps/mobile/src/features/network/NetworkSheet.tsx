@@ -8,8 +8,7 @@ import { useNetwork } from './use-network';
 
 const meanings = {
   cloud: 'Connected to the server.',
-  local:
-    'Talk and messages go straight across this Wi-Fi. Calls and weather wait for the internet.',
+  local: 'Talk and messages cross this Wi-Fi. Calls and weather wait.',
   offline: 'Trying to reconnect. Messages are kept until then.',
 };
 

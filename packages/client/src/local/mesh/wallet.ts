@@ -19,6 +19,7 @@ import { parseJson } from './parse-json';
 
 const DEVICE_KEY = 'device-key';
 
+const savedKey = z.object({ secret: z.hex().length(64).catch('') });
 const savedPapers = z.object({ byHub: z.record(z.string(), papers.optional()).catch({}) });
 
 export interface Credentials {
@@ -38,10 +39,9 @@ export interface Wallet {
 
 async function openSigner({ ports: { secrets, randomBytes }, onErase }: Base): Promise<Signer> {
   onErase(() => secrets.removeItem(DEVICE_KEY));
-  const saved = await secrets.getItem(DEVICE_KEY);
-  const secret = saved ?? bytesToHex(randomBytes(32));
-  if (!saved) await secrets.setItem(DEVICE_KEY, secret);
-  return createSigner(secret);
+  const saved = await openSavedStore(secrets, DEVICE_KEY, savedKey);
+  if (!saved.getState().secret) saved.setState({ secret: bytesToHex(randomBytes(32)) });
+  return createSigner(saved.getState().secret);
 }
 
 export async function openWallet(base: Base, cloud: Link, liveHub: LiveHub): Promise<Wallet> {
