@@ -33,7 +33,8 @@ export const peerEvent = z.discriminatedUnion('type', [
   floorHeard,
   ...presenceClientEvents,
   ...tallyClientEvents,
-  messageSend.safeExtend({
+  z.object({
+    ...messageSend.shape,
     /** In place of a time, since two devices' clocks may differ. */
     ageMs: z.uint32(),
     photo: z

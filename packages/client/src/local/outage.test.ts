@@ -228,14 +228,14 @@ test('texts and photos go to peers now, and to the server later, once', async (t
     photo: { width: 64, height: 48, jpeg: new Uint8Array(Buffer.alloc(bytes, jpeg)).buffer },
   });
   const small = photoOf(100_000);
-  await a.write(id, 'Set', small);
+  await a.write(id, '', small);
   await a.write(id, 'Wide', photoOf(MAX_NEARBY_PHOTO_BYTES + 1));
   await a.write(b.id, 'Just you', { direct: true });
   await a.write(id, 'Rolling');
 
   const seen = (device, threadId = id) =>
     rowsOn(device, threadId)
-      .map(({ text, status }) => `${text} ${status}`)
+      .map(({ text, status }) => `${text || 'Photo'} ${status}`)
       .join();
   await until(
     () =>
@@ -243,7 +243,7 @@ test('texts and photos go to peers now, and to the server later, once', async (t
         .map(({ unsent }) => unsent.nearby)
         .join() === 'true,,true',
   );
-  await until(() => [b, c].every((device) => seen(device) === 'Set nearby,Rolling nearby'));
+  await until(() => [b, c].every((device) => seen(device) === 'Photo nearby,Rolling nearby'));
   const file = await until(() => rowsOn(b, id)[0].message.imageKey);
   assert.deepEqual(await b.ports.photoFiles.read(file), small.photo.jpeg);
   assert.deepEqual([seen(b, a.id), seen(c, a.id)], ['Just you nearby', '']);
@@ -251,16 +251,16 @@ test('texts and photos go to peers now, and to the server later, once', async (t
 
   a.clock.advance(2 * DAY);
   await comeBack(a, b, c);
-  await until(() => [b, c].every((device) => seen(device) === 'Set sent,Rolling sent'));
+  await until(() => [b, c].every((device) => seen(device) === 'Photo sent,Rolling sent'));
   await until(
-    () => seen(b, a.id) === 'Just you sent' && seen(a) === 'Set sent,Rolling sent,Wide failed',
+    () => seen(b, a.id) === 'Just you sent' && seen(a) === 'Photo sent,Rolling sent,Wide failed',
   );
   const { items } = await owner.api.call(listChannelMessages, { params: { id }, query: {} });
   assert.deepEqual(
     items.map(({ text }) => text),
     ['Rolling', 'Set'],
   );
-  assert.deepEqual(told, ['Set', 'Just you', 'Rolling']);
+  assert.deepEqual(told, [null, 'Just you', 'Rolling']);
   const unread = ({ station }) =>
     unreadOf(threadIn(station.messages.history.getState(), id), station.userId).count;
   assert.deepEqual([unread(b), unread(c), b.ports.photoFiles.files.size], [0, 2, 0]);

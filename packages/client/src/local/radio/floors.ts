@@ -40,8 +40,10 @@ export interface Floors {
 
 interface Listener {
   onVerdict: (verdict: Verdict['event']) => void;
-  onReviewed: () => void;
+  onChange: () => void;
 }
+
+const numbersOf = (holds: Hold[]) => holds.map(({ transmission }) => transmission).join();
 
 export function createFloors(
   base: Base,
@@ -121,11 +123,18 @@ export function createFloors(
   }
 
   function beat() {
-    review();
+    const before = numbersOf(holds);
+    judge();
+    if (numbersOf(holds) !== before) listener.onChange();
     if (own) announce(own);
   }
 
   function review() {
+    judge();
+    listener.onChange();
+  }
+
+  function judge() {
     const { roster, cloud } = peers.state.getState();
     const now = clock.now();
     const claim = own;
@@ -153,14 +162,15 @@ export function createFloors(
       claim.granted = true;
       listener.onVerdict(verdict);
     }
-    listener.onReviewed();
   }
 
   base.onStop(
     refusing.clear,
     () => keepBeat(false),
     peers.on('floor.heard', ({ peer, transmission }) => {
-      if (own?.transmission === transmission) own.heardBy.add(peer.userId);
+      if (own?.transmission !== transmission) return;
+      own.heardBy.add(peer.userId);
+      listener.onChange();
     }),
     byType(transceiver.onReport)('frame', ({ frame }) => {
       if (!own || transmissionOf(frame) !== own.transmission) return;

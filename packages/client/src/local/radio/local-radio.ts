@@ -22,7 +22,7 @@ export function createLocalRadio(
   emit: (event: ServerEvent) => void,
 ): LocalRadio {
   const postures = sharePostures(base, peers, () => floors.review());
-  const floors = createFloors(base, peers, postures, { onVerdict: emit, onReviewed: brief });
+  const floors = createFloors(base, peers, postures, { onVerdict: emit, onChange: brief });
   const steer = createEarpiece(base, peers);
   const holdOf = (transmission?: number) =>
     floors.holds().find((hold) => hold.transmission === transmission);
