@@ -14,7 +14,11 @@ jest.mock('react-native-passkeys', () => ({ isSupported: () => true }));
 jest.mock('react-native-ble-manager', () => ({}));
 jest.mock('react-native-webrtc', () => {
   const { capture } = require('../fakes/call-media').createFakeCallMedia();
-  const getUserMedia = async (wanted) => ({ ...(await capture(wanted)), toURL: () => 'stream' });
+  const getUserMedia = async (wanted) => ({
+    ...(await capture(wanted)),
+    toURL: () => 'stream',
+    release: jest.fn(),
+  });
   return { RTCView: require('react-native').View, mediaDevices: { getUserMedia } };
 });
 jest.mock('@react-native-community/netinfo', () =>
