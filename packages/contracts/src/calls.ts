@@ -72,9 +72,14 @@ const signalEvent = signal.extend({ type: z.literal('call.signal'), callId: id }
 export const callClientEvents = [
   /** Inviting someone who is ringing the user answers their call. */
   z.object({ type: z.literal('call.invite'), clientId, calleeId: id, kind }),
-  z.object({ type: z.literal('call.answer'), callId: id, accept: z.boolean().optional() }),
+  /** A user has one call at a time, so this and `call.end` need not name it. */
+  z.object({
+    type: z.literal('call.answer'),
+    callId: id.optional(),
+    accept: z.boolean().optional(),
+  }),
   /** Cancels, declines or hangs up. */
-  z.object({ type: z.literal('call.end'), callId: id, reason: fault.optional() }),
+  z.object({ type: z.literal('call.end'), callId: id.optional(), reason: fault.optional() }),
   /** Asks for the `call.state` of that call or, with no id, of one that is ringing the user. */
   z.object({ type: z.literal('call.check'), callId: id.optional() }),
   /** Moves a device's call to its new socket. Both sides get `call.state`, and negotiate afresh. */

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export const id = z.uuid().toLowerCase();
+export const id = z.guid('Use a UUID.').toLowerCase();
 export const byId = z.object({ id });
 export const timestamp = z.iso.datetime();
 

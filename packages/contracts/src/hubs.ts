@@ -49,7 +49,7 @@ export const createHub = endpoint({
   method: 'POST',
   path: '/hubs',
   summary: 'Create a hub, with as many of its template’s channels as the plan allows',
-  body: z.object({ clientId, name: hubName, templateId: templateId.optional() }),
+  body: z.object({ clientId, name: hubName, templateId: templateId.nullish() }),
   response: hub,
 });
 

@@ -11,6 +11,18 @@ const serviceAt = (usual: string) =>
     .transform((url) => url.replace(/\/$/, ''))
     .default(usual);
 
+const splitAtCommas = (list: string) => list.split(/\s*,\s*/);
+
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_RANGES)]);
+
+/** `true` trusts private addresses only. Trusting all would let any client name its own. */
+function readProxies(text: string): string[] {
+  const { data: anyPrivate } = z.stringbool().safeParse(text);
+  if (anyPrivate === undefined) return splitAtCommas(text);
+  return anyPrivate ? PRIVATE_RANGES : [];
+}
+
 const fields = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/goodcheck'),
   PUBLIC_URL: z
@@ -30,7 +42,7 @@ const fields = z.object({
   REDIS_URL: address(/^rediss?:\/\//, 'redis://:password@host:6379').optional(),
   /** The operator's coturn, with commas between its addresses, and its `static-auth-secret`. */
   TURN_URL: address(/^turns?:[^/,\s]+(\s*,\s*turns?:[^/,\s]+)*$/, 'turn:turn.example.com:3478')
-    .transform((list) => list.split(/\s*,\s*/))
+    .transform(splitAtCommas)
     .optional(),
   TURN_SECRET: z.string().optional(),
   NWS_URL: serviceAt('https://api.weather.gov'),
@@ -39,14 +51,21 @@ const fields = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   /** The addresses or ranges of proxies whose X-Forwarded-For is believed, with commas between. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(readProxies)
+    .refine(
+      (list) => list.every((one) => proxy.safeParse(one).success),
+      'must be true, false, or addresses and ranges like 10.0.0.2, 172.16.0.0/12',
+    )
+    .optional(),
   /** These three name the phone apps that may use this domain's passkeys and invite links. */
   APPLE_APP_ID: address(/^[A-Z0-9]{10}\.[\w.-]+$/, 'ABCDE12345.app.goodcheck.radio').optional(),
   ANDROID_PACKAGE: z.string().default('app.goodcheck.radio'),
   ANDROID_CERT_FINGERPRINTS: z
     .string()
     .toUpperCase()
-    .transform((list) => list.split(/\s*,\s*/))
+    .transform(splitAtCommas)
     .refine(
       (list) => list.every((one) => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(one)),
       'must be SHA-256 fingerprints like 14:6D:E9:…, with commas between',

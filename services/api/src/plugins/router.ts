@@ -1,6 +1,11 @@
 import { API_PREFIX, type Endpoint, type Output, type Parsed } from '@goodcheck/contracts/endpoint';
 import { refusalBody } from '@goodcheck/contracts/refusals';
-import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  onRequestHookHandler,
+  RouteShorthandOptions,
+} from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Caller, Context } from '../context';
 import { identify } from '../lib/accounts/sessions';
@@ -23,16 +28,22 @@ export interface Router {
   ) => void;
 }
 
-export const callerOf = (ctx: Context, { headers }: FastifyRequest): Promise<Caller> =>
-  identify(ctx, headers.authorization?.replace(/^bearer +/i, '') ?? '');
+/** Many clients name a content type on every request. With no body, it describes nothing. */
+const allowNoBody: onRequestHookHandler = ({ raw: { headers } }, _, done) => {
+  const { 'content-length': length = '0', 'transfer-encoding': chunked } = headers;
+  if (length === '0' && !chunked) delete headers['content-type'];
+  done();
+};
 
 export function createRouter(app: FastifyInstance, ctx: Context): Router {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.decorateRequest('caller', null);
+  app.addHook('onRequest', allowNoBody);
 
   const authenticate = async (request: FastifyRequest) => {
-    request.setDecorator('caller', await callerOf(ctx, request));
+    const token = request.headers.authorization?.replace(/^bearer +/i, '') ?? '';
+    request.setDecorator('caller', await identify(ctx, token));
   };
 
   function serve<E extends Endpoint>(

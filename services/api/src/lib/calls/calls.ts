@@ -18,9 +18,11 @@ import { liveCallId, lockCall, readCall, type HeldCall } from './records';
 async function changeCall(
   ctx: Context,
   { id, caller: { userId } }: Device,
-  callId: string,
+  namedId: string | undefined,
   change: (tx: Sql, call: HeldCall) => Promise<boolean>,
 ): Promise<void> {
+  const callId = namedId ?? (await liveCallId(ctx.db, userId));
+  if (!callId) throw new Refusal('not_found', 'You are not in a call.');
   const { changed, call } = await ctx.db.transaction(async (tx) => ({
     changed: await change(tx, await lockCall(tx, userId, callId)),
     call: await readCall(tx, userId, callId),
@@ -46,9 +48,10 @@ export const answerCall = (
 export const endCall = (
   ctx: Context,
   device: Device,
-  { callId: id, reason }: ClientEvent<'call.end'>,
+  { callId, reason }: ClientEvent<'call.end'>,
 ): Promise<void> =>
-  changeCall(ctx, device, id, async (tx, call) => {
+  changeCall(ctx, device, callId, async (tx, call) => {
+    const { id } = call;
     if (call.state === 'active') {
       // Declining on one device must not end what another has just answered.
       if (!(await holdLine(ctx, tx, device, id))) return false;
