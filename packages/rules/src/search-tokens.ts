@@ -46,10 +46,13 @@ export const fold = (text: string): string =>
     .replace(/[^ -~]/g, (character) => plainLetters[character] ?? character)
     .normalize('NFC');
 
+/** A ligature can unfold into a whole phrase, and PostgreSQL refuses a token of 2 kB. */
+const MAX_TOKEN_UNITS = 128;
+
 export function tokenize(text: string): Token[] {
   return Array.from(text.matchAll(pattern), (match): Token => ({
     kind: match[1] ? 'word' : match[2] ? 'number' : 'sign',
-    text: fold(match[0]),
+    text: fold(match[0]).slice(0, MAX_TOKEN_UNITS),
     start: match.index,
     end: match.index + match[0].length,
   })).filter((token) => token.text !== '');

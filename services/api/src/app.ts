@@ -48,7 +48,7 @@ export async function assembleApp(
   const stopUpkeep = startUpkeep(ctx);
   // Close hooks run in reverse, so what is added below can still use these while it stops.
   app.addHook('onClose', async () => {
-    stopUpkeep();
+    await stopUpkeep();
     await Promise.all([bus.close(), db.close()]);
   });
 

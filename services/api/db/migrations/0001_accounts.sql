@@ -42,6 +42,8 @@ create table attempts (
 create table applied_writes (
   user_id uuid not null references users,
   client_id uuid not null,
+  action text not null,
   result jsonb,
-  primary key (user_id, client_id)
+  applied_at timestamptz not null,
+  primary key (user_id, client_id, action)
 );

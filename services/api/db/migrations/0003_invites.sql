@@ -19,3 +19,4 @@ create table removals (
   hub_version int not null,
   primary key (hub_id, user_id)
 );
+create index on removals (user_id);

@@ -61,3 +61,4 @@ create table deleted_authors (
   user_id uuid not null references users,
   primary key (hub_id, user_id)
 );
+create index on deleted_authors (user_id);

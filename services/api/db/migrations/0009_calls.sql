@@ -30,3 +30,5 @@ create table call_lines (
   foreign key (hub_id, user_id) references memberships on delete cascade
 );
 create index on call_lines (call_id);
+create index on call_lines (session_id);
+create index on call_lines (connection_id);

@@ -121,6 +121,19 @@ async function onOwnServer(t, names, env?) {
   return { server, dialIn };
 }
 
+test('ringing someone who is being removed at that moment is refused', async (t) => {
+  const { a, b } = await tuneIn(t);
+  const { db } = near.ctx;
+  const waiting = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await db.transaction(async (tx) => {
+    await tx.rows('delete from memberships where user_id = $1', [b.id]);
+    invite(a, b);
+    await until(async () => (await db.rows(waiting)).length);
+  });
+  assert.equal((await a.next('error')).code, 'not_found');
+});
+
 test('a restart leaves no call ringing and nobody busy', async (t) => {
   const { server, dialIn } = await onOwnServer(t, ['Key Grip', 'Gaffer', 'Set Medic']);
   const [a, b, c, d] = await dialIn();

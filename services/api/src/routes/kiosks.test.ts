@@ -116,3 +116,10 @@ test('a set-up whose answer was lost can be sent again, but only from the same s
   const elsewhere = createApi(server.url, await startSession(server.ctx, server.ctx.db, owner.id));
   await refused(elsewhere.call(createKiosk, request), 'forbidden');
 });
+
+test('a clientId that one kind of write has used does not stand for another', async () => {
+  const { hub, owner } = await addCrew(server);
+  const input = { params: { id: hub.id }, body: { clientId: randomUUID(), name: 'Gate' } };
+  await owner.api.call(updateHub, input);
+  assert.equal((await owner.api.call(createKiosk, input)).user.displayName, 'Gate');
+});

@@ -102,6 +102,14 @@ test('a profile picture is for those who share a hub, and goes with the account'
   );
 });
 
+test('the photos of a hub that goes with an account go at once', async () => {
+  const { hub, owner } = await addCrew(server);
+  const imageKey = await upload(owner, small);
+  await post(owner, hub.id, { channelId: hub.channels[0].id, imageKey });
+  await owner.api.call(deleteMe);
+  assert.deepEqual(await server.ctx.db.rows('select from photos where key = $1', [imageKey]), []);
+});
+
 test('uploads have a daily quota, and unused ones are cleared away', async () => {
   const { hub, owner } = await addCrew(server);
   const [sent, avatar, unused] = await Promise.all([1, 2, 3].map(() => upload(owner, small)));

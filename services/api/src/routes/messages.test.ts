@@ -224,3 +224,28 @@ test('a deleted account leaves its messages with no name, and no reactions', asy
   );
   assert.deepEqual(deletedUserIds, [grip.id]);
 });
+
+test('a message sent again shows nothing more to a sender who can no longer read it', async () => {
+  const { hub, owner, grip, channelId } = await setUp();
+  const body = { clientId: randomUUID(), channelId, text: 'Flying in' };
+  const { id } = await post(grip, hub.id, body);
+  await owner.api.call(updateChannel, { params: { id: channelId }, body: { restricted: true } });
+  await owner.api.call(addReaction, { params: { id, emoji: '👍' } });
+  await assert.rejects(post(grip, hub.id, body), { code: 'not_found' });
+});
+
+test('the hub list counts each hub’s unread messages apart', async () => {
+  const [first, second, quiet] = await Promise.all([setUp(), setUp(), setUp()]);
+  const { grip } = first;
+  for (const { owner, hub } of [second, quiet]) await join(owner, hub.id, grip);
+  for (const { owner, hub, channelId } of [first, second])
+    await post(owner, hub.id, { channelId, text: 'Rolling' });
+  for (const toUserId of [grip.id, second.ac.id])
+    await post(second.owner, second.hub.id, { toUserId, text: 'Lunch' });
+
+  const { items } = await grip.api.call(listHubs);
+  assert.deepEqual(
+    [first, second, quiet].map(({ hub }) => items.find(({ id }) => id === hub.id).unread),
+    [1, 2, 0],
+  );
+});

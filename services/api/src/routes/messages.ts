@@ -9,7 +9,7 @@ import {
   searchMessages,
   sendMessage,
 } from '@goodcheck/contracts/messages';
-import { readChanges, readChannel, readThread } from '../lib/messages/history';
+import { readChanges, readChannelHistory, readThread } from '../lib/messages/history';
 import { postMessage } from '../lib/messages/post';
 import { setReaction } from '../lib/messages/reactions';
 import { readerOf } from '../lib/messages/readable';
@@ -28,7 +28,7 @@ export function messageRoutes({ serve, ctx }: Router): void {
   serve(markRead, ({ caller, params }) => markThreadRead(ctx, caller.userId, params.id));
 
   serve(listChannelMessages, ({ caller, params, query }) =>
-    readChannel(ctx, caller.userId, params.id, query),
+    readChannelHistory(ctx, caller.userId, params.id, query),
   );
   serve(listThreads, async ({ caller, params }) =>
     readThreadList(ctx.db, await readerOf(ctx, caller.userId, params.id)),

@@ -96,6 +96,17 @@ test('only its own user can remove a passkey, and it then fails', async () => {
   await assert.rejects(signIn(key.sign(await challenge())), refused);
 });
 
+test('an account has at most 20 passkeys', async () => {
+  const person = await addPerson(server, 'Key Grip');
+  const addOne = async () =>
+    register(
+      person,
+      createAuthenticator(server.url).create(await person.api.call(startPasskeyCreation)),
+    );
+  await Promise.all(Array.from({ length: 20 }, addOne));
+  await assert.rejects(addOne(), { code: 'invalid', message: /20 passkeys/ });
+});
+
 test('the passkey of a deleted account fails', async () => {
   const { api, key } = await personWithPasskey();
   await api.call(deleteMe);

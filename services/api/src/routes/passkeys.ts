@@ -18,7 +18,7 @@ import { requirePerson } from '../lib/accounts/users';
 import type { Router } from '../plugins/router';
 
 export function passkeyRoutes({ serve, ctx }: Router): void {
-  serve(startPasskeySignIn, () => offerSignIn(ctx));
+  serve(startPasskeySignIn, ({ ip }) => offerSignIn(ctx, ip));
   serve(verifyPasskey, ({ body }) => redeemPasskey(ctx, body));
   serve(startPasskeyCreation, ({ caller }) => offerCreation(ctx, requirePerson(caller)));
   serve(addPasskey, ({ caller, body }) => registerPasskey(ctx, requirePerson(caller), body));

@@ -8,12 +8,9 @@ import {
 import { createRadar } from '../lib/radar/radar';
 import { acknowledge, readAcks } from '../lib/weather/acks';
 import { readHubAlerts, readOwnAlerts } from '../lib/weather/alerts';
-import { startPoller } from '../lib/weather/poller';
 import type { Router } from '../plugins/router';
 
-export function weatherRoutes({ app, serve, ctx }: Router): void {
-  app.addHook('onClose', startPoller(ctx));
-
+export function weatherRoutes({ serve, ctx }: Router): void {
   serve(listAlerts, ({ caller, params }) => readHubAlerts(ctx, caller, params.id));
   serve(listOwnAlerts, ({ caller }) => readOwnAlerts(ctx, caller));
   serve(acknowledgeAlert, ({ caller, params, body }) =>

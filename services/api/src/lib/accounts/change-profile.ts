@@ -1,7 +1,8 @@
 import type { User } from '@goodcheck/contracts/accounts';
 import type { Context } from '../../context';
-import { announceHubChange, sendToUsers } from '../bus/announce';
+import { sendToUsers } from '../bus/announce';
 import type { Sql } from '../db/database';
+import { touchHubsOf } from '../hubs/change-hub';
 import { lockUser, readUser } from './users';
 
 /**
@@ -13,24 +14,11 @@ export async function changeProfile<T>(
   userId: string,
   work: (tx: Sql) => Promise<T>,
 ): Promise<T> {
-  const { hubs, result } = await ctx.db.transaction(async (tx) => {
+  const { announce, result } = await ctx.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    // Locked in order of id, so that two people who share several hubs cannot deadlock.
-    const locked = await tx.rows<{ id: string }>(
-      `update hubs set version = version + 1 where id in (
-         select id from hubs where id in (select hub_id from memberships where user_id = $1)
-         order by id for no key update)
-       returning id`,
-      [userId],
-    );
-    const hubs = await tx.rows<{ id: string; memberIds: string[] }>(
-      `select hub_id as id, array_agg(user_id) as "memberIds" from memberships
-       where hub_id = any($1) group by hub_id`,
-      [locked.map(({ id }) => id)],
-    );
-    return { hubs, result: await work(tx) };
+    return { announce: await touchHubsOf(ctx, tx, userId), result: await work(tx) };
   });
-  for (const { id, memberIds } of hubs) announceHubChange(ctx, id, memberIds);
+  announce();
   sendToUsers(ctx, [userId], { type: 'profile.changed' });
   return result;
 }

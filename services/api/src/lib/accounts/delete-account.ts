@@ -18,9 +18,10 @@ const erasures: Erasure[] = [
   'delete from removals where user_id = $1',
   'delete from subscriptions where user_id = $1',
   'delete from plan_notices where user_id = $1',
-  eraseAuthor,
   `delete from hubs where id in (select hub_id from memberships where user_id = $1 and role = 'owner')`,
   'delete from memberships where user_id = $1',
+  // After the hubs, since their messages would keep their photos.
+  eraseAuthor,
 ];
 
 async function requireNoCrewLeftBehind(tx: Sql, userId: string): Promise<void> {

@@ -9,6 +9,7 @@ import type {
   verifyPasskey,
 } from '@goodcheck/contracts/passkeys';
 import { Refusal } from '@goodcheck/contracts/refusals';
+import { MINUTE } from '@goodcheck/rules/clock';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
@@ -17,9 +18,14 @@ import {
 } from '@simplewebauthn/server';
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import { dateIn, type Context } from '../../context';
+import { spendAttempt } from './attempts';
 import { CHALLENGE_MS, expectations, keepChallenge, relyingParty } from './passkey-challenges';
 import { startSession } from './sessions';
 import { lockUser, readUser } from './users';
+
+const MAX_PASSKEYS = 20;
+/** Each is a row, and anyone may ask for one. */
+const challengesPerNetwork = { name: 'passkey challenge', max: 1000, windowMs: 10 * MINUTE };
 
 export async function offerCreation(ctx: Context, userId: string): Promise<CreationOptions> {
   const { email, displayName } = await readUser(ctx.db, userId);
@@ -61,6 +67,11 @@ export async function registerPasskey(
   if (key?.id !== credential.id) throw refusal;
   await ctx.db.transaction(async (tx) => {
     await lockUser(tx, userId);
+    if (
+      (await tx.rows('select from passkeys where user_id = $1', [userId])).length >= MAX_PASSKEYS
+    ) {
+      throw new Refusal('invalid', `An account can have ${MAX_PASSKEYS} passkeys. Remove one.`);
+    }
     const [added] = await tx.rows(
       `insert into passkeys (user_id, credential_id, public_key, counter, device_name, created_at)
        values ($1, $2, $3, $4, $5, $6) on conflict do nothing returning 1`,
@@ -70,7 +81,8 @@ export async function registerPasskey(
   });
 }
 
-export async function offerSignIn(ctx: Context): Promise<RequestOptions> {
+export async function offerSignIn(ctx: Context, ip: string): Promise<RequestOptions> {
+  await spendAttempt(ctx, challengesPerNetwork, ip);
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(ctx),
     timeout: CHALLENGE_MS,

@@ -17,11 +17,14 @@ export function requirePerson({ shared, userId }: Caller): string {
   return userId;
 }
 
-/** Holds off the user's other writes, and their deletion, until the transaction ends. */
-export async function lockUser(tx: Sql, userId: string): Promise<void> {
-  const [live] = await tx.rows(
-    'select 1 from users where id = $1 and deleted_at is null for no key update',
-    [userId],
+/**
+ * Holds off the user's other writes, and their deletion, until the transaction ends. Users are locked
+ * before hubs, and two of them in order of id, so that no two transactions wait on each other.
+ */
+export async function lockUser(tx: Sql, userId: string, otherUserId = userId): Promise<void> {
+  const live = await tx.rows<{ id: string }>(
+    'select id from users where id in ($1, $2) and deleted_at is null order by id for no key update',
+    [userId, otherUserId],
   );
-  if (!live) throw new Refusal('signed_out');
+  if (!live.some(({ id }) => id === userId)) throw new Refusal('signed_out');
 }

@@ -3,6 +3,7 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { MINUTE } from '@goodcheck/rules/clock';
 import { dateIn, type Context } from '../../context';
 import { spendAttempt } from '../accounts/attempts';
+import { lockUser } from '../accounts/users';
 import type { Sql } from '../db/database';
 import { once } from '../db/once';
 import { resumeCall } from './calls';
@@ -24,10 +25,11 @@ type Invite = ClientEvent<'call.invite'> & {
   hubId: string | undefined;
 };
 
+/** Neither the hub nor either membership can go until the transaction ends. */
 async function sharedHubId(tx: Sql, userId: string, { calleeId, hubId }: Invite): Promise<string> {
   const [hub] = await tx.rows<{ id: string }>(
-    `select hub_id as id from memberships a join memberships b using (hub_id)
-     where a.user_id = $1 and b.user_id = $2 order by hub_id = $3 desc limit 1`,
+    `select id from hubs join memberships a on a.hub_id = id join memberships b on b.hub_id = id
+     where a.user_id = $1 and b.user_id = $2 order by id = $3 desc limit 1 for key share`,
     [userId, calleeId, hubId],
   );
   if (!hub) throw new Refusal('not_found', 'You can call only people who share a hub with you.');
@@ -84,11 +86,8 @@ export async function inviteToCall(ctx: Context, device: Device, invite: Invite)
 
   const callId = await ctx.db.transaction(async (tx) => {
     // Two people who ring each other at once take turns here.
-    await tx.rows('select from users where id in ($1, $2) order by id for no key update', [
-      userId,
-      invite.calleeId,
-    ]);
-    return once(tx, userId, invite.clientId, async () => {
+    await lockUser(tx, userId, invite.calleeId);
+    return once(ctx, tx, userId, { action: 'call', clientId: invite.clientId }, async () => {
       const earlierId = await settleEarlier(ctx, tx, device, invite);
       if (earlierId) changed.push(await readCall(tx, userId, earlierId));
       if (changed[0]?.state === 'active') return changed[0].id;

@@ -68,7 +68,8 @@ export async function addChannel(
   caller: Caller,
   { params: { id: hubId }, body: { clientId, ...settings } }: Parsed<typeof createChannel>,
 ): Promise<Channel> {
-  const change = { hubId, least: 'admin', clientId } as const;
+  const write = { action: 'add channel', clientId };
+  const change = { hubId, least: 'admin', write } as const;
   const channelId = await changeHub(ctx, caller, change, async (tx, roster) => {
     const { channels, entitlement } = roster;
     if (channels.length >= limitsAt(entitlement, ctx.clock.now()).channels) {
@@ -90,7 +91,8 @@ export async function editChannel(
   { params: { id }, body: { clientId, ...settings } }: Parsed<typeof updateChannel>,
 ): Promise<Channel> {
   const hubId = await hubIdOfChannel(ctx.db, id);
-  await changeHub(ctx, caller, { hubId, least: 'admin', clientId }, (tx, roster) => {
+  const write = { action: 'edit channel', clientId };
+  await changeHub(ctx, caller, { hubId, least: 'admin', write }, (tx, roster) => {
     if (!roster.channels.some((each) => each.id === id)) throw new Refusal('not_found');
     return applySettings(tx, roster, id, settings);
   });

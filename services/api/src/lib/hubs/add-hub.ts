@@ -6,17 +6,9 @@ import { templates } from '@goodcheck/contracts/templates';
 import { HUB_LIMIT_REASON, limitsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Caller, type Context } from '../../context';
 import { lockUser, requirePerson } from '../accounts/users';
-import type { Sql } from '../db/database';
 import { once } from '../db/once';
 import { readEntitlement } from '../plans/entitlement';
-
-export async function ownedHubIds(sql: Sql, userId: string): Promise<string[]> {
-  const rows = await sql.rows<{ id: string }>(
-    `select hub_id as id from memberships where user_id = $1 and role = 'owner' order by hub_id`,
-    [userId],
-  );
-  return rows.map(({ id }) => id);
-}
+import { ownedHubIds } from './read-hubs';
 
 /** Creates a hub from a template, and gives its id. */
 export function addHub(
@@ -24,11 +16,10 @@ export function addHub(
   caller: Caller,
   { clientId, name, templateId }: Parsed<typeof createHub>['body'],
 ): Promise<string> {
-  requirePerson(caller);
-  const { userId } = caller;
+  const userId = requirePerson(caller);
   return ctx.db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    return once(tx, userId, clientId, async () => {
+    return once(ctx, tx, userId, { action: 'add hub', clientId }, async () => {
       const limits = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());
       if ((await ownedHubIds(tx, userId)).length >= limits.ownedHubs) {
         throw new Refusal('plan_limit', HUB_LIMIT_REASON);

@@ -4,14 +4,14 @@ import type { Caller, Context } from '../../context';
 import { lockUser } from '../accounts/users';
 import { announceHubChange } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { once } from '../db/once';
+import { once, type Write } from '../db/once';
 import { memberIdsOf, readRoster, requireRole } from './roster';
 
 interface Change {
   hubId: string;
   /** The lowest role that may make it. Null for joining, which is for strangers. */
   least: Role | null;
-  clientId?: string;
+  write?: Write;
   /** Another user whose own limits the change depends on. */
   otherUserId?: string;
 }
@@ -23,20 +23,13 @@ interface Change {
 export async function changeHub<T>(
   ctx: Context,
   { userId }: Caller,
-  { hubId, least, clientId, otherUserId }: Change,
+  { hubId, least, write, otherUserId }: Change,
   work: (tx: Sql, roster: Roster) => Promise<T>,
 ): Promise<T> {
   const told: string[] = [];
   const result = await ctx.db.transaction(async (tx) => {
-    // Users are locked before hubs, and in one order, so that no two changes wait on each other.
-    if (otherUserId) {
-      await tx.rows('select from users where id in ($1, $2) order by id for no key update', [
-        userId,
-        otherUserId,
-      ]);
-    }
-    await lockUser(tx, userId);
-    return once(tx, userId, clientId, async () => {
+    await lockUser(tx, userId, otherUserId);
+    return once(ctx, tx, userId, write, async () => {
       await tx.rows('update hubs set version = version + 1 where id = $1', [hubId]);
       const roster = await readRoster(tx, hubId);
       if (least) requireRole(roster, userId, least);
@@ -46,4 +39,33 @@ export async function changeHub<T>(
   });
   if (told.length > 0) announceHubChange(ctx, hubId, told);
   return result;
+}
+
+/**
+ * Locks each of a user's hubs as changed, or only those where they have `role`. Gives the way to
+ * tell open sockets, for after the commit.
+ */
+export async function touchHubsOf(
+  ctx: Context,
+  tx: Sql,
+  userId: string,
+  role?: Role,
+): Promise<() => void> {
+  // In order of id, so that two people who share several hubs cannot deadlock.
+  const locked = await tx.rows<{ id: string }>(
+    `update hubs set version = version + 1 where id in (
+       select id from hubs where id in (
+         select hub_id from memberships where user_id = $1 and role = coalesce($2, role))
+       order by id for no key update)
+     returning id`,
+    [userId, role],
+  );
+  const hubs = await tx.rows<{ id: string; memberIds: string[] }>(
+    `select hub_id as id, array_agg(user_id) as "memberIds" from memberships
+     where hub_id = any($1) group by hub_id`,
+    [locked.map(({ id }) => id)],
+  );
+  return () => {
+    for (const { id, memberIds } of hubs) announceHubChange(ctx, id, memberIds);
+  };
 }

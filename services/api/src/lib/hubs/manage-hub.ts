@@ -9,7 +9,8 @@ export function editHub(
   caller: Caller,
   { params: { id: hubId }, body: { clientId, name, lat, lon } }: Parsed<typeof updateHub>,
 ): Promise<void> {
-  return changeHub(ctx, caller, { hubId, least: 'admin', clientId }, async (tx) => {
+  const write = { action: 'edit hub', clientId };
+  return changeHub(ctx, caller, { hubId, least: 'admin', write }, async (tx) => {
     if (name) await tx.rows('update hubs set name = $2 where id = $1', [hubId, name]);
     if (lat !== undefined) {
       await tx.rows('update hubs set lat = $2, lon = $3 where id = $1', [hubId, lat, lon]);

@@ -4,7 +4,7 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { channelsOpenTo } from '@goodcheck/rules/access';
 import { daysLeftAt, planAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
-import { readerOf } from '../messages/readable';
+import type { Sql } from '../db/database';
 import { countUnread } from '../messages/unread';
 import { ENTITLEMENT_OF_H } from '../plans/entitlement';
 import { readRoster, requireRole } from './roster';
@@ -49,11 +49,19 @@ export async function readHubList(ctx: Context, { userId }: Caller): Promise<Hub
      where m.user_id = $1 order by m.joined_at desc`,
     [userId],
   );
-  return Promise.all(
-    rows.map(async ({ entitlement, ...row }) => ({
-      ...row,
-      plan: planAt(entitlement, ctx.clock.now()),
-      unread: await countUnread(ctx.db, await readerOf(ctx, userId, row.id)),
-    })),
+  const hubIds = rows.map(({ id }) => id);
+  const unread = await countUnread(ctx, userId, hubIds);
+  return rows.map(({ entitlement, ...row }) => ({
+    ...row,
+    plan: planAt(entitlement, ctx.clock.now()),
+    unread: unread.get(row.id) ?? 0,
+  }));
+}
+
+export async function ownedHubIds(sql: Sql, userId: string): Promise<string[]> {
+  const rows = await sql.rows<{ id: string }>(
+    `select hub_id as id from memberships where user_id = $1 and role = 'owner' order by hub_id`,
+    [userId],
   );
+  return rows.map(({ id }) => id);
 }

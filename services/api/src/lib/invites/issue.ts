@@ -61,7 +61,8 @@ export async function issueInvite(
   caller: Caller,
   { params, body: { clientId, maxUses, expiresInHours: hours } }: Parsed<typeof createInvite>,
 ): Promise<Invite> {
-  const change = { hubId: params.id, least: 'admin', clientId } as const;
+  const write = { action: 'issue invite', clientId };
+  const change = { hubId: params.id, least: 'admin', write } as const;
   const id = await changeHub(ctx, caller, change, async (tx, { hubId, version }) => {
     if ((await openInvites(ctx, tx, hubId)).length >= MAX_OPEN_INVITES) {
       throw new Refusal('invalid', `A hub can have ${MAX_OPEN_INVITES} open invites. Revoke one.`);
@@ -84,7 +85,8 @@ export async function editInvite(
   { params, body: { clientId, maxUses, expiresInHours: hours } }: Parsed<typeof updateInvite>,
 ): Promise<Invite> {
   const { id: hubId, inviteId } = params;
-  await changeHub(ctx, caller, { hubId, least: 'admin', clientId }, async (tx) => {
+  const write = { action: 'edit invite', clientId };
+  await changeHub(ctx, caller, { hubId, least: 'admin', write }, async (tx) => {
     const invite = (await openInvites(ctx, tx, hubId)).find(({ id }) => id === inviteId);
     if (!invite) throw new Refusal('not_found', 'That invite is no longer open.');
     if (maxUses && maxUses <= invite.uses) {

@@ -12,19 +12,15 @@ export async function addKiosk(
   caller: Caller,
   { params: { id: hubId }, body: { clientId, name, deviceName } }: Parsed<typeof createKiosk>,
 ): Promise<Session> {
-  const made = await changeHub(
-    ctx,
-    caller,
-    { hubId, least: 'admin', clientId },
-    async (tx, roster) => {
-      const { id } = await tx.one<{ id: string }>(
-        'insert into users (display_name, shared, created_at) values ($1, true, $2) returning id',
-        [name, dateIn(ctx)],
-      );
-      await seatMember(ctx, tx, roster, id);
-      return { userId: id, bySessionId: caller.sessionId };
-    },
-  );
+  const change = { hubId, least: 'admin', write: { action: 'add kiosk', clientId } } as const;
+  const made = await changeHub(ctx, caller, change, async (tx, roster) => {
+    const { id } = await tx.one<{ id: string }>(
+      'insert into users (display_name, shared, created_at) values ($1, true, $2) returning id',
+      [name, dateIn(ctx)],
+    );
+    await seatMember(ctx, tx, roster, id);
+    return { userId: id, bySessionId: caller.sessionId };
+  });
   // A repeat is for a lost answer. From any other session it would open the kiosk's private messages.
   if (made.bySessionId !== caller.sessionId) throw new Refusal('forbidden');
   return ctx.db.transaction(async (tx) => {

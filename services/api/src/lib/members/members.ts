@@ -8,8 +8,8 @@ import { limitsAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
 import { requirePerson } from '../accounts/users';
 import type { Sql } from '../db/database';
-import { ownedHubIds } from '../hubs/add-hub';
 import { changeHub } from '../hubs/change-hub';
+import { ownedHubIds } from '../hubs/read-hubs';
 import { readEntitlement } from '../plans/entitlement';
 
 function requireNonOwner(roster: Roster, userId: string): Member {
@@ -37,7 +37,8 @@ export function changeRole(
   caller: Caller,
   { params: { id: hubId, userId }, body: { clientId, role } }: Parsed<typeof setRole>,
 ): Promise<void> {
-  return changeHub(ctx, caller, { hubId, least: 'admin', clientId }, (tx, roster) =>
+  const write = { action: 'change role', clientId };
+  return changeHub(ctx, caller, { hubId, least: 'admin', write }, (tx, roster) =>
     giveRole(tx, hubId, requireNonOwner(roster, userId), role),
   );
 }
@@ -68,7 +69,8 @@ export function handOverHub(
   caller: Caller,
   { params: { id: hubId }, body: { clientId, userId } }: Parsed<typeof transferHub>,
 ): Promise<void> {
-  const change = { hubId, least: 'owner', clientId, otherUserId: userId } as const;
+  const write = { action: 'hand over hub', clientId };
+  const change = { hubId, least: 'owner', write, otherUserId: userId } as const;
   return changeHub(ctx, caller, change, async (tx, roster) => {
     const heir = requireNonOwner(roster, userId);
     const { ownedHubs } = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());

@@ -34,7 +34,7 @@ export async function readThread(
   return { items: toward === 'older' ? items : items.reverse(), next };
 }
 
-export async function readChannel(
+export async function readChannelHistory(
   ctx: Context,
   userId: string,
   channelId: string,

@@ -11,6 +11,7 @@ import { readRoster } from '../hubs/roster';
 import { requireOwnPhoto } from '../media/photos';
 import { toTsvector } from '../search/text-search';
 import { takeCursor } from './cursor';
+import { readMessageAs } from './readable';
 import { readMessage } from './select';
 
 function placeOf(roster: Roster, userId: string, input: NewMessage, now: number): Place {
@@ -54,7 +55,7 @@ export async function postMessage(
       'select id from messages where sender_id = $1 and client_id = $2',
       [userId, clientId],
     );
-    if (stored) return { message: await readMessage(tx, stored.id) };
+    if (stored) return { message: await readMessageAs(ctx, tx, userId, stored.id) };
 
     const seq = await takeCursor(tx, hubId);
     const roster = await readRoster(tx, hubId);

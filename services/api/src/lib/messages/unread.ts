@@ -1,20 +1,20 @@
 import type { Output } from '@goodcheck/contracts/endpoint';
 import type { listThreads, ThreadSummary } from '@goodcheck/contracts/messages';
-import { Refusal } from '@goodcheck/contracts/refusals';
-import { threadAccess, threadIdOf } from '@goodcheck/rules/threads';
+import { channelsOpenTo } from '@goodcheck/rules/access';
+import { threadIdOf } from '@goodcheck/rules/threads';
 import type { Context } from '../../context';
 import { sendToUsers } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { readRoster } from '../hubs/roster';
+import { readRosters } from '../hubs/roster';
 import { readCursor } from './cursor';
-import { READABLE_THREADS, type Reader } from './readable';
-import { readMessage, selectMessages } from './select';
+import { IS_READABLE, READABLE_THREADS, readMessageAs, type Reader } from './readable';
+import { selectMessages } from './select';
 
 /** Counting stops here, so that a thread costs the same however long it has been left. */
 const MAX_UNREAD = 100;
 
-/** SQL for each readable thread `t`, with the reader's `mark` on it and what is `unread`. */
-const THREADS_WITH_UNREAD = `${READABLE_THREADS} t
+/** SQL that adds to each thread `t` the `mark` of user `$2` on it, and what is `unread`. */
+const JOIN_UNREAD = `
   cross join lateral (
     select coalesce(max(seq), 0) as seq from read_marks where thread_id = t.id and user_id = $2) mark
   cross join lateral (
@@ -22,14 +22,22 @@ const THREADS_WITH_UNREAD = `${READABLE_THREADS} t
     from (select seq, sent_at from messages
           where thread_id = t.id and seq > mark.seq and sender_id <> $2
           order by seq desc limit ${MAX_UNREAD}) newest
-    where sent_at >= (select joined_at from memberships where hub_id = $1 and user_id = $2)) unread`;
+    where sent_at >= (select joined_at from memberships where hub_id = t.hub_id and user_id = $2)) unread`;
 
-export async function countUnread(sql: Sql, reader: Reader): Promise<number> {
-  const { total } = await sql.one<{ total: number }>(
-    `select coalesce(sum(unread.count), 0)::int as total from ${THREADS_WITH_UNREAD}`,
-    reader,
+/** By hub id. A hub with no thread for the user is left out. */
+export async function countUnread(
+  { db, clock }: Context,
+  userId: string,
+  hubIds: string[],
+): Promise<Map<string, number>> {
+  const rosters = await readRosters(db, hubIds);
+  const channels = rosters.flatMap((roster) => channelsOpenTo(roster, userId, clock.now()));
+  const hubs = await db.rows<{ id: string; total: number }>(
+    `select t.hub_id as id, sum(unread.count)::int as total from threads t ${JOIN_UNREAD}
+     where t.hub_id = any($1) and ${IS_READABLE} group by t.hub_id`,
+    [hubIds, userId, channels.map(({ id }) => id)],
   );
-  return total;
+  return new Map(hubs.map(({ id, total }) => [id, total]));
 }
 
 export async function readThreadList(
@@ -44,7 +52,7 @@ export async function readThreadList(
        (select display_name from users where id = any(t.dm_peer_ids) and id <> $2) as "peerName",
        exists (select from messages where thread_id = t.id and seq > mark.seq
                and mentions <> '{}' and $2 = any(mentions) and sender_id <> $2) as mentioned
-     from ${THREADS_WITH_UNREAD}
+     from ${READABLE_THREADS} t ${JOIN_UNREAD}
      cross join lateral (
        select id, seq from messages where thread_id = t.id order by seq desc limit 1) last`,
     reader,
@@ -70,11 +78,8 @@ export async function markThreadRead(
   userId: string,
   messageId: string,
 ): Promise<void> {
-  const message = await readMessage(ctx.db, messageId);
+  const message = await readMessageAs(ctx, ctx.db, userId, messageId);
   const { hubId, seq } = message;
-  if (threadAccess(await readRoster(ctx.db, hubId), userId, message, ctx.clock.now()) === 'none') {
-    throw new Refusal('not_found');
-  }
   await ctx.db.rows(
     `insert into read_marks as mark select thread_id, $2, seq from messages where id = $1
      on conflict (thread_id, user_id) do update set seq = greatest(mark.seq, excluded.seq)`,

@@ -1,9 +1,8 @@
 import { DAY } from '@goodcheck/rules/clock';
 import { planEndsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Context } from '../../context';
-import { announceHubChange } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { keepWatch } from '../upkeep/watch';
+import { touchHubsOf } from '../hubs/change-hub';
 import { readEntitlement } from './entitlement';
 
 /** Has the members of a user's hubs told that the plan changed, by whichever server looks first. */
@@ -16,35 +15,26 @@ export async function notePlanChange(tx: Sql, userId: string): Promise<void> {
 }
 
 export async function announcePlan(ctx: Context, userId: string): Promise<void> {
-  const hubs = await ctx.db.transaction(async (tx) => {
+  const announce = await ctx.db.transaction(async (tx) => {
     await tx.rows('select from users where id = $1 for no key update', [userId]);
     const now = ctx.clock.now();
     const end = planEndsAt(await readEntitlement(tx, userId), now);
     // Next when the days left fall by one. The last such moment is the plan's end.
     const due = end === null ? null : new Date(now + ((end - now) % DAY || DAY));
     await tx.rows('update plan_notices set due_at = $2 where user_id = $1', [userId, due]);
-    return tx.rows<{ id: string; memberIds: string[] }>(
-      `update hubs set version = version + 1
-       where id in (
-         select h.id from hubs h join memberships o on o.hub_id = h.id
-         where o.user_id = $1 and o.role = 'owner' order by h.id for no key update of h)
-       returning id, array(select user_id from memberships where hub_id = hubs.id) as "memberIds"`,
-      [userId],
-    );
+    return touchHubsOf(ctx, tx, userId, 'owner');
   });
-  for (const { id, memberIds } of hubs) announceHubChange(ctx, id, memberIds);
-}
-
-async function announceDuePlans(ctx: Context): Promise<void> {
-  const due = await ctx.db.rows<{ id: string }>(
-    'select user_id as id from plan_notices where due_at <= $1 order by due_at',
-    [dateIn(ctx)],
-  );
-  for (const { id } of due) await announcePlan(ctx, id);
+  announce();
 }
 
 /**
  * Tells open screens of what no request brought about: the clock's work, and the operator's.
  * Limits do not wait for it, since they are worked out at each use.
  */
-export const watchPlans = (ctx: Context): (() => Promise<void>) => keepWatch(ctx, announceDuePlans);
+export async function announceDuePlans(ctx: Context): Promise<void> {
+  const due = await ctx.db.rows<{ id: string }>(
+    'select user_id as id from plan_notices where due_at <= $1 order by due_at',
+    [dateIn(ctx)],
+  );
+  for (const { id } of due) await announcePlan(ctx, id);
+}

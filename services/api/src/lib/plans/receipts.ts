@@ -44,7 +44,7 @@ export async function redeemReceipt(
   await spendAttempt(ctx, reports, caller.userId);
   const purchase = await ctx.verifyReceipt?.(receipt);
   if (!purchase) throw new Refusal('receipt_refused');
-  await changeOwnPlan(ctx, caller, { hubId, clientId }, (tx) =>
+  await changeOwnPlan(ctx, caller, hubId, { action: 'redeem receipt', clientId }, (tx) =>
     savePurchase(tx, caller.userId, receipt, purchase),
   );
 }

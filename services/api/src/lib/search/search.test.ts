@@ -37,6 +37,13 @@ test('accents match in either Unicode form, and no punctuation causes an error',
   await assert.rejects(search('x'.repeat(201)), { code: 'invalid', field: 'q' });
 });
 
+test('a word that unfolds into thousands of letters is stored and found', async () => {
+  const { say, search } = await setUp();
+  const ligatures = '\uFDFA'.repeat(64);
+  await say(ligatures);
+  assert.deepEqual(await search(ligatures), [ligatures]);
+});
+
 test('the server finds just what a device would, among recent and old messages alike', async () => {
   const { hub, say, search } = await setUp();
   const word = fc.constantFrom(

@@ -1,21 +1,46 @@
-import { every, HOUR, type Cancel } from '@goodcheck/rules/clock';
+import { DAY, every, HOUR } from '@goodcheck/rules/clock';
 import { dateIn, type Context } from '../../context';
+import { endOverdueCalls } from '../calls/watch';
 import { clearUnusedPhotos } from '../media/photos';
+import { announceDuePlans } from '../plans/notices';
 import { followRenewals } from '../plans/receipts';
 import { clearOldAlerts } from '../weather/alerts';
+import { startPoller } from '../weather/poller';
+import { keepWatch } from './watch';
 
-/** Each job clears away what has outlived its use, and is safe to run on several servers at once. */
-const jobs: ((ctx: Context) => Promise<unknown>)[] = [
-  (ctx) => ctx.db.rows('delete from sign_in_codes where expires_at < $1', [dateIn(ctx)]),
-  (ctx) => ctx.db.rows('delete from passkey_challenges where expires_at < $1', [dateIn(ctx)]),
-  (ctx) => ctx.db.rows('delete from attempts where resets_at < $1', [dateIn(ctx)]),
-  followRenewals,
+type Job = (ctx: Context) => Promise<unknown>;
+
+const clear =
+  (table: string, column: string, afterMs = 0): Job =>
+  (ctx) =>
+    ctx.db.rows(`delete from ${table} where ${column} < $1`, [dateIn(ctx, -afterMs)]);
+
+const hourlyJobs: Job[] = [
+  clear('sign_in_codes', 'expires_at'),
+  clear('passkey_challenges', 'expires_at'),
+  clear('attempts', 'resets_at'),
+  clear('applied_writes', 'applied_at', 30 * DAY),
+  // Until then, an old link is told that it has expired.
+  clear('invites', 'expires_at', 90 * DAY),
+  clear('calls', 'ended_at', 365 * DAY),
   clearUnusedPhotos,
   clearOldAlerts,
+  followRenewals,
 ];
 
-export const startUpkeep = (ctx: Context): Cancel =>
-  every(ctx.clock, HOUR, () => {
-    for (const job of jobs)
+/** Starts all the work that no request brings about. Several servers can do it at once. */
+export function startUpkeep(ctx: Context): () => Promise<unknown> {
+  const watches = [
+    keepWatch(ctx, announceDuePlans),
+    keepWatch(ctx, endOverdueCalls),
+    startPoller(ctx),
+  ];
+  const stopJobs = every(ctx.clock, HOUR, () => {
+    for (const job of hourlyJobs)
       job(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'An upkeep job failed'));
   });
+  return () => {
+    stopJobs();
+    return Promise.all(watches.map((stop) => stop()));
+  };
+}

@@ -10,13 +10,21 @@ export function keepWatch(
 ): () => Promise<void> {
   const alarm = createAlarm(ctx.clock);
   let looking = Promise.resolve();
-  function lookSoon() {
-    alarm.set(WATCH_MS, () => {
-      looking = look(ctx)
-        .catch((err: unknown) => ctx.log.warn({ err }, `${look.name} failed`))
-        .then(lookSoon);
-    });
+  let failing = false;
+
+  const lookSoon = () => alarm.set(WATCH_MS, () => void (looking = lookNow()));
+
+  async function lookNow() {
+    try {
+      await look(ctx);
+      failing = false;
+    } catch (err) {
+      if (!failing) ctx.log.warn({ err }, `${look.name} is failing`);
+      failing = true;
+    }
+    lookSoon();
   }
+
   lookSoon();
   return () => looking.then(alarm.clear);
 }
