@@ -6,6 +6,8 @@ export const REALTIME_PATH = '/v1/realtime';
 
 /** A larger message closes the socket. */
 export const MAX_EVENT_BYTES = 256 * 1024;
+/** For one user, on one server. */
+export const MAX_SOCKETS = 100;
 
 export const linkClientEvents = [
   /** Without a hub, or with one that the user is not in, the socket carries no radio. */

@@ -2,12 +2,13 @@ import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_MISUSE, CLOSE_SIGNED_OUT, CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
+import { parseJson } from '@goodcheck/contracts/json';
 import { clientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { SECOND, type Cancel } from '@goodcheck/rules/clock';
 import type { Context } from '../context';
 import { connect } from './connection';
-import { createDispatcher, parseJson, type Dispatcher } from './dispatch';
+import { createDispatcher, type Dispatcher } from './dispatch';
 import type { Feature } from './feature';
 import type { Rooms } from './rooms';
 import { openWire, type Wire } from './wire';
@@ -44,7 +45,7 @@ export function attend(
 
   async function greet(message: Buffer) {
     stopWaiting();
-    const { data: hello } = clientEvent.safeParse(parseJson(message));
+    const hello = parseJson(clientEvent, message.toString());
     try {
       if (hello?.type === 'hello')
         return createDispatcher(ctx, features, await connect(ctx, rooms, wire, ip, hello, undo));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
 import type { ClientEvent, ServerEvent } from '@goodcheck/contracts/realtime';
+import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Cancel } from '@goodcheck/rules/clock';
 import type { Caller, Context } from '../context';
 import { identify } from '../lib/accounts/sessions';
@@ -22,6 +23,11 @@ export interface Connection {
   tuning: Pick<ClientEvent<'tune'>, 'channelId' | 'monitored'>;
   /** The channels of `tuning` that it may hear now. */
   hears: string[];
+}
+
+export function requireRoom({ room }: Connection): Room {
+  if (!room) throw new Refusal('not_found', 'This socket is on none of your hubs.');
+  return room;
 }
 
 /** Answers `hello`. What must be undone when the socket closes goes on `undo`, even if this fails. */

@@ -1,5 +1,6 @@
 import { id } from '@goodcheck/contracts/fields';
 import { CLOSE_TRY_AGAIN } from '@goodcheck/contracts/close-codes';
+import { parseJson } from '@goodcheck/contracts/json';
 import { clientEvent, type ClientEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import pLimit from 'p-limit';
@@ -11,17 +12,10 @@ import type { Feature } from './feature';
 /** For each feature. Only a database that has stopped answering lets this many gather. */
 const MOST_WAITING = 2500;
 
+const anything = z.unknown();
 const withClientId = z.object({ clientId: id });
 
 type Handler = (connection: Connection, event: ClientEvent) => unknown;
-
-export function parseJson(message: Buffer): unknown {
-  try {
-    return JSON.parse(message.toString());
-  } catch {
-    return undefined;
-  }
-}
 
 export interface Dispatcher {
   receive: (message: Buffer, isBinary: boolean) => void;
@@ -78,7 +72,7 @@ export function createDispatcher(
   void runHook('arrived');
   return {
     receive: (message, isBinary) =>
-      isBinary ? receiveFrame(message) : receiveEvent(parseJson(message)),
+      isBinary ? receiveFrame(message) : receiveEvent(parseJson(anything, message.toString())),
     leave: () => runHook('left'),
   };
 }

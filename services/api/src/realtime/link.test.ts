@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { signOut } from '@goodcheck/contracts/accounts';
 import { CLOSE_MISUSE, CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
-import { MAX_EVENT_BYTES } from '@goodcheck/contracts/link';
+import { MAX_EVENT_BYTES, MAX_SOCKETS } from '@goodcheck/contracts/link';
 import { SECOND } from '@goodcheck/rules/clock';
 import { startCluster } from '@goodcheck/test/support/cluster';
 import { addPerson, join } from '@goodcheck/test/support/crew';
@@ -45,6 +45,19 @@ test('signing out closes that session’s socket, and no other', async (t) => {
   await b.api.call(signOut, {});
   assert.equal(await b.closed, CLOSE_SIGNED_OUT);
   await other.flush();
+});
+
+test('a user’s sockets are limited, and one that closes makes room', async () => {
+  const person = await addPerson(near, 'Boom Operator');
+  const sockets = [];
+  while (sockets.length < MAX_SOCKETS) sockets.push(await openSocket(far, person));
+  const extra = await openSocket(far, person);
+  assert.equal(await Promise.race([extra.closed, extra.flush()]), CLOSE_MISUSE);
+
+  await Promise.all(sockets.map((socket) => socket.flush().then(socket.close)));
+  const later = await openSocket(far, person);
+  await later.flush();
+  await later.close();
 });
 
 test('a malformed event gets an error, and the socket works on', async (t) => {

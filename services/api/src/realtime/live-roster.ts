@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Roster } from '@goodcheck/contracts/roster';
 import type { Cancel } from '@goodcheck/rules/clock';
-import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { topics } from '../lib/bus/announce';
 import { readRoster } from '../lib/hubs/roster';
+import { createRefresher } from './refresher';
 
 const SETTLE_MS = 250;
 /** Deletion is a hub's last change. */
@@ -32,20 +32,15 @@ export async function followRoster(
   hubId: string,
   onRead: (roster: Roster) => void,
 ): Promise<LiveRoster> {
-  const inTurn = pLimit(1);
-  let newest = Promise.resolve();
-
-  function reload() {
-    // A read that has yet to begin will see this change too.
-    if (inTurn.pendingCount === 0)
-      newest = inTurn(() => readRosterOrEmpty(ctx, hubId).then(onRead));
-    return newest;
-  }
+  const { refresh: reload, underWay } = createRefresher(() =>
+    readRosterOrEmpty(ctx, hubId).then(onRead),
+  );
 
   return {
     reload,
     async settled() {
-      if (inTurn.activeCount > 0) await Promise.any([newest, sleep(SETTLE_MS)]);
+      const reading = underWay();
+      if (reading) await Promise.any([reading, sleep(SETTLE_MS)]);
     },
     close: await ctx.bus.subscribe(topics.roster(hubId), () => {
       reload().catch((err: unknown) => ctx.log.warn({ err }, 'A roster could not be read'));

@@ -7,7 +7,7 @@ import { createSigner, veil } from '@goodcheck/rules/passes';
 import ipaddr from 'ipaddr.js';
 import type { Context } from '../context';
 import { keyedHash } from '../lib/accounts/keyed-hash';
-import type { Connection } from './connection';
+import { requireRoom, type Connection } from './connection';
 import type { Feature } from './feature';
 
 interface Device {
@@ -42,13 +42,8 @@ export function peersFeature(ctx: Context): Feature {
     return signed;
   }
 
-  function rosterOf({ room }: Connection) {
-    if (!room) throw new Refusal('not_found', 'This device is not on a hub.');
-    return room.roster;
-  }
-
   const topicOf = (connection: Connection) =>
-    `nearby:${rosterOf(connection).hubId}:${networkOf(connection.ip)}`;
+    `nearby:${requireRoom(connection).hubId}:${networkOf(connection.ip)}`;
 
   const post = (from: Connection, note: Note) =>
     ctx.bus.publish(topicOf(from), Buffer.from(JSON.stringify(note)));
@@ -72,7 +67,7 @@ export function peersFeature(ctx: Context): Feature {
         const unsubscribe = devices.get(connection)?.unsubscribe ?? (await listen(connection));
         const device = { deviceId, unsubscribe, rosterVersion: 0 };
         devices.set(connection, device);
-        const roster = rosterOf(connection);
+        const { roster } = requireRoom(connection);
         device.rosterVersion = roster.version;
         const pass: Pass = {
           hubId: roster.hubId,

@@ -1,7 +1,6 @@
 import type { Presence } from '@goodcheck/contracts/presence';
 import { channelAccess } from '@goodcheck/rules/access';
 import { every, MINUTE, type Cancel } from '@goodcheck/rules/clock';
-import pLimit from 'p-limit';
 import { dateIn, type Context } from '../context';
 import { topics } from '../lib/bus/announce';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../lib/presence/availability';
 import type { Connection } from './connection';
 import type { Feature } from './feature';
+import { createRefresher } from './refresher';
 import type { Room } from './room';
 
 /** Keeps "last seen" near the truth when a server dies without seeing its sockets off. */
@@ -24,7 +24,6 @@ interface Board {
 }
 
 function createBoard(ctx: Context, room: Room): Board {
-  const inTurn = pLimit(1);
   const told = new WeakMap<Connection, Map<string, string>>();
   const seenHere = new Map<string, string>();
   let members: Availability[] = [];
@@ -71,17 +70,15 @@ function createBoard(ctx: Context, room: Room): Board {
     if (readAtVersion !== room.roster.version) reload();
   }
 
-  async function read() {
+  const { refresh } = createRefresher(async () => {
     const { version } = room.roster;
     members = await readAvailability(ctx, room.hubId);
     readAtVersion = version;
     tell();
-  }
+  });
 
   function reload() {
-    // A read that has yet to begin will see this change too.
-    if (inTurn.pendingCount === 0)
-      inTurn(read).catch((err: unknown) => ctx.log.debug({ err }, 'Presence could not be read'));
+    refresh().catch((err: unknown) => ctx.log.debug({ err }, 'Presence could not be read'));
   }
 
   return { tell, reload };

@@ -56,18 +56,17 @@ export async function openRoom(
   };
 
   const air = await openAir(ctx, state, undo);
-  const seats = await shareSeats(ctx, hubId, (all, busy) => {
+  const seats = await shareSeats(ctx, hubId, connections, host.isBusy, (all, busy) => {
     if (busy === state.busy && isDeepStrictEqual(all, state.seats)) return;
     Object.assign(state, { seats: all, busy });
     announce();
   });
   undo.push(seats.close);
-  const reportSeats = () => seats.report(connections, host.isBusy());
   const roster = await followRoster(ctx, hubId, (read) => {
     state.roster = read;
     enforce();
   });
-  undo.push(roster.close, every(clock, SEATS_REPORT_MS, reportSeats));
+  undo.push(roster.close, every(clock, SEATS_REPORT_MS, seats.report));
 
   function announce() {
     if (connections.size > 0) host.onChange(room);
@@ -82,7 +81,7 @@ export async function openRoom(
 
   function dismiss(connection: Connection) {
     connection.room = undefined;
-    if (connections.delete(connection)) reportSeats();
+    if (connections.delete(connection)) seats.report();
   }
 
   function enforce() {
@@ -90,7 +89,7 @@ export async function openRoom(
     air.enforce();
     for (const connection of connections)
       if (!findMember(state.roster, connection.caller.userId)) dismiss(connection);
-    reportSeats();
+    seats.report();
     announce();
   }
 
@@ -104,13 +103,13 @@ export async function openRoom(
       if (!isMember()) return;
       connection.room = room;
       connections.add(connection);
-      reportSeats();
+      seats.report();
     },
     tune(connection: Connection, tuning: Connection['tuning']) {
       connection.tuning = tuning;
       connection.hears = audible(connection);
       air.brief(connection);
-      reportSeats();
+      seats.report();
     },
     async catchUp() {
       const present = [...connections];

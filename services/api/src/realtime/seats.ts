@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND, type Cancel } from '@goodcheck/rules/clock';
-import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { shareValue } from '../lib/bus/shared-value';
 import type { Connection } from './connection';
+import { createRefresher } from './refresher';
 
 export const SEATS_REPORT_MS = 3 * SECOND;
 /** A server that misses three reports is taken for dead, and its devices for gone. */
@@ -38,8 +38,10 @@ function seatOf({ id, caller, tuning, hears }: Connection): Seat {
 export async function shareSeats(
   { bus, clock, log }: Context,
   hubId: string,
+  here: Set<Connection>,
+  isBusy: () => boolean,
   onChange: (seats: Seat[], anyBusy: boolean) => void,
-): Promise<{ report: (here: Set<Connection>, busy: boolean) => void; close: Cancel }> {
+): Promise<{ report: () => void; close: Cancel }> {
   const serverId = randomUUID();
   const { update, close } = await shareValue<Report[]>(bus, `seats:${hubId}`, [], (reports) =>
     onChange(
@@ -47,22 +49,16 @@ export async function shareSeats(
       reports.some(({ busy }) => busy),
     ),
   );
-  const inTurn = pLimit(1);
 
-  async function write(here: Set<Connection>, busy: boolean) {
+  const { refresh } = createRefresher(async () => {
     await update((reports) => {
       const at = clock.now();
       const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
-      if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy });
+      if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy: isBusy() });
       return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
     }).catch((err: unknown) => log.debug({ err }, 'Seats could not be reported'));
     await sleep(GATHER_MS);
-  }
+  });
 
-  return {
-    close,
-    report(here, busy) {
-      if (inTurn.pendingCount === 0) void inTurn(write, here, busy);
-    },
-  };
+  return { close, report: () => void refresh() };
 }

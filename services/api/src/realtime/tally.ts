@@ -1,10 +1,9 @@
 import type { ServerEvent } from '@goodcheck/contracts/realtime';
-import { Refusal } from '@goodcheck/contracts/refusals';
 import type { CameraReport } from '@goodcheck/contracts/tally';
 import { channelAccess, findMember } from '@goodcheck/rules/access';
 import type { Context } from '../context';
 import { sendToConnection } from '../lib/bus/announce';
-import type { Connection } from './connection';
+import { requireRoom, type Connection } from './connection';
 import type { Feature } from './feature';
 import type { Room } from './room';
 
@@ -53,8 +52,8 @@ export function tallyFeature(ctx: Context): Feature {
   return {
     events: {
       async 'tally.report'(connection, { type, ...report }) {
-        const { room, caller } = connection;
-        if (!room) throw new Refusal('not_found', 'This device is not on a hub.');
+        const { caller } = connection;
+        const room = requireRoom(connection);
         await room.settled();
         if (cameras.get(connection)?.report.cameraId !== report.cameraId) unlink(connection);
         const camera = { room, reporterId: caller.userId, report, told: new Set<string>() };

@@ -1,3 +1,4 @@
+import { parseJson } from '@goodcheck/contracts/json';
 import {
   description,
   pass,
@@ -7,7 +8,6 @@ import {
 } from '@goodcheck/contracts/passes';
 import type { Clock } from '@goodcheck/rules/clock';
 import { admits, isSignedBy, type Signer } from '@goodcheck/rules/passes';
-import { parseJson } from './parse-json';
 import type { Credentials } from './wallet';
 
 /** On a phone, checking a signature blocks the thread that carries speech for about 30 ms. */

@@ -1,9 +1,9 @@
+import { parseJson } from '@goodcheck/contracts/json';
 import type { Pass } from '@goodcheck/contracts/passes';
 import { peerEvent } from '@goodcheck/contracts/peers';
 import { SECOND } from '@goodcheck/rules/clock';
 import type { ClientPorts } from '../../ports';
 import type { Peer, PeerNews } from '../peers';
-import { parseJson } from './parse-json';
 import { openWire, type Lane, type Wire } from './wire';
 
 export const HANDSHAKE_MS = 10 * SECOND;

@@ -1,9 +1,9 @@
+import { parseJson } from '@goodcheck/contracts/json';
 import { greeting, type Greeting } from '@goodcheck/contracts/passes';
 import type { Cancel, Clock } from '@goodcheck/rules/clock';
 import type { TcpSocket } from '../ports';
 import type { Handshake } from './handshake';
 import { HANDSHAKE_MS } from './links';
-import { parseJson } from './parse-json';
 
 const MOST_CHARACTERS = 16 * 1024;
 const MOST_CALLERS = 32;

@@ -1,3 +1,4 @@
+import { parseJson } from '@goodcheck/contracts/json';
 import {
   papers,
   pass,
@@ -15,7 +16,6 @@ import { openSavedStore, type Store } from '../../core/store';
 import type { LiveHub } from '../../hubs/live-hub';
 import type { Link } from '../../link/link';
 import type { Base } from '../../station/base';
-import { parseJson } from './parse-json';
 
 const DEVICE_KEY = 'device-key';
 
