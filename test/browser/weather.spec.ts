@@ -14,7 +14,8 @@ import { hum, wireSound } from './sound';
 const { palettes } = createRequire(import.meta.url)('@goodcheck/mobile/design-system/tokens');
 
 const test = base.extend({
-  weather: async ({ entry: _ }, use) => {
+  // eslint-disable-next-line no-empty-pattern -- how Playwright takes a fixture that needs no other
+  weather: async ({}, use) => {
     const service = await openWeatherService(systemClock);
     await use(service);
     await service.close();

@@ -35,7 +35,7 @@ const withBaseMap: ConfigPlugin = (config) =>
       IOSConfig.XcodeUtils.addResourceFileToGroup({
         filepath,
         groupName: projectName,
-        project: ios.modResults,
+        project: ios.modResults as unknown,
         isBuildFile: true,
       });
       return ios;

@@ -1,7 +1,9 @@
 import type { Bounds } from '@goodcheck/contracts/radar';
 import { severity, type Bulletin, type Place, type Severity } from '@goodcheck/contracts/weather';
 
-export const rankOf = (level: Severity): number => severity.options.indexOf(level);
+export const WEATHER_LIMIT_REASON = 'Weather alerts and radar need the Pro plan.';
+
+const rankOf = (level: Severity): number => severity.options.indexOf(level);
 
 export const isAtLeast = (level: Severity, least: Severity): boolean =>
   rankOf(level) >= rankOf(least);

@@ -22,11 +22,11 @@ export async function loadRadar(
   for (const time of times.slice(-count).reverse()) {
     const path = `/hubs/${hubId}/radar/${time}`;
     try {
-      const png = await queries.client.fetchQuery({
+      const png = await queries.client.query({
         queryKey: [path, bounds],
         queryFn: async () =>
           (await api.http.get<ArrayBuffer>(path, { responseType: 'arraybuffer' })).data,
-        staleTime: Infinity,
+        staleTime: 'static',
         gcTime: HOUR,
       });
       frames.unshift({ time, bounds, png });

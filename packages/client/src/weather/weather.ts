@@ -113,7 +113,7 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
   base.onStop(
     nextEnd.clear,
     nextSync.clear,
-    () => void turns++,
+    () => turns++,
     saved.subscribe(publish),
     onPush('alert.new', (pushed) => {
       const { items } = saved.getState();

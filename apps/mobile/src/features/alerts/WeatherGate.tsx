@@ -1,6 +1,7 @@
 import type { Place } from '@goodcheck/contracts/weather';
 import { isAdmin } from '@goodcheck/rules/access';
 import { planLimits } from '@goodcheck/rules/plans';
+import { WEATHER_LIMIT_REASON } from '@goodcheck/rules/weather';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, EmptyState } from '../../design-system';
@@ -14,7 +15,6 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
   const site = useSite();
 
   if (!planLimits[plan].weather) {
-    const reason = 'Weather alerts and radar need the Pro plan.';
     const next = role === 'owner' ? '' : ' Ask the hub’s owner to upgrade.';
     return (
       <EmptyState
@@ -23,7 +23,10 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
         text={`Storm warnings reach the whole crew at once, with live radar.${next}`}
       >
         {role === 'owner' && (
-          <Button label="Upgrade to Pro" onPress={() => navigation.navigate('Plan', { reason })} />
+          <Button
+            label="Upgrade to Pro"
+            onPress={() => navigation.navigate('Plan', { reason: WEATHER_LIMIT_REASON })}
+          />
         )}
       </EmptyState>
     );

@@ -31,7 +31,7 @@ function addressOf({ time, bounds, png }: RadarFrame): string {
   return file.uri;
 }
 
-export default function Canvas({
+export function Canvas({
   label,
   viewpoint,
   marks,

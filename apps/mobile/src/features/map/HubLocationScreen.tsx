@@ -65,7 +65,8 @@ export function HubLocationScreen({ navigation }: RouteProps<'HubLocation'>) {
   });
 
   const save = useAction(async () => {
-    if (!pin) return setEntry({ ...entry, error });
+    setEntry({ ...entry, error });
+    if (!pin) return;
     await liveHub.change(updateHub, { params: { id }, body: pin });
     navigation.goBack();
   });

@@ -1,10 +1,9 @@
-import { lazy, Suspense, type PropsWithChildren } from 'react';
+import { Suspense, type PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, Text, useTheme } from '../../design-system';
+import { Canvas } from './Canvas';
 import type { CanvasProps } from './canvas-props';
-
-const Canvas = lazy(() => import('./Canvas'));
 
 export const MAP_CREDIT = 'US Census · Natural Earth · © GeoNames, CC BY';
 

@@ -9,7 +9,7 @@ import type {
 } from '@goodcheck/contracts/weather';
 import { DAY, MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { limitsAt } from '@goodcheck/rules/plans';
-import { requiresAck, worstFirst } from '@goodcheck/rules/weather';
+import { requiresAck, WEATHER_LIMIT_REASON, worstFirst } from '@goodcheck/rules/weather';
 import { dateIn, type Caller, type Context } from '../../context';
 import { readRoster, requireRole } from '../hubs/roster';
 import { S_HAS_WEATHER } from './sites';
@@ -72,7 +72,7 @@ export async function requireWeather(ctx: Context, caller: Caller, hubId: string
   const roster = await readRoster(ctx.db, hubId);
   requireRole(roster, caller.userId, 'member');
   if (!limitsAt(roster.entitlement, ctx.clock.now()).weather)
-    throw new Refusal('plan_limit', 'Weather alerts and radar need the Pro plan.');
+    throw new Refusal('plan_limit', WEATHER_LIMIT_REASON);
 }
 
 export async function readHubAlerts(
