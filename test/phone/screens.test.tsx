@@ -1,7 +1,7 @@
 import * as clientModule from '@goodcheck/client/client';
 import { createApp } from '@goodcheck/mobile/app';
+import { screenPaths } from '@goodcheck/mobile/navigation/paths';
 import { navigationRef } from '@goodcheck/mobile/navigation/routes';
-import { screens } from '@goodcheck/mobile/navigation/screens';
 import { tabs } from '@goodcheck/mobile/navigation/tabs';
 import { handset } from '@goodcheck/mobile/platform/handset/handset';
 import { createPlatform } from '@goodcheck/mobile/platform/platform';
@@ -84,8 +84,8 @@ test.each(tabs.map(({ name }) => name))('the %s tab', async (name) => {
   expectWhole();
 });
 
-test.each(Object.keys(screens))('%s', async (name) => {
-  const params = [...screens[name].path.matchAll(/:(\w+)/g)].map(([, key]) => [key, samples[key]]);
+test.each(Object.entries(screenPaths))('%s', async (name, path) => {
+  const params = [...path.matchAll(/:(\w+)/g)].map(([, key]) => [key, samples[key]]);
   await launch();
   await show(name, name, Object.fromEntries(params));
   expectWhole();

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Disc, Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+import { InlineError } from './TextField';
 import { useTheme } from './theme';
 import { radius, space, target, type Colour } from './tokens';
 
@@ -54,6 +55,24 @@ export function Button({
         {label}
       </Text>
     </Tap>
+  );
+}
+
+/** What `useAction` gives. */
+export interface Action<Args extends unknown[] = []> {
+  run: (...args: Args) => void;
+  busy: boolean;
+  /** Why the last run failed, in the user's words. Show it beside the control. */
+  error?: string;
+}
+
+/** Runs an action, under the reason why it last failed. */
+export function ActionButton({ action, ...button }: Props & { action: Action }) {
+  return (
+    <>
+      <InlineError message={action.error} />
+      <Button {...button} busy={action.busy} onPress={() => action.run()} />
+    </>
   );
 }
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Tap } from './Tap';
+import { Chip } from './Chip';
 import { Text } from './Text';
-import { useTheme } from './theme';
-import { radius, space, target } from './tokens';
+import { space } from './tokens';
 
 interface Props<T> {
   label: string;
@@ -13,23 +12,23 @@ interface Props<T> {
 
 /** A row of chips, one of them chosen. */
 export function Choice<T>({ label, options, value, onChange }: Props<T>) {
-  const { colours } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tap
+          <Chip
             key={option.label}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, { backgroundColor: chosen ? colours.text : colours.card }]}
+            fill={chosen ? 'text' : 'card'}
+            style={styles.chip}
           >
             <Text variant="smallStrong" colour={chosen ? 'page' : 'text'}>
               {option.label}
             </Text>
-          </Tap>
+          </Chip>
         );
       })}
     </View>
@@ -38,13 +37,5 @@ export function Choice<T>({ label, options, value, onChange }: Props<T>) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: target.usual,
-    minWidth: target.usual,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.capsule,
-  },
+  chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

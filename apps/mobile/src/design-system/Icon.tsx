@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
-import { radius, type Colour } from './tokens';
+import { radius, type Accent, type Colour } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -28,6 +28,23 @@ export function Disc({
     <View style={[styles.disc, { width: size, height: size, backgroundColor: colours[fill] }]}>
       {children}
     </View>
+  );
+}
+
+interface IconDiscProps {
+  icon: IconName;
+  /** Lights the disc up. */
+  accent?: Accent;
+  /** Of the icon, while the disc is not lit. */
+  colour?: Colour;
+  size?: number;
+}
+
+export function IconDisc({ icon, accent, colour, size = 44 }: IconDiscProps) {
+  return (
+    <Disc fill={accent} size={size}>
+      <Icon name={icon} colour={accent ? 'onAccent' : colour} size={size / 2} />
+    </Disc>
   );
 }
 

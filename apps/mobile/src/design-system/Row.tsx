@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Disc, Icon, type IconName } from './Icon';
+import { Disc, Icon, IconDisc, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -24,11 +24,7 @@ export function Row({ title, detail, icon, colour, leading, value, trailing, ...
   const content = (
     <>
       {leading}
-      {icon && (
-        <Disc size={compact ? 36 : 44}>
-          <Icon name={icon} colour={colour} size={20} />
-        </Disc>
-      )}
+      {icon && <IconDisc icon={icon} colour={colour} size={compact ? 36 : 44} />}
       <View style={styles.words}>
         <Text variant="strong" colour={colour}>
           {title}
@@ -79,6 +75,16 @@ export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
   return (
     <Row {...row} role="switch" aria-checked={on} onPress={() => onChange(!on)} trailing={track} />
   );
+}
+
+/** One of the rows of a radio group. */
+export function OptionRow({ chosen, ...row }: RowProps & { chosen: boolean }) {
+  const mark = chosen ? (
+    <Icon name="checkmark-circle" colour="action" size={28} />
+  ) : (
+    <Icon name="ellipse-outline" colour="quiet" size={28} />
+  );
+  return <Row {...row} role="radio" aria-checked={chosen} trailing={mark} />;
 }
 
 const styles = StyleSheet.create({

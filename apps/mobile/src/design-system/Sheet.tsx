@@ -1,10 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from './Button';
+import { ActionButton, Button, IconButton, type Action } from './Button';
 import { Modal } from './Modal';
 import { Text } from './Text';
-import { InlineError } from './TextField';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 
@@ -59,8 +58,7 @@ interface ConfirmProps extends Props {
   /** What will happen. */
   text: string;
   confirmLabel: string;
-  /** From `useAction`. */
-  action: { run: () => void; busy: boolean; error?: string };
+  action: Action;
 }
 
 /** Asks before something that cannot be undone. */
@@ -70,14 +68,8 @@ export function Confirm({ text, confirmLabel, action, ...sheet }: ConfirmProps) 
       <Text colour="quiet" style={styles.text}>
         {text}
       </Text>
-      <InlineError message={action.error} />
       <View style={styles.buttons}>
-        <Button
-          look="danger"
-          label={confirmLabel}
-          busy={action.busy}
-          onPress={() => action.run()}
-        />
+        <ActionButton look="danger" label={confirmLabel} action={action} />
         <Button look="plain" label="Cancel" onPress={sheet.onClose} />
       </View>
     </Sheet>

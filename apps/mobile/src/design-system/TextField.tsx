@@ -5,9 +5,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space, target, typeScale } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 /** What went wrong, beside the control that it is about. */
 export function InlineError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" style={styles.error}>

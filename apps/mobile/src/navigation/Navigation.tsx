@@ -8,8 +8,10 @@ import { useStore } from 'zustand';
 import { Loading, space, useTheme } from '../design-system';
 import { resumeInvite } from '../features/invites/held-invite';
 import { OnAirFrame } from '../features/radio/OnAirFrame';
+import { RadioAnnouncer } from '../features/radio/RadioAnnouncer';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import { HubContext, usePlatform, useStation } from '../shell/context';
+import { screenPaths, tabPaths } from './paths';
 import { navigationRef, type Routes } from './routes';
 import { screens, type StackScreen } from './screens';
 import { TabBar } from './TabBar';
@@ -20,20 +22,16 @@ const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const stackScreens = Object.entries(screens) as [string, StackScreen<object>][];
 
-function useRadioBeside() {
-  return useTheme().wide && tabs.length > 1;
-}
-
 function Home() {
   useTappedNotification();
-  const beside = useRadioBeside();
+  const { wide } = useTheme();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs
-        .filter(({ name }) => !(beside && name === 'Radio'))
+        .filter(({ name }) => !(wide && name === 'Radio'))
         .map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />
         ))}
@@ -47,10 +45,7 @@ function linksOn(serverUrl: string, inHub: boolean): LinkingOptions<Routes> {
     getInitialURL: getLinkingURL,
     config: {
       initialRouteName: inHub ? 'Home' : 'HubList',
-      screens: {
-        Home: { screens: Object.fromEntries(tabs.map(({ name }) => [name, name.toLowerCase()])) },
-        ...Object.fromEntries(stackScreens.map(([name, { path }]) => [name, path])),
-      },
+      screens: { Home: { screens: tabPaths }, ...screenPaths },
     },
   };
 }
@@ -58,9 +53,8 @@ function linksOn(serverUrl: string, inHub: boolean): LinkingOptions<Routes> {
 /** The signed-in app: the tabs of the live hub, the screens over them, and the radio beside both. */
 export function Navigation() {
   const { serverUrl, storage } = usePlatform();
-  const { colours, dark } = useTheme();
+  const { colours, dark, wide } = useTheme();
   const { hub, opening } = useStore(useStation().liveHub.state);
-  const beside = useRadioBeside();
   const inHub = hub !== null;
   const linking = useMemo(() => linksOn(serverUrl, inHub), [serverUrl, inHub]);
   const theme = useMemo(
@@ -85,7 +79,7 @@ export function Navigation() {
         documentTitle={{ enabled: false }}
       >
         <View style={styles.panes}>
-          {inHub && beside && (
+          {inHub && wide && (
             <View style={[styles.radio, { borderColor: colours.divider }]}>
               <RadioScreen />
             </View>
@@ -104,6 +98,7 @@ export function Navigation() {
         </View>
       </NavigationContainer>
       <OnAirFrame />
+      {inHub && <RadioAnnouncer />}
     </HubContext>
   );
 }

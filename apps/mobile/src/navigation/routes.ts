@@ -28,6 +28,8 @@ export type Routes = {
   KioskSetup: undefined;
 };
 
+export type ScreenName = Exclude<keyof Routes, 'Home'>;
+
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const navigationRef = createNavigationContainerRef<Routes>();

@@ -19,40 +19,33 @@ import { PasskeysScreen } from '../features/settings/PasskeysScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignedInDevicesScreen } from '../features/settings/SignedInDevicesScreen';
 import { TallyScreen } from '../features/tally/TallyScreen';
-import type { RouteProps, Routes } from './routes';
+import type { RouteProps, ScreenName } from './routes';
 
 export interface StackScreen<Props> {
   component: ComponentType<Props>;
-  /** Its address on the web, and in links. */
-  path: string;
   /** It calls `useHub`, so it exists only while a hub is live. */
   inHub?: true;
 }
 
 /** Every screen that opens over the tabs. With no live hub, the app starts on the first. */
-export const screens: { [Name in Exclude<keyof Routes, 'Home'>]?: StackScreen<RouteProps<Name>> } =
-  {
-    HubList: { component: HubListScreen, path: 'hubs' },
-    CreateHub: { component: CreateHubScreen, path: 'hubs/new' },
-    Join: { component: JoinScreen, path: 'join/:code?' },
-    Plan: { component: PlanScreen, path: 'plan' },
-    HubAdmin: { component: adminsOnly(HubAdminScreen), path: 'admin', inHub: true },
-    Invite: { component: adminsOnly(InviteScreen), path: 'admin/invite', inHub: true },
-    ChannelEditor: {
-      component: adminsOnly(ChannelEditorScreen),
-      path: 'admin/channel/:channelId?',
-      inHub: true,
-    },
-    Thread: { component: ThreadScreen, path: 'messages/:threadId', inHub: true },
-    Search: { component: SearchScreen, path: 'search', inHub: true },
-    Radar: { component: RadarScreen, path: 'alerts/radar', inHub: true },
-    HubLocation: { component: adminsOnly(HubLocationScreen), path: 'admin/location', inHub: true },
-    Settings: { component: SettingsScreen, path: 'settings' },
-    Passkeys: { component: PasskeysScreen, path: 'settings/passkeys' },
-    SignedInDevices: { component: SignedInDevicesScreen, path: 'settings/devices' },
-    DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
-    Headsets: { component: HeadsetsScreen, path: 'settings/headsets', inHub: true },
-    HeadsetWizard: { component: HeadsetWizardScreen, path: 'settings/wizard', inHub: true },
-    Tally: { component: TallyScreen, path: 'settings/tally', inHub: true },
-    KioskSetup: { component: adminsOnly(KioskSetupScreen), path: 'admin/kiosk', inHub: true },
-  };
+export const screens: { [Name in ScreenName]: StackScreen<RouteProps<Name>> } = {
+  HubList: { component: HubListScreen },
+  CreateHub: { component: CreateHubScreen },
+  Join: { component: JoinScreen },
+  Plan: { component: PlanScreen },
+  HubAdmin: { component: adminsOnly(HubAdminScreen), inHub: true },
+  Invite: { component: adminsOnly(InviteScreen), inHub: true },
+  ChannelEditor: { component: adminsOnly(ChannelEditorScreen), inHub: true },
+  Thread: { component: ThreadScreen, inHub: true },
+  Search: { component: SearchScreen, inHub: true },
+  Radar: { component: RadarScreen, inHub: true },
+  HubLocation: { component: adminsOnly(HubLocationScreen), inHub: true },
+  Settings: { component: SettingsScreen },
+  Passkeys: { component: PasskeysScreen },
+  SignedInDevices: { component: SignedInDevicesScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+  Headsets: { component: HeadsetsScreen, inHub: true },
+  HeadsetWizard: { component: HeadsetWizardScreen, inHub: true },
+  Tally: { component: TallyScreen, inHub: true },
+  KioskSetup: { component: adminsOnly(KioskSetupScreen), inHub: true },
+};

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Banner, space } from '../design-system';
+import { Banner, space, useAnnouncement } from '../design-system';
 import { useClient } from './context';
 
 /** Shows the current notice over every screen, and lets touches through. */
 export function NoticeHost() {
   const { notice } = useStore(useClient().notices.state);
   const { top } = useSafeAreaInsets();
+  useAnnouncement(notice?.text);
   return (
-    <View aria-live="polite" style={[styles.host, { top }]}>
+    <View role="log" style={[styles.host, { top }]}>
       {notice && <Banner {...notice} />}
     </View>
   );

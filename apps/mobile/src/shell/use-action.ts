@@ -1,14 +1,8 @@
 import { explain } from '@goodcheck/client/core/notices';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { useRef, useState } from 'react';
+import type { Action } from '../design-system';
 import { navigationRef } from '../navigation/routes';
-
-export interface Action<Args extends unknown[] = []> {
-  run: (...args: Args) => void;
-  busy: boolean;
-  /** Why the last run failed, in the user's words. Show it beside the control. */
-  error?: string;
-}
 
 /** Something that the user asks for. It runs one at a time, and a plan's limit opens Plan. */
 export function useAction<Args extends unknown[]>(

@@ -8,7 +8,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { useAction, type Action } from './use-action';
+import type { Action } from '../design-system';
+import { useAction } from './use-action';
 
 /**
  * A form that is checked by the schema that the server uses. A refusal that names one of its fields

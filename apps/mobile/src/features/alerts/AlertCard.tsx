@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Card,
-  Disc,
   Icon,
+  IconDisc,
   space,
   Tap,
   Text,
@@ -37,9 +37,7 @@ export function AlertCard({ alert }: { alert: ActiveAlert }) {
   return (
     <Card role="article" aria-label={alert.event}>
       <Tap aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
-        <Disc fill={accent} size={compact ? 36 : 44}>
-          <Icon name={icon} colour="onAccent" />
-        </Disc>
+        <IconDisc icon={icon} accent={accent} size={compact ? 36 : 44} />
         <View style={styles.words}>
           <Text variant="label" colour={accent}>
             {word}

@@ -4,7 +4,16 @@ import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Banner, Button, CONTENT_WIDTH, Icon, space, Text, useTheme } from '../../design-system';
+import {
+  Banner,
+  Button,
+  CONTENT_WIDTH,
+  Icon,
+  space,
+  Text,
+  useAnnouncement,
+  useTheme,
+} from '../../design-system';
 import { usePlatform, useStation } from '../../shell/context';
 import { Cover } from '../../shell/Cover';
 import { RadarGlance } from '../map/RadarGlance';
@@ -21,6 +30,7 @@ const useBlocking = () => useStore(useStation().weather.state).alerts.filter(isB
 function Heading({ alert, others }: { alert: Alert; others: number }) {
   const { colours, compact } = useTheme();
   const span = useSpan(alert);
+  useAnnouncement(`${alert.event}. ${alert.instruction}`);
   return (
     <View role="alert" style={{ backgroundColor: colours.danger }}>
       <View style={[styles.column, compact ? styles.tight : styles.heading]}>

@@ -4,10 +4,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import {
   Banner,
-  Disc,
   EmptyState,
-  Icon,
   IconButton,
+  IconDisc,
   Loading,
   radius,
   Tap,
@@ -87,9 +86,7 @@ function SiteWeather({ site }: { site: Place }) {
       style={{ borderRadius: radius.card }}
     >
       <RadarGlance hubId={id} {...{ site, alerts, inView }}>
-        <Disc fill="page" size={32}>
-          <Icon name="expand" size={16} />
-        </Disc>
+        <IconDisc icon="expand" size={32} />
       </RadarGlance>
     </Tap>
   );

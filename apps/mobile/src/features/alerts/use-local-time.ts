@@ -1,7 +1,7 @@
 import type { Alert } from '@goodcheck/contracts/weather';
 import { MINUTE } from '@goodcheck/rules/clock';
 import { useNow } from '../../shell/use-now';
-import { clockTime, dayName } from '../messages/words';
+import { clockTime, dayName } from '../../shell/words';
 
 function localTime(timestamp: string, now: number) {
   const at = Date.parse(timestamp);

@@ -1,6 +1,6 @@
 import type { Bluetooth, DeviceFamily, NearbyDevice } from '@goodcheck/client/bluetooth/port';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Button, Card, InlineError, Row, Sheet, Text } from '../../design-system';
+import { ActionButton, Card, Row, Sheet, Text } from '../../design-system';
 import { useAction } from '../../shell/use-action';
 
 interface Props {
@@ -44,13 +44,11 @@ export function DeviceScan({ title, hint, bluetooth, families, onPick, onClose }
       <Text role="status" variant="small" colour="quiet" centred>
         {foundNone ? `Nothing found. ${hint}` : hint}
       </Text>
-      <InlineError message={scan.error} />
-      <Button
+      <ActionButton
         look="plain"
         icon="refresh"
         label={scan.busy ? 'Scanning…' : 'Scan again'}
-        busy={scan.busy}
-        onPress={() => scan.run()}
+        action={scan}
       />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import type { Call } from '@goodcheck/contracts/calls';
 import { StyleSheet, View } from 'react-native';
 import { Icon, space, Text } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
-import { clockTime } from '../messages/words';
+import { clockTime } from '../../shell/words';
 import { PersonLine } from '../people/PersonLine';
 import { CallButton } from './CallButton';
 import { resultOf } from './words';

@@ -8,7 +8,7 @@ import { Loaded } from '../../shell/Loaded';
 import { TabPage } from '../../shell/TabPage';
 import { useEndpoint } from '../../shell/use-endpoint';
 import { useNow } from '../../shell/use-now';
-import { dayName } from '../messages/words';
+import { dayName } from '../../shell/words';
 import { NoCallsBanner } from './CallButton';
 import { CallRow } from './CallRow';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Card, Icon, InlineError, Row, Sheet, Text } from '../../design-system';
+import { Card, InlineError, OptionRow, Sheet, Text } from '../../design-system';
 import { listOutputs, player } from '../../platform/call-media/player.web';
 import { useAction } from '../../shell/use-action';
 import { CallKey } from './CallKey';
@@ -23,19 +23,14 @@ export function SpeakerKey() {
             <Text colour="quiet">This browser plays calls wherever your device plays sound.</Text>
           ) : (
             <Card rows role="radiogroup" aria-label="Sound through">
-              {outputs.map(({ deviceId, label }, at) => {
-                const chosen = player.sinkId ? player.sinkId === deviceId : at === 0;
-                return (
-                  <Row
-                    key={deviceId}
-                    title={label}
-                    role="radio"
-                    aria-checked={chosen}
-                    trailing={chosen && <Icon name="checkmark-circle" colour="action" />}
-                    onPress={() => choose.run(deviceId)}
-                  />
-                );
-              })}
+              {outputs.map(({ deviceId, label }, at) => (
+                <OptionRow
+                  key={deviceId}
+                  title={label}
+                  chosen={player.sinkId ? player.sinkId === deviceId : at === 0}
+                  onPress={() => choose.run(deviceId)}
+                />
+              ))}
             </Card>
           )}
           <InlineError message={choose.error} />

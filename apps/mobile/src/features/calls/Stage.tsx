@@ -2,7 +2,15 @@ import type { CurrentCall, Phase } from '@goodcheck/client/calls/call-state';
 import { SECOND } from '@goodcheck/rules/clock';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { fixed, radius, space, Text, useTheme, type Accent } from '../../design-system';
+import {
+  fixed,
+  radius,
+  space,
+  Text,
+  useAnnouncement,
+  useTheme,
+  type Accent,
+} from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useNow } from '../../shell/use-now';
 import { Avatar } from '../people/Avatar';
@@ -26,6 +34,7 @@ const accentOf = ({ phase, outcome }: CurrentCall) =>
 
 function Caption({ call, large }: Props & { large: boolean }) {
   const { status, advice } = wordsFor(call, useNow(SECOND / 2));
+  useAnnouncement(`${call.peer.displayName}: ${call.phase === 'connected' ? 'Connected' : status}`);
   return (
     <View style={styles.caption}>
       <Text role="heading" variant={large ? 'display' : 'heading'} centred numberOfLines={3}>

@@ -1,10 +1,7 @@
 import { isMissedBy, type CurrentCall, type Outcome } from '@goodcheck/client/calls/call-state';
 import type { Call } from '@goodcheck/contracts/calls';
-import { HOUR, MINUTE, SECOND } from '@goodcheck/rules/clock';
-import { Duration } from 'luxon';
-
-const callLength = (ms: number): string =>
-  Duration.fromMillis(Math.max(0, ms)).toFormat(ms < HOUR ? 'm:ss' : 'h:mm:ss');
+import { MINUTE, SECOND } from '@goodcheck/rules/clock';
+import { stopwatch } from '../../shell/words';
 
 const roughLength = (ms: number) =>
   ms < MINUTE ? `${Math.ceil(ms / SECOND)} sec` : `${Math.round(ms / MINUTE)} min`;
@@ -37,7 +34,7 @@ export function wordsFor(call: CurrentCall, now: number): { status: string; advi
         advice: 'The camera is blocked or in use. You can still talk.',
       };
     case 'connected':
-      return { status: callLength(now - (call.connectedAt ?? now)) };
+      return { status: stopwatch(now - (call.connectedAt ?? now)) };
     case 'reconnecting':
       return { status: 'Reconnecting…' };
     case 'over':

@@ -5,7 +5,7 @@ import { Button, Card, EmptyState, Row, Section } from '../../design-system';
 import type { RouteProps } from '../../navigation/routes';
 import { useStation } from '../../shell/context';
 import { Page } from '../../shell/Page';
-import { RemoveButton } from '../settings/RemoveButton';
+import { RemoveButton } from '../../shell/RemoveButton';
 import { modeWords } from './words';
 
 const limits = Platform.select({

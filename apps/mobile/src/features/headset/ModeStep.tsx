@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Icon, Row } from '../../design-system';
+import { Button, Card, OptionRow, Row } from '../../design-system';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
 import { findingWords, modeWords } from './words';
@@ -21,20 +21,12 @@ export function ModeStep({ wizard, state: { button, verdict } }: StepProps<'mode
     >
       <Card rows role="radiogroup" aria-label="Mode">
         {verdict.modes.map((mode) => (
-          <Row
+          <OptionRow
             key={mode}
-            role="radio"
-            aria-checked={mode === chosen}
+            chosen={mode === chosen}
             icon={modeWords[mode].icon}
             title={modeWords[mode].name}
             detail={modeWords[mode].how}
-            trailing={
-              mode === chosen ? (
-                <Icon name="checkmark-circle" colour="action" size={28} />
-              ) : (
-                <Icon name="ellipse-outline" colour="quiet" size={28} />
-              )
-            }
             onPress={() => setChosen(mode)}
           />
         ))}

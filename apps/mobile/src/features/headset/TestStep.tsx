@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, Button, Card, FormField, Row } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
+import { channelTitle } from '../../shell/words';
 import { StageMark } from './StageMark';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
@@ -47,7 +48,7 @@ export function TestStep({ wizard, state: { button, mode, passed } }: StepProps<
         <Row
           leading={<StageMark icon="mic" stage={stage} />}
           title={titles[stage]}
-          detail={channel && `Goes out on ${channel.order} ${channel.name}`}
+          detail={channel && `Goes out on ${channelTitle(channel)}`}
         />
       </Card>
       <FormField

@@ -8,23 +8,22 @@ import {
 } from '@goodcheck/contracts/channels';
 import { useState } from 'react';
 import {
-  Button,
+  ActionButton,
   Card,
   Choice,
   Confirm,
   EmptyState,
   FormField,
-  InlineError,
   Row,
   Section,
 } from '../../design-system';
 import type { RouteProps } from '../../navigation/routes';
 import { useHub, usePlatform, useStation } from '../../shell/context';
+import { DiscardGuard } from '../../shell/DiscardGuard';
 import { Page } from '../../shell/Page';
 import { useAction } from '../../shell/use-action';
 import { useCheckedForm } from '../../shell/use-checked-form';
 import { ChannelNumber } from '../hubs/ChannelNumber';
-import { DiscardGuard } from '../hubs/DiscardGuard';
 import { ChannelAccess } from './ChannelAccess';
 import { ColourPicker } from './ColourPicker';
 
@@ -79,12 +78,7 @@ export function ChannelEditorScreen({ navigation, route }: RouteProps<'ChannelEd
       title={saved ? 'Edit channel' : 'New channel'}
       subtitle={saved?.name}
       actions={<ChannelNumber order={order} colour={colour} />}
-      footer={
-        <>
-          <InlineError message={submit.error} />
-          <Button label="Save channel" busy={submit.busy} onPress={() => submit.run()} />
-        </>
-      }
+      footer={<ActionButton label="Save channel" action={submit} />}
     >
       <FormField
         control={form.control}

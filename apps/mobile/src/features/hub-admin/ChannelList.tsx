@@ -3,8 +3,8 @@ import { CHANNEL_LIMIT_REASON, planLimits } from '@goodcheck/rules/plans';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Row, Section } from '../../design-system';
 import { useHub } from '../../shell/context';
+import { counted } from '../../shell/words';
 import { ChannelNumber } from '../hubs/ChannelNumber';
-import { counted } from '../hubs/words';
 
 function describe({ readOnly, restricted, memberIds }: Channel) {
   const listed = memberIds.length > 0 ? counted(memberIds.length, 'member') : 'admins only';

@@ -1,7 +1,7 @@
 import { hubName, updateHub } from '@goodcheck/contracts/hubs';
 import { useState } from 'react';
 import { z } from 'zod';
-import { Button, FormField, InlineError, Row, Sheet } from '../../design-system';
+import { ActionButton, FormField, Row, Sheet } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
 
@@ -23,8 +23,7 @@ function RenameSheet({ onClose }: { onClose: () => void }) {
         autoFocus
         onSubmitEditing={() => submit.run()}
       />
-      <InlineError message={submit.error} />
-      <Button label="Save" busy={submit.busy} onPress={() => submit.run()} />
+      <ActionButton label="Save" action={submit} />
     </Sheet>
   );
 }

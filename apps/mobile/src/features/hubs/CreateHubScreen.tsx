@@ -1,9 +1,9 @@
 import { createHub } from '@goodcheck/contracts/hubs';
-import { Button, FormField, InlineError, Section } from '../../design-system';
+import { ActionButton, FormField, Section } from '../../design-system';
 import { usePlatform, useStation } from '../../shell/context';
+import { DiscardGuard } from '../../shell/DiscardGuard';
 import { Page } from '../../shell/Page';
 import { useCheckedForm } from '../../shell/use-checked-form';
-import { DiscardGuard } from './DiscardGuard';
 import { TemplatePicker } from './TemplatePicker';
 import { TemplatePreview } from './TemplatePreview';
 import { useEnterHub } from './use-enter-hub';
@@ -22,12 +22,7 @@ export function CreateHubScreen() {
     <Page
       title="Create a hub"
       subtitle="For a production, event or site"
-      footer={
-        <>
-          <InlineError message={submit.error} />
-          <Button label="Create hub" busy={submit.busy} onPress={() => submit.run()} />
-        </>
-      }
+      footer={<ActionButton label="Create hub" action={submit} />}
     >
       <FormField
         control={form.control}

@@ -1,11 +1,12 @@
 import { getHub, type HubSummary } from '@goodcheck/contracts/hubs';
 import { use } from 'react';
-import { CountBadge, Disc, Icon, InlineError, Row } from '../../design-system';
+import { CountBadge, IconDisc, InlineError, Row } from '../../design-system';
 import { HubContext, useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
+import { counted } from '../../shell/words';
 import { templateIcon } from './template-icons';
 import { useEnterHub } from './use-enter-hub';
-import { counted, planNames, roleNames } from './words';
+import { planNames, roleNames } from './words';
 
 export function HubRow({ hub }: { hub: HubSummary }) {
   const { queries } = useStation();
@@ -27,9 +28,7 @@ export function HubRow({ hub }: { hub: HubSummary }) {
         aria-label={hub.name}
         accessibilityHint={`${facts} · ${hub.unread} unread`}
         leading={
-          <Disc fill={live ? 'action' : 'raised'}>
-            <Icon name={templateIcon(hub.templateId)} colour={live ? 'onAccent' : 'text'} />
-          </Disc>
+          <IconDisc icon={templateIcon(hub.templateId)} accent={live ? 'action' : undefined} />
         }
         trailing={hub.unread > 0 ? <CountBadge count={hub.unread} /> : undefined}
         disabled={open.busy}

@@ -6,8 +6,5 @@ import { planLimits } from '@goodcheck/rules/plans';
 export const roleNames: Record<Role, string> = { owner: 'Owner', admin: 'Admin', member: 'Member' };
 export const planNames: Record<Plan, string> = { free: 'Free', trial: 'Pro trial', pro: 'Pro' };
 
-export const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export const seatsTaken = ({ members, plan }: Hub): string =>
   `${members.length} of ${planLimits[plan].members} members`;

@@ -5,9 +5,9 @@ import { useStation } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useAction } from '../../shell/use-action';
 import { useMe } from '../../shell/use-endpoint';
+import { counted } from '../../shell/words';
 import { templateIcon } from '../hubs/template-icons';
 import { useEnterHub } from '../hubs/use-enter-hub';
-import { counted } from '../hubs/words';
 
 interface Props {
   code: string;

@@ -2,7 +2,7 @@ import { inviteUses, updateInvite, type Invite } from '@goodcheck/contracts/invi
 import { useState } from 'react';
 import { z } from 'zod';
 import {
-  Button,
+  ActionButton,
   Card,
   Choice,
   FormField,
@@ -51,8 +51,7 @@ function LimitSheet({ invite, onClose }: { invite: Invite; onClose: () => void }
         autoFocus
         onSubmitEditing={() => submit.run()}
       />
-      <InlineError message={submit.error} />
-      <Button label="Save" busy={submit.busy} onPress={() => submit.run()} />
+      <ActionButton label="Save" action={submit} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { revokeInvite, type Invite } from '@goodcheck/contracts/invites';
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Section, space } from '../../design-system';
 import { useStation } from '../../shell/context';
-import { RemoveButton } from '../settings/RemoveButton';
+import { RemoveButton } from '../../shell/RemoveButton';
 import { expiry, spacedCode, usage } from './invite-words';
 
 interface Props {

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
-  Disc,
   fixed,
-  Icon,
+  IconDisc,
   InlineError,
   radius,
   space,
@@ -60,9 +59,7 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }) {
         <Card>
           {!compact && (
             <View style={styles.centred}>
-              <Disc size={88}>
-                <Icon name="qr-code-outline" colour="action" size={40} />
-              </Disc>
+              <IconDisc icon="qr-code-outline" colour="action" size={88} />
             </View>
           )}
           <Text colour="quiet" centred>

@@ -1,19 +1,18 @@
 import { kioskPin } from '@goodcheck/contracts/kiosk';
 import { SECOND } from '@goodcheck/rules/clock';
-import { Duration } from 'luxon';
 import { z } from 'zod';
 import { useStore } from 'zustand';
-import { Banner, Button, FormField, InlineError, Sheet, Text } from '../../design-system';
+import { ActionButton, Banner, FormField, Sheet, Text } from '../../design-system';
 import { useClient } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
 import { useNow } from '../../shell/use-now';
+import { stopwatch } from '../../shell/words';
 import { pinInput } from './pin-input';
 
 const fields = z.object({ pin: kioskPin });
 
 function Wait({ until }: { until: number }) {
-  const now = useNow(SECOND);
-  const left = Duration.fromMillis(Math.max(0, until - now)).toFormat('m:ss');
+  const left = stopwatch(until - useNow(SECOND));
   return <Banner tone="warning" icon="time" text={`Too many wrong PINs. Try again in ${left}.`} />;
 }
 
@@ -41,8 +40,7 @@ export function ExitKioskSheet({ onClose }: { onClose: () => void }) {
             label="Admin PIN"
             onSubmitEditing={() => submit.run()}
           />
-          <InlineError message={submit.error} />
-          <Button icon="lock-open" label="Unlock" busy={submit.busy} onPress={() => submit.run()} />
+          <ActionButton icon="lock-open" label="Unlock" action={submit} />
           <Text variant="small" colour="quiet" centred>
             This signs the device out and frees its seat.
           </Text>

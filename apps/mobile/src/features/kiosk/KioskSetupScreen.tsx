@@ -3,7 +3,7 @@ import { createKiosk, kioskPin } from '@goodcheck/contracts/kiosk';
 import { planLimits } from '@goodcheck/rules/plans';
 import { useState } from 'react';
 import { z } from 'zod';
-import { Banner, Button, Card, FormField, InlineError, Row, Section } from '../../design-system';
+import { ActionButton, Banner, Card, FormField, Row, Section } from '../../design-system';
 import { useClient, useHub, usePlatform, useStation } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useCheckedForm } from '../../shell/use-checked-form';
@@ -36,19 +36,14 @@ export function KioskSetupScreen() {
     },
   );
   const { control } = form;
-  const start = () => submit.run();
 
   const footer = (
-    <>
-      <InlineError message={submit.error} />
-      <Button
-        icon="lock-closed"
-        label="Start kiosk mode"
-        disabled={full && !submit.error}
-        busy={submit.busy}
-        onPress={start}
-      />
-    </>
+    <ActionButton
+      icon="lock-closed"
+      label="Start kiosk mode"
+      disabled={full && !submit.error}
+      action={submit}
+    />
   );
 
   return (
@@ -69,7 +64,7 @@ export function KioskSetupScreen() {
         control={control}
         name="repeat"
         label="Repeat PIN"
-        onSubmitEditing={start}
+        onSubmitEditing={() => submit.run()}
       />
       <Section title="What happens">
         <Card rows>

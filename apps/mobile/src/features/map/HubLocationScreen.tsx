@@ -5,12 +5,20 @@ import type { Place } from '@goodcheck/contracts/weather';
 import { radarRegionOf } from '@goodcheck/rules/weather';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, InlineError, space, Text, TextField } from '../../design-system';
+import {
+  ActionButton,
+  Banner,
+  Button,
+  InlineError,
+  space,
+  Text,
+  TextField,
+} from '../../design-system';
 import type { RouteProps } from '../../navigation/routes';
 import { useHub, usePlatform, useStation } from '../../shell/context';
+import { DiscardGuard } from '../../shell/DiscardGuard';
 import { Page } from '../../shell/Page';
 import { useAction } from '../../shell/use-action';
-import { DiscardGuard } from '../hubs/DiscardGuard';
 import type { Viewpoint } from './canvas-props';
 import { MAP_CREDIT, MapCard } from './MapCard';
 import { marksOf, ringsAround } from './marks';
@@ -71,12 +79,7 @@ export function HubLocationScreen({ navigation }: RouteProps<'HubLocation'>) {
     navigation.goBack();
   });
 
-  const footer = (
-    <>
-      <InlineError message={save.error} />
-      <Button label="Save location" busy={save.busy} onPress={save.run} />
-    </>
-  );
+  const footer = <ActionButton label="Save location" action={save} />;
   return (
     <Page title="Hub location" subtitle={name} footer={footer}>
       <Button

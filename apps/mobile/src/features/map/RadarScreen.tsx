@@ -1,6 +1,7 @@
 import type { Place } from '@goodcheck/contracts/weather';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { IconButton, space, Text, useTheme } from '../../design-system';
 import { useHub, usePlatform } from '../../shell/context';
 import { Page } from '../../shell/Page';
@@ -22,7 +23,7 @@ function Loop({ site }: { site: Place }) {
   const hubId = useHub().id;
   const alerts = useHubAlerts();
   const [viewpoint, setViewpoint] = useState({ centre: site, zoom: ZOOM });
-  const [playing, setPlaying] = useState(true);
+  const [playing, setPlaying] = useState(!useReducedMotion());
   const [framesBack, setFramesBack] = useState(0);
 
   // The newest frame shows while the others load.

@@ -5,9 +5,9 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, radius, space, Tap, Text } from '../../design-system';
 import { useNow } from '../../shell/use-now';
+import { timeOrDay } from '../../shell/words';
 import { ChannelNumber } from '../hubs/ChannelNumber';
 import { Avatar } from '../people/Avatar';
-import { timeOrDay } from './words';
 
 interface Props {
   conversation: Conversation;

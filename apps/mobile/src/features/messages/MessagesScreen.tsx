@@ -5,17 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import {
-  Card,
-  Icon,
-  IconButton,
-  radius,
-  space,
-  Tap,
-  target,
-  Text,
-  useTheme,
-} from '../../design-system';
+import { Card, Chip, Icon, IconButton, space, Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { TabPage } from '../../shell/TabPage';
 import { InboxStatus } from './InboxStatus';
@@ -24,7 +14,7 @@ import { ThreadPreview } from './ThreadPreview';
 
 export function MessagesScreen() {
   const navigation = useNavigation();
-  const { colours, compact } = useTheme();
+  const { compact } = useTheme();
   const hub = useHub();
   const { history, outbox, nearby, drafts, inbox } = useStation().messages;
   const all = useStore(history);
@@ -50,13 +40,10 @@ export function MessagesScreen() {
         <IconButton icon="create-outline" label="New message" onPress={() => setChoosing(true)} />
       }
     >
-      <Tap
-        onPress={search}
-        style={[styles.search, { backgroundColor: colours.card }, compact && styles.tight]}
-      >
+      <Chip onPress={search} style={[styles.search, compact && styles.tight]}>
         <Icon name="search" colour="quiet" size={20} />
         <Text colour="quiet">Search messages</Text>
-      </Tap>
+      </Chip>
       <InboxStatus />
       {(all.listed || error !== null) && (
         <Card rows>
@@ -75,13 +62,6 @@ export function MessagesScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: target.usual,
-    paddingHorizontal: space.md,
-    borderRadius: radius.capsule,
-  },
+  search: { justifyContent: 'flex-start', gap: space.sm, paddingHorizontal: space.md },
   tight: { marginVertical: -space.sm },
 });

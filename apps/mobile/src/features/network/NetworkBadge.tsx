@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, space, Tap, target, Text, useTheme } from '../../design-system';
+import { Chip, Icon, radius, space, Text, useTheme } from '../../design-system';
 import { modeLooks } from './looks';
 import { NetworkSheet } from './NetworkSheet';
 import { useNetwork } from './use-network';
@@ -13,11 +13,10 @@ export function NetworkBadge() {
   const reach = mode === 'local' ? `, ${alone ? 'nobody' : inReach.length} in reach` : '';
   return (
     <>
-      <Tap
+      <Chip
         aria-label={`Network: ${label}${reach}`}
         aria-live="polite"
         onPress={() => setOpen(true)}
-        style={[styles.badge, { backgroundColor: colours.card }]}
       >
         {!(compact && mode === 'local') && <Icon name={icon} colour={colour} size={18} />}
         <Text variant="smallStrong" colour={colour}>
@@ -30,21 +29,13 @@ export function NetworkBadge() {
             </Text>
           </View>
         )}
-      </Tap>
+      </Chip>
       {open && <NetworkSheet onClose={() => setOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: target.usual,
-    paddingHorizontal: space.md - 2,
-    borderRadius: radius.capsule,
-  },
   count: {
     alignItems: 'center',
     justifyContent: 'center',

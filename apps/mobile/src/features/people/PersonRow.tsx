@@ -1,22 +1,14 @@
 import type { Member } from '@goodcheck/contracts/members';
 import type { Presence } from '@goodcheck/contracts/presence';
-import { DAY, HOUR, MINUTE } from '@goodcheck/rules/clock';
 import { useNavigation } from '@react-navigation/native';
 import { Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
+import { ago } from '../../shell/words';
 import { CallButton } from '../calls/CallButton';
-import { counted, roleNames } from '../hubs/words';
+import { roleNames } from '../hubs/words';
 import { PersonLine, RowButton } from './PersonLine';
 
 const dots = { online: 'good', busy: 'warning', offline: 'divider' } as const;
-
-function ago(ms: number): string {
-  if (ms < MINUTE) return 'just now';
-  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min ago`;
-  return ms < DAY
-    ? `${Math.floor(ms / HOUR)} h ago`
-    : `${counted(Math.floor(ms / DAY), 'day')} ago`;
-}
 
 function Status({ presence, now }: { presence: Presence; now: number }) {
   const { channels } = useHub();

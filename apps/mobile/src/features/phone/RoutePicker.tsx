@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { Card, Icon, IconButton, Row, Sheet, target, type IconName } from '../../design-system';
+import { Card, IconButton, OptionRow, Sheet, target, type IconName } from '../../design-system';
 import type { AudioRoutes, Route } from '../../platform/audio/port';
 import { useStation } from '../../shell/context';
 
@@ -29,20 +29,15 @@ export function RouteList({ audioRoutes, onChosen }: Props & { onChosen: () => v
 
   return (
     <Card rows role="radiogroup" aria-label="Sound through">
-      {routes.map((route) => {
-        const chosen = route.id === current?.id;
-        return (
-          <Row
-            key={route.id}
-            {...looks[route.kind]}
-            role="radio"
-            aria-checked={chosen}
-            detail={route.kind === 'bluetooth' ? route.name : undefined}
-            trailing={chosen && <Icon name="checkmark-circle" colour="action" />}
-            onPress={() => choose(route)}
-          />
-        );
-      })}
+      {routes.map((route) => (
+        <OptionRow
+          key={route.id}
+          {...looks[route.kind]}
+          detail={route.kind === 'bluetooth' ? route.name : undefined}
+          chosen={route.id === current?.id}
+          onPress={() => choose(route)}
+        />
+      ))}
     </Card>
   );
 }

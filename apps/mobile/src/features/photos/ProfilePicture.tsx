@@ -2,7 +2,7 @@ import { getMe } from '@goodcheck/contracts/accounts';
 import { setAvatar } from '@goodcheck/contracts/media';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Disc, Icon, InlineError, Row, space, Tap, target } from '../../design-system';
+import { IconDisc, InlineError, Row, Tap, target } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { useMe } from '../../shell/use-endpoint';
@@ -29,9 +29,7 @@ export function ProfilePicture() {
       <Tap aria-label="Change profile picture" onPress={() => setChoosing(true)}>
         {avatar}
         <View style={styles.hint}>
-          <Disc size={24}>
-            <Icon name="camera" size={14} />
-          </Disc>
+          <IconDisc icon="camera" size={28} />
         </View>
       </Tap>
       {choosing && (

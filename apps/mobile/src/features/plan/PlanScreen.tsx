@@ -3,7 +3,7 @@ import type { Hub } from '@goodcheck/contracts/hubs';
 import { findMember } from '@goodcheck/rules/access';
 import { TRIAL_DAYS } from '@goodcheck/rules/plans';
 import { use, useState } from 'react';
-import { Banner, Button, InlineError } from '../../design-system';
+import { ActionButton, Banner } from '../../design-system';
 import type { RouteProps } from '../../navigation/routes';
 import { HubContext, usePlatform, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
@@ -46,15 +46,7 @@ function TrialButton({ hubId }: { hubId: string }) {
     liveHub.change(startTrial, { params: { id: hubId }, body: { clientId } }),
   );
   return (
-    <>
-      <InlineError message={start.error} />
-      <Button
-        icon="sparkles"
-        label={`Start ${TRIAL_DAYS}-day free trial`}
-        busy={start.busy}
-        onPress={() => start.run()}
-      />
-    </>
+    <ActionButton icon="sparkles" label={`Start ${TRIAL_DAYS}-day free trial`} action={start} />
   );
 }
 

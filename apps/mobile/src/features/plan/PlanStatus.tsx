@@ -1,7 +1,8 @@
 import type { OwnPlan } from '@goodcheck/contracts/billing';
 import { StyleSheet, View } from 'react-native';
-import { Card, Disc, Icon, Text } from '../../design-system';
-import { counted, planNames } from '../hubs/words';
+import { Card, IconDisc, Text } from '../../design-system';
+import { counted } from '../../shell/words';
+import { planNames } from '../hubs/words';
 
 interface Props extends Pick<OwnPlan, 'plan' | 'daysLeft'> {
   /** Whose plan it is. */
@@ -13,13 +14,11 @@ export function PlanStatus({ label, plan, daysLeft, note }: Props) {
   const free = plan === 'free';
   return (
     <Card style={styles.card}>
-      <Disc fill={free ? 'raised' : 'action'} size={56}>
-        <Icon
-          name={free ? 'radio-outline' : 'sparkles'}
-          colour={free ? 'text' : 'onAccent'}
-          size={26}
-        />
-      </Disc>
+      <IconDisc
+        icon={free ? 'radio-outline' : 'sparkles'}
+        accent={free ? undefined : 'action'}
+        size={56}
+      />
       <View style={styles.words}>
         <Text variant="label" colour="quiet">
           {label}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Disc, Icon, radius, space, Tap, target, Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
+import { channelTitle } from '../../shell/words';
 import { InviteNudge } from './InviteNudge';
 import { MonitorSheet } from './MonitorSheet';
-import { channelTitle } from './status';
 import { TalkKey } from './talk/TalkKey';
 
 /** Lit while someone talks on its channel. Holding it replies there. */

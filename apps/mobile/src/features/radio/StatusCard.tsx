@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Card, Disc, Icon, space, Text, typeScale, useTheme } from '../../design-system';
+import { Card, Icon, IconDisc, space, Text, typeScale, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Avatar } from '../people/Avatar';
 import { LevelMeter } from './LevelMeter';
@@ -16,9 +16,7 @@ function Badge({ status: { talker, accent, icon } }: { status: Status }) {
   return talker ? (
     <Avatar person={{ displayName: talker.name }} accent={accent} />
   ) : (
-    <Disc fill={accent}>
-      <Icon name={icon} colour={accent && 'onAccent'} />
-    </Disc>
+    <IconDisc icon={icon} accent={accent} />
   );
 }
 
@@ -76,7 +74,7 @@ export function StatusCard() {
       </Text>
       <View style={styles.line}>
         <Badge status={status} />
-        <View role="status" aria-label="Radio" aria-live="polite" style={styles.fill}>
+        <View role="status" aria-label="Radio" style={styles.fill}>
           <Text
             variant={talker && !detail ? 'heading' : 'strong'}
             colour={accent}

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../design-system';
 import { useStation } from '../../shell/context';
-import { channelTitle, type Status } from './status';
+import { channelTitle } from '../../shell/words';
+import type { Status } from './status';
 
 /** The channel over what is happening on it, for wherever the whole card does not fit. */
 export function StatusLines({ status, small }: { status: Status; small?: boolean }) {
@@ -16,7 +17,7 @@ export function StatusLines({ status, small }: { status: Status; small?: boolean
       >
         {channel ? channelTitle(channel) : 'No channel'}
       </Text>
-      <View role="status" aria-label="Radio" aria-live="polite">
+      <View role="status" aria-label="Radio">
         <Text
           variant={small ? 'small' : 'smallStrong'}
           colour={status.accent ?? 'quiet'}

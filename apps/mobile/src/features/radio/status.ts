@@ -3,12 +3,12 @@ import { sideChannels } from '@goodcheck/client/radio/listening';
 import { obstacleText, type Obstacle } from '@goodcheck/client/radio/obstacles';
 import type { RadioState } from '@goodcheck/client/radio/radio';
 import { allCaller, type Talker, type Traffic } from '@goodcheck/client/radio/traffic';
-import type { Channel } from '@goodcheck/contracts/channels';
-import { HOUR, MINUTE, SECOND } from '@goodcheck/rules/clock';
+import { SECOND } from '@goodcheck/rules/clock';
 import { useStore } from 'zustand';
 import type { Accent, IconName } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useNow } from '../../shell/use-now';
+import { ago, channelTitle } from '../../shell/words';
 import { useNetwork } from '../network/use-network';
 
 /** The one thing most worth knowing about the radio, as the card, header and talk bar tell it. */
@@ -23,8 +23,6 @@ export interface Status {
   /** Whose level to show. */
   meter?: 'microphone' | 'speaker';
 }
-
-export const channelTitle = ({ order, name }: Channel): string => `${order} ${name}`;
 
 export const isAsleep = ({ obstacle }: RadioState): boolean =>
   obstacle === 'off' || obstacle === 'suspended';
@@ -56,11 +54,6 @@ function reachText({ reach }: Transmission): string {
   if (!reach) return 'Go ahead';
   if (reach.listening === 0) return 'Nobody is listening';
   return `Reaching ${reach.reached} of ${reach.listening}`;
-}
-
-function ago(ms: number): string {
-  if (ms < MINUTE) return 'just now';
-  return ms < HOUR ? `${Math.floor(ms / MINUTE)} min ago` : `${Math.floor(ms / HOUR)} h ago`;
 }
 
 function sending(radio: RadioState, transmission: Transmission): Status {

@@ -1,7 +1,7 @@
 import { DELETED_USER, deleteMe } from '@goodcheck/contracts/accounts';
 import { getHub, listHubs, type HubSummary } from '@goodcheck/contracts/hubs';
 import { useState } from 'react';
-import { Button, Card, InlineError, Row, Section, TextField } from '../../design-system';
+import { ActionButton, Card, InlineError, Row, Section, TextField } from '../../design-system';
 import { navigationRef } from '../../navigation/routes';
 import { useClient, useStation } from '../../shell/context';
 import { Page } from '../../shell/Page';
@@ -56,7 +56,7 @@ function Confirmation() {
   const { signOut, notices } = useClient();
   const { api } = useStation();
   const [typed, setTyped] = useState('');
-  const { run, busy, error } = useAction(async () => {
+  const erase = useAction(async () => {
     await api.call(deleteMe);
     await signOut();
     notices.show({ tone: 'good', text: 'Your account has been deleted.' });
@@ -71,13 +71,11 @@ function Confirmation() {
         value={typed}
         onChangeText={setTyped}
       />
-      <InlineError message={error} />
-      <Button
+      <ActionButton
         look="danger"
         label="Delete account"
         disabled={typed.trim().toUpperCase() !== WORD}
-        busy={busy}
-        onPress={() => run()}
+        action={erase}
       />
     </>
   );

@@ -5,14 +5,14 @@ import {
   startPasskeyCreation,
   type Passkey,
 } from '@goodcheck/contracts/passkeys';
-import { Banner, Button, Card, EmptyState, InlineError, Row, Section } from '../../design-system';
+import { ActionButton, Banner, Card, EmptyState, Row, Section } from '../../design-system';
 import { usePlatform, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
 import { Page } from '../../shell/Page';
+import { RemoveButton } from '../../shell/RemoveButton';
 import { useAction } from '../../shell/use-action';
 import { useEndpoint } from '../../shell/use-endpoint';
-import { RemoveButton } from './RemoveButton';
-import { shortDate } from './short-date';
+import { shortDate } from '../../shell/words';
 
 function PasskeyRow({ id, deviceName, createdAt, lastUsedAt }: Passkey) {
   const { api, queries } = useStation();
@@ -41,19 +41,14 @@ function PasskeyRow({ id, deviceName, createdAt, lastUsedAt }: Passkey) {
 function AddPasskey() {
   const { api, queries } = useStation();
   const { passkeys, deviceName } = usePlatform();
-  const { run, busy, error } = useAction(async () => {
+  const add = useAction(async () => {
     const credential = await passkeys?.create(await api.call(startPasskeyCreation));
     if (!credential) return;
     await api.call(addPasskey, { body: { credential, deviceName } });
     await queries.refresh(listPasskeys);
   });
   if (!passkeys) return <Banner tone="info" text="This device can’t make passkeys." />;
-  return (
-    <>
-      <InlineError message={error} />
-      <Button icon="add" label="Add a passkey" busy={busy} onPress={() => run()} />
-    </>
-  );
+  return <ActionButton icon="add" label="Add a passkey" action={add} />;
 }
 
 export function PasskeysScreen() {

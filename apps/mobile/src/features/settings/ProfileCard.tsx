@@ -1,6 +1,6 @@
 import { getMe, updateMe } from '@goodcheck/contracts/accounts';
 import { useState } from 'react';
-import { Button, Card, IconButton, InlineError, Row, Sheet } from '../../design-system';
+import { ActionButton, Card, IconButton, Row, Sheet } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
 import { useMe } from '../../shell/use-endpoint';
@@ -17,8 +17,7 @@ function RenameSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="Change name" onClose={onClose}>
       <NameField control={form.control} onDone={submit.run} />
-      <InlineError message={submit.error} />
-      <Button label="Save" busy={submit.busy} onPress={() => submit.run()} />
+      <ActionButton label="Save" action={submit} />
     </Sheet>
   );
 }

@@ -3,9 +3,9 @@ import { Card, Row, Section } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
 import { Page } from '../../shell/Page';
+import { RemoveButton } from '../../shell/RemoveButton';
 import { useEndpoint } from '../../shell/use-endpoint';
-import { RemoveButton } from './RemoveButton';
-import { shortDate } from './short-date';
+import { shortDate } from '../../shell/words';
 
 function DeviceRow({ id, deviceName, createdAt, current }: SignedInDevice) {
   const { api, queries } = useStation();

@@ -1,6 +1,7 @@
 import type { CameraReport } from '@goodcheck/contracts/tally';
 import { Disc, Icon, Row } from '../../design-system';
 import { useHub } from '../../shell/context';
+import { channelTitle } from '../../shell/words';
 import { statusLooks } from './status-looks';
 
 interface Props {
@@ -20,7 +21,7 @@ export function CameraRow({ camera: { label, channelId, status }, source }: Prop
         </Disc>
       }
       title={`${label} · ${word}`}
-      detail={[channel && `${channel.order} ${channel.name}`, source].filter(Boolean).join(' · ')}
+      detail={[channel && channelTitle(channel), source].filter(Boolean).join(' · ')}
     />
   );
 }

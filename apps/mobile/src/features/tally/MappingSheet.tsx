@@ -2,9 +2,10 @@ import type { CameraMapping } from '@goodcheck/client/tally/linked-camera';
 import { cameraLabel } from '@goodcheck/contracts/tally';
 import { useState } from 'react';
 import { z } from 'zod';
-import { Button, Choice, FormField, InlineError, Section, Sheet } from '../../design-system';
+import { ActionButton, Choice, FormField, Section, Sheet } from '../../design-system';
 import { useHub } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
+import { channelTitle } from '../../shell/words';
 
 const fields = z.object({ label: cameraLabel });
 
@@ -26,7 +27,7 @@ export function MappingSheet({ title, saveLabel, mapping, onSave, onClose }: Pro
   });
   const options = [
     { value: null, label: 'None' },
-    ...channels.map(({ id, order, name }) => ({ value: id, label: `${order} ${name}` })),
+    ...channels.map((channel) => ({ value: channel.id, label: channelTitle(channel) })),
   ];
 
   return (
@@ -43,8 +44,7 @@ export function MappingSheet({ title, saveLabel, mapping, onSave, onClose }: Pro
       >
         <Choice label="Channel" options={options} value={channelId} onChange={setChannelId} />
       </Section>
-      <InlineError message={submit.error} />
-      <Button label={saveLabel} busy={submit.busy} onPress={() => submit.run()} />
+      <ActionButton label={saveLabel} action={submit} />
     </Sheet>
   );
 }

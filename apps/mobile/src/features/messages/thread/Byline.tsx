@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, space, Text, type Colour } from '../../../design-system';
 import { useHub, useStation } from '../../../shell/context';
+import { clockTime } from '../../../shell/words';
 import { useNames } from '../use-names';
-import { clockTime } from '../words';
 
 const senderColours: Colour[] = [
   'blue',

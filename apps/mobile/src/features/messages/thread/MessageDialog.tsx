@@ -3,9 +3,9 @@ import type { Message } from '@goodcheck/contracts/messages';
 import { setStringAsync } from 'expo-clipboard';
 import { Card, Disc, Row, Section, Sheet, Text } from '../../../design-system';
 import { useClient, useStation } from '../../../shell/context';
+import { clockTime } from '../../../shell/words';
 import { PhotoViewer } from '../../photos/PhotoViewer';
 import { useNames } from '../use-names';
-import { clockTime } from '../words';
 import { EmojiPicker } from './EmojiPicker';
 
 /** Which row's menu or photo is open. */

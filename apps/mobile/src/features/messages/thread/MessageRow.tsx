@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, Text, useTheme } from '../../../design-system';
 import { useStation } from '../../../shell/context';
 import { useNow } from '../../../shell/use-now';
-import { dayName } from '../words';
+import { dayName } from '../../../shell/words';
 import { Bubble } from './Bubble';
 import { Byline } from './Byline';
 import { Failure } from './Failure';

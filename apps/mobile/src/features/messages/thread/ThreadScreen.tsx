@@ -5,7 +5,7 @@ import { Banner, EmptyState, IconButton, Loading, useTheme } from '../../../desi
 import type { RouteProps } from '../../../navigation/routes';
 import { useHub, useStation } from '../../../shell/context';
 import { Page } from '../../../shell/Page';
-import { counted } from '../../hubs/words';
+import { counted } from '../../../shell/words';
 import { TalkBar } from '../../radio/TalkBar';
 import { Composer } from '../composer/Composer';
 import { MessageList, type MessageListHandle } from './MessageList';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Icon, radius } from '../../../design-system';
 import { useHub } from '../../../shell/context';
-import { channelTitle } from '../status';
+import { channelTitle } from '../../../shell/words';
 import { TalkButton } from '../talk/TalkButton';
 import { Adjustable } from './Adjustable';
 import { DialFace } from './DialFace';

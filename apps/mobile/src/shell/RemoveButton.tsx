@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Confirm, IconButton, type IconName } from '../../design-system';
-import { useAction } from '../../shell/use-action';
+import { Confirm, IconButton, type IconName } from '../design-system';
+import { useAction } from './use-action';
 
 interface Props {
   icon: IconName;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { Confirm } from '../../design-system';
+import { Confirm } from '../design-system';
 
 /** Asks before its screen closes on work that is not saved. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
