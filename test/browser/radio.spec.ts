@@ -4,8 +4,11 @@ import { addCrew } from '../support/crew';
 import { expect, sizes, test } from './fixtures';
 import { dial, hold, playsAt, radioReady, radioStatus, talkButton } from './radio-controls';
 import { AUDIBLE, hum, peakLevel, wireSound } from './sound';
+import { storedIn } from './storage';
 
 const [A_HZ, B_HZ] = [700, 1000];
+/** Bytes written as text: a list of numbers, or more base64 than a signed roster of two takes. */
+const ENCODED_BYTES = /(\d+[,":]+){50}|[\w+/-]{2000}/;
 
 /** The owner's and the members' radios, each with its own options. */
 async function openRadios({ server, open }, devices, plan = {}) {
@@ -43,6 +46,12 @@ test('check 3: B hears A and sees their name, and B’s press is refused with a 
   await playsAt(b, A_HZ, 0);
   await expect(talkButton(b)).toContainText('Hold to talk');
   expect(await peakLevel(a, B_HZ)).toBeLessThan(AUDIBLE);
+
+  for (const page of [a, b]) {
+    const { items, ...binary } = await storedIn(page);
+    expect(binary, 'no audio is stored').toEqual({ records: 0, responses: 0 });
+    expect(JSON.stringify(items)).not.toMatch(ENCODED_BYTES);
+  }
 });
 
 test('check 4: a monitored channel plays quieter and lights its chip', async ({ server, open }) => {

@@ -35,6 +35,12 @@ const allowNoBody: onRequestHookHandler = ({ raw: { headers } }, _, done) => {
   done();
 };
 
+/** A browser's own cache outlives a sign-out, and the app has no way to empty it. */
+const forbidCaching: onRequestHookHandler = (_, reply, done) => {
+  void reply.header('cache-control', 'no-store');
+  done();
+};
+
 export function createRouter(app: FastifyInstance, ctx: Context): Router {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -63,7 +69,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
         security: open ? [] : [{ session: [] }],
         response: { 200: response, default: refusalBody },
       },
-      onRequest: open ? [] : [authenticate],
+      onRequest: open ? [forbidCaching] : [forbidCaching, authenticate],
       async handler(request) {
         const { params, query, body, ip } = request;
         const caller = request.getDecorator<Caller | null>('caller');

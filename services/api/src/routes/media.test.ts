@@ -41,6 +41,14 @@ test('a photo is stored upright, within 2048 px, never enlarged, and with no pla
   });
 });
 
+test('a browser may cache neither a photo nor any other answer', async () => {
+  const person = await addPerson(server, 'Locations');
+  for (const path of [`/media/${await upload(person, small)}`, '/me']) {
+    const { headers } = await person.api.http.get(path);
+    assert.equal(headers['cache-control'], 'no-store');
+  }
+});
+
 test('what is too large, not a JPEG, absurd or broken is refused with its reason', async () => {
   const person = await addPerson(server, 'Locations');
   const png = await sharp(small).png().toBuffer();

@@ -18,13 +18,6 @@ const earlyRefusals: Record<string, [RefusalCode, string]> = {
   FST_ERR_CTP_INVALID_MEDIA_TYPE: ['unsupported_type', `Send the photo as ${PHOTO_TYPE}.`],
 };
 
-/** A photo never changes, and a cached copy serves only the session that fetched it. */
-const photoHeaders = {
-  'content-type': PHOTO_TYPE,
-  'cache-control': 'private, max-age=2592000, immutable',
-  vary: 'Authorization, Origin',
-};
-
 export function mediaRoutes({ app, serve, ctx }: Router): void {
   app.addContentTypeParser(PHOTO_TYPE, { parseAs: 'buffer' }, (_, body, done) => done(null, body));
 
@@ -42,7 +35,7 @@ export function mediaRoutes({ app, serve, ctx }: Router): void {
     {
       schema: { produces: [PHOTO_TYPE] },
       onSend(_, reply, payload, done) {
-        if (reply.statusCode === 200) void reply.headers(photoHeaders);
+        if (reply.statusCode === 200) void reply.type(PHOTO_TYPE);
         done(null, payload);
       },
     },

@@ -1,9 +1,10 @@
 import type { PhotoSize } from '@goodcheck/contracts/media';
 import { Image } from 'expo-image';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useStation } from '../../shell/context';
+import { usePhotoSource } from './use-photo-source';
 
 interface Props {
   imageKey: string;
@@ -17,10 +18,9 @@ export const StoredPhoto = memo(function StoredPhoto({
   size = 'thumbnail',
   fit = 'cover',
 }: Props) {
-  const { messages, link } = useStation();
-  const { mode } = useStore(link.state);
+  const { mode } = useStore(useStation().link.state);
   const [failedIn, setFailedIn] = useState<string>();
-  const source = useMemo(() => messages.photos.source(imageKey, size), [messages, imageKey, size]);
+  const source = usePhotoSource(imageKey, size);
   // One that failed is fetched again when the network changes.
   const attempt = `${imageKey} ${mode}`;
   if (failedIn === attempt) return null;
