@@ -1,4 +1,6 @@
 import type { Refusal } from '@goodcheck/contracts/refusals';
+import type { TestServer } from './server';
+import { until } from './until';
 
 /** Counts how calls made at once ended: `done`, or by the code of their refusal. */
 export async function race(calls: Promise<unknown>[]): Promise<Record<string, number>> {
@@ -8,4 +10,21 @@ export async function race(calls: Promise<unknown>[]): Promise<Record<string, nu
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
   return counts;
+}
+
+/** Runs `act` while a deletion is under way, and commits that once `act` has to wait for it. */
+export async function duringDeletion<T>(
+  { ctx: { db } }: Pick<TestServer, 'ctx'>,
+  [table, column, id]: [string, string, string],
+  act: () => Promise<T>,
+): Promise<T> {
+  const waiting = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  const { acting } = await db.transaction(async (tx) => {
+    await tx.rows(`delete from ${table} where ${column} = $1`, [id]);
+    const acting = act();
+    await until(async () => (await db.rows(waiting)).length);
+    return { acting };
+  });
+  return acting;
 }

@@ -7,6 +7,7 @@ import { removeMember } from '@goodcheck/contracts/members';
 import { MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { startCluster } from '@goodcheck/test/support/cluster';
 import { addCrew } from '@goodcheck/test/support/crew';
+import { duringDeletion } from '@goodcheck/test/support/race';
 import { startServer } from '@goodcheck/test/support/server';
 import { openSocket } from '@goodcheck/test/support/socket';
 import { until } from '@goodcheck/test/support/until';
@@ -123,15 +124,11 @@ async function onOwnServer(t, names, env?) {
 
 test('ringing someone who is being removed at that moment is refused', async (t) => {
   const { a, b } = await tuneIn(t);
-  const { db } = near.ctx;
-  const waiting = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await db.transaction(async (tx) => {
-    await tx.rows('delete from memberships where user_id = $1', [b.id]);
+  const refusal = await duringDeletion(near, ['memberships', 'user_id', b.id], () => {
     invite(a, b);
-    await until(async () => (await db.rows(waiting)).length);
+    return a.next('error');
   });
-  assert.equal((await a.next('error')).code, 'not_found');
+  assert.equal(refusal.code, 'not_found');
 });
 
 test('a restart leaves no call ringing and nobody busy', async (t) => {

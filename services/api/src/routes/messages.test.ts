@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { deleteMe } from '@goodcheck/contracts/accounts';
 import { updateChannel } from '@goodcheck/contracts/channels';
 import { listHubs } from '@goodcheck/contracts/hubs';
+import { removeMember } from '@goodcheck/contracts/members';
 import {
   addReaction,
   listChanges,
@@ -17,6 +18,7 @@ import {
 import { MINUTE } from '@goodcheck/rules/clock';
 import { addCrew, addPerson, join } from '@goodcheck/test/support/crew';
 import { post } from '@goodcheck/test/support/messages';
+import { duringDeletion } from '@goodcheck/test/support/race';
 import { startServer } from '@goodcheck/test/support/server';
 import { openSocket } from '@goodcheck/test/support/socket';
 
@@ -248,4 +250,19 @@ test('the hub list counts each hub’s unread messages apart', async () => {
     [first, second, quiet].map(({ hub }) => items.find(({ id }) => id === hub.id).unread),
     [1, 2, 0],
   );
+});
+
+test('marking a channel read while it is being deleted is no error', async () => {
+  const { hub, owner, grip, channelId } = await setUp();
+  const { id } = await post(owner, hub.id, { channelId, text: 'Wrap' });
+  const mark = () => grip.api.call(markRead, { params: { id } });
+  assert.deepEqual(await duringDeletion(server, ['channels', 'id', channelId], mark), {});
+});
+
+test('an account can be deleted at the same moment as a hub that it wrote in and left', async () => {
+  const { hub, grip, channelId } = await setUp();
+  await post(grip, hub.id, { channelId, text: 'Wrap' });
+  await grip.api.call(removeMember, { params: { id: hub.id, userId: grip.id } });
+  await duringDeletion(server, ['hubs', 'id', hub.id], () => grip.api.call(deleteMe));
+  await assert.rejects(grip.api.call(listHubs), { code: 'signed_out' });
 });

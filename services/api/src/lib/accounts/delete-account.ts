@@ -3,8 +3,10 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Context } from '../../context';
 import { announceEndedSessions } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { announceDeletedAuthor, eraseAuthor } from '../messages/deleted-authors';
-import { changeProfile } from './change-profile';
+import { touchHubs } from '../hubs/change-hub';
+import { hubIdsOf } from '../hubs/read-hubs';
+import { announceDeletedAuthor, eraseAuthor, hubIdsOfAuthor } from '../messages/deleted-authors';
+import { lockUser } from './users';
 
 /** A statement whose `$1` is the user's id, or a function for what takes more than one. */
 type Erasure = string | ((tx: Sql, userId: string) => Promise<unknown>);
@@ -39,7 +41,10 @@ async function requireNoCrewLeftBehind(tx: Sql, userId: string): Promise<void> {
 
 /** The user's row stays, emptied, as the sender of the messages that others still have. */
 export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  const sessionIds = await changeProfile(ctx, userId, async (tx) => {
+  const { announce, sessionIds } = await ctx.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const hubIds = [...(await hubIdsOf(tx, userId)), ...(await hubIdsOfAuthor(tx, userId))];
+    const announce = await touchHubs(ctx, tx, hubIds);
     await requireNoCrewLeftBehind(tx, userId);
     for (const erase of erasures) {
       await (typeof erase === 'string' ? tx.rows(erase, [userId]) : erase(tx, userId));
@@ -54,8 +59,9 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
       'delete from sessions where user_id = $1 returning id',
       [userId],
     );
-    return ended.map(({ id }) => id);
+    return { announce, sessionIds: ended.map(({ id }) => id) };
   });
+  announce();
   announceEndedSessions(ctx, userId, sessionIds);
   await announceDeletedAuthor(ctx, userId);
 }

@@ -8,7 +8,7 @@ import { dateIn, type Caller, type Context } from '../../context';
 import { lockUser, requirePerson } from '../accounts/users';
 import { once } from '../db/once';
 import { readEntitlement } from '../plans/entitlement';
-import { ownedHubIds } from './read-hubs';
+import { hubIdsOf } from './read-hubs';
 
 /** Creates a hub from a template, and gives its id. */
 export function addHub(
@@ -21,7 +21,7 @@ export function addHub(
     await lockUser(tx, userId);
     return once(ctx, tx, userId, { action: 'add hub', clientId }, async () => {
       const limits = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());
-      if ((await ownedHubIds(tx, userId)).length >= limits.ownedHubs) {
+      if ((await hubIdsOf(tx, userId, 'owner')).length >= limits.ownedHubs) {
         throw new Refusal('plan_limit', HUB_LIMIT_REASON);
       }
       const { id } = await tx.one<{ id: string }>(

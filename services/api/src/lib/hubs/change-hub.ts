@@ -41,29 +41,18 @@ export async function changeHub<T>(
   return result;
 }
 
-/**
- * Locks each of a user's hubs as changed, or only those where they have `role`. Gives the way to
- * tell open sockets, for after the commit.
- */
-export async function touchHubsOf(
-  ctx: Context,
-  tx: Sql,
-  userId: string,
-  role?: Role,
-): Promise<() => void> {
+/** Locks several hubs as changed. Gives the way to tell open sockets, for after the commit. */
+export async function touchHubs(ctx: Context, tx: Sql, hubIds: string[]): Promise<() => void> {
   // In order of id, so that two people who share several hubs cannot deadlock.
-  const locked = await tx.rows<{ id: string }>(
-    `update hubs set version = version + 1 where id in (
-       select id from hubs where id in (
-         select hub_id from memberships where user_id = $1 and role = coalesce($2, role))
-       order by id for no key update)
-     returning id`,
-    [userId, role],
+  await tx.rows(
+    `update hubs set version = version + 1
+     where id in (select id from hubs where id = any($1) order by id for no key update)`,
+    [hubIds],
   );
   const hubs = await tx.rows<{ id: string; memberIds: string[] }>(
     `select hub_id as id, array_agg(user_id) as "memberIds" from memberships
      where hub_id = any($1) group by hub_id`,
-    [locked.map(({ id }) => id)],
+    [hubIds],
   );
   return () => {
     for (const { id, memberIds } of hubs) announceHubChange(ctx, id, memberIds);

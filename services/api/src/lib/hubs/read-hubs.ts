@@ -1,4 +1,5 @@
 import type { Hub, HubSummary } from '@goodcheck/contracts/hubs';
+import type { Role } from '@goodcheck/contracts/members';
 import type { Entitlement } from '@goodcheck/contracts/plans';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { channelsOpenTo } from '@goodcheck/rules/access';
@@ -58,10 +59,11 @@ export async function readHubList(ctx: Context, { userId }: Caller): Promise<Hub
   }));
 }
 
-export async function ownedHubIds(sql: Sql, userId: string): Promise<string[]> {
+/** All of a user's hubs, or only those where they have `role`. */
+export async function hubIdsOf(sql: Sql, userId: string, role?: Role): Promise<string[]> {
   const rows = await sql.rows<{ id: string }>(
-    `select hub_id as id from memberships where user_id = $1 and role = 'owner' order by hub_id`,
-    [userId],
+    'select hub_id as id from memberships where user_id = $1 and role = coalesce($2, role) order by 1',
+    [userId, role],
   );
   return rows.map(({ id }) => id);
 }

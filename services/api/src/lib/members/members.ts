@@ -9,7 +9,7 @@ import type { Caller, Context } from '../../context';
 import { requirePerson } from '../accounts/users';
 import type { Sql } from '../db/database';
 import { changeHub } from '../hubs/change-hub';
-import { ownedHubIds } from '../hubs/read-hubs';
+import { hubIdsOf } from '../hubs/read-hubs';
 import { readEntitlement } from '../plans/entitlement';
 
 function requireNonOwner(roster: Roster, userId: string): Member {
@@ -74,7 +74,7 @@ export function handOverHub(
   return changeHub(ctx, caller, change, async (tx, roster) => {
     const heir = requireNonOwner(roster, userId);
     const { ownedHubs } = limitsAt(await readEntitlement(tx, userId), ctx.clock.now());
-    if ((await ownedHubIds(tx, userId)).length >= ownedHubs) {
+    if ((await hubIdsOf(tx, userId, 'owner')).length >= ownedHubs) {
       // Not `plan_limit`, which would offer the caller an upgrade that cannot help.
       throw new Refusal(
         'forbidden',

@@ -81,7 +81,9 @@ export async function markThreadRead(
   const message = await readMessageAs(ctx, ctx.db, userId, messageId);
   const { hubId, seq } = message;
   await ctx.db.rows(
-    `insert into read_marks as mark select thread_id, $2, seq from messages where id = $1
+    `insert into read_marks as mark
+     select t.id, $2, seq from messages m join threads t on t.id = thread_id
+     where m.id = $1 for key share of t
      on conflict (thread_id, user_id) do update set seq = greatest(mark.seq, excluded.seq)`,
     [messageId, userId],
   );

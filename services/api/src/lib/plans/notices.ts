@@ -2,7 +2,8 @@ import { DAY } from '@goodcheck/rules/clock';
 import { planEndsAt } from '@goodcheck/rules/plans';
 import { dateIn, type Context } from '../../context';
 import type { Sql } from '../db/database';
-import { touchHubsOf } from '../hubs/change-hub';
+import { touchHubs } from '../hubs/change-hub';
+import { hubIdsOf } from '../hubs/read-hubs';
 import { readEntitlement } from './entitlement';
 
 /** Has the members of a user's hubs told that the plan changed, by whichever server looks first. */
@@ -22,7 +23,7 @@ export async function announcePlan(ctx: Context, userId: string): Promise<void> 
     // Next when the days left fall by one. The last such moment is the plan's end.
     const due = end === null ? null : new Date(now + ((end - now) % DAY || DAY));
     await tx.rows('update plan_notices set due_at = $2 where user_id = $1', [userId, due]);
-    return touchHubsOf(ctx, tx, userId, 'owner');
+    return touchHubs(ctx, tx, await hubIdsOf(tx, userId, 'owner'));
   });
   announce();
 }

@@ -7,7 +7,7 @@ import { dateIn, type Caller, type Context } from '../../context';
 import { lockUser } from '../accounts/users';
 import type { Sql } from '../db/database';
 import { once, type Write } from '../db/once';
-import { ownedHubIds } from '../hubs/read-hubs';
+import { hubIdsOf } from '../hubs/read-hubs';
 import { readRoster, requireRole } from '../hubs/roster';
 import { readEntitlement } from './entitlement';
 import { announcePlan, notePlanChange } from './notices';
@@ -15,7 +15,7 @@ import { announcePlan, notePlanChange } from './notices';
 export async function readOwnPlan({ db, clock }: Context, { userId }: Caller): Promise<OwnPlan> {
   const [entitlement, hubIds, [subscription = null]] = await Promise.all([
     readEntitlement(db, userId),
-    ownedHubIds(db, userId),
+    hubIdsOf(db, userId, 'owner'),
     db.rows<Subscription>(
       `select status, current_period_end as "currentPeriodEnd" from subscriptions
        where user_id = $1 and provider_customer_id is not null
