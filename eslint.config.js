@@ -5,7 +5,11 @@ import globals from 'globals';
 import ts from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'test/phone/**'];
-const browserOnly = ['**/*.web.{ts,tsx}', '**/web/**', '**/{media-keys,service-worker}.ts'];
+const browserOnly = [
+  '**/*.web.{ts,tsx}',
+  '**/web/**',
+  '**/{BrowserCanvas,media-keys,service-worker}.*',
+];
 const notOnPhones =
   `window document navigator location history localStorage sessionStorage indexedDB
   addEventListener crypto WebAssembly Worker BroadcastChannel Buffer RTCPeerConnection MediaStream`.split(
