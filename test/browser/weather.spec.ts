@@ -186,3 +186,23 @@ test('an admin sets the location by pasting, from the device, and by dragging th
   const { lat, lon } = await owner.api.call(getHub, { params: { id: hub.id } });
   expect([lat > 35.25, lon > -97.3]).toEqual([true, true]);
 });
+
+test('a call can be answered over the modal, which is back when it ends', async ({
+  server,
+  weather,
+  open,
+}) => {
+  const crew = await addCrew(server, ['Key Grip'], { pro: true });
+  const a = await open({ as: crew.owner, hubId: crew.hub.id, path: '/people' });
+  const b = await open({ as: crew.members[0], hubId: crew.hub.id });
+  weather.active.push(warning(Date.now()));
+  await locate(crew);
+  await expect(modal(b)).toBeVisible();
+  await button(a, 'Acknowledge').click();
+  await button(a, 'Whisper Key Grip').click();
+  await button(b, 'Accept').click();
+  await expect(b.getByRole('dialog', { name: 'Call' })).toContainText('Warning');
+  await button(b, 'Hang up').click();
+  await button(b, 'Acknowledge').click();
+  await expect(modal(b)).toBeHidden();
+});
