@@ -27,6 +27,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
   const clock = replaced.clock ?? systemClock;
   const audio = await createNodeAudio(clock);
   const foreground = createSignal<boolean>();
+  let inFront = true;
   const vibrations: number[][] = [];
   const chimes: Tone[] = [];
   const notifier = createFakeNotifier();
@@ -40,6 +41,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
     photoFiles: createMemoryPhotoFiles(),
+    isInFront: () => inFront,
     onForeground: foreground.listen,
     vibrate: (pattern) => vibrations.push(pattern),
     transceiver: audio.transceiver,
@@ -53,6 +55,7 @@ export async function openDevice(serverUrl: string, { as, hubId, ...replaced }: 
     keys: { builtIn: [], claim: () => undefined, onKey: () => () => undefined },
     ...replaced,
   };
+  ports.onForeground((front) => (inFront = front));
 
   const client = await openClient(ports);
   if (as) await client.signIn({ token: as.token, user: as.user });

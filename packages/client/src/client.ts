@@ -4,13 +4,14 @@ import { openEmailSignIn, type EmailSignIn } from './accounts/email-sign-in';
 import { createApi, type Api } from './core/api';
 import { createNotices, type Notices } from './core/notices';
 import { preferences as preferencesSchema, type Preferences } from './core/preferences';
-import { erasePrivateStorage } from './core/storage';
+import { erasePrivateStorage, watchWrites } from './core/storage';
 import { openSavedStore, readSaved, type Store } from './core/store';
 import { openKiosk, type Kiosk } from './kiosk/kiosk';
 import type { ClientPorts } from './ports';
 import { openStation, type Station } from './station/station';
 
 export const SESSION_KEY = 'session';
+const CANNOT_SAVE = 'Can’t save on this device. Free some space before you close the app.';
 
 export interface Client {
   /** For the routes that need no session. */
@@ -30,12 +31,15 @@ export interface Client {
 }
 
 /** Opens the client on a device. A stored session resumes without asking the server. */
-export async function openClient(ports: ClientPorts): Promise<Client> {
+export async function openClient(device: ClientPorts): Promise<Client> {
+  const notices = createNotices(device.clock);
+  const warn = () => notices.show({ tone: 'danger', text: CANNOT_SAVE });
+  const ports = { ...device, storage: watchWrites(device.storage, warn) };
   const preferences = await openSavedStore(ports.storage, 'preferences', preferencesSchema);
   const api = createApi(ports.serverUrl);
   const emailSignIn = await openEmailSignIn(ports, api);
-  const notices = createNotices(ports.clock);
   const state = createStore<{ station: Station | null }>(() => ({ station: null }));
+  let token: string | undefined;
 
   const readStored = async () =>
     session.safeParse(await readSaved(ports.secrets, SESSION_KEY)).data;
@@ -43,7 +47,7 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
   function stop() {
     const { station } = state.getState();
     state.setState({ station: null });
-    station?.stop();
+    station?.abandon();
     return station;
   }
 
@@ -52,7 +56,7 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
     await (station ? station.erase() : erasePrivateStorage(ports.storage));
   }
 
-  async function afterRejection(token: string) {
+  async function afterRejection() {
     const station = stop();
     if (!station) return;
     const stored = await readStored();
@@ -62,8 +66,15 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
     await erase(station);
   }
 
+  /** With no server, nothing else stops this tab from writing back what another has erased. */
+  async function followOtherTab() {
+    const stored = await readStored();
+    if (stored?.token !== token && stop() && stored) await begin(stored);
+  }
+
   async function begin(next: Session) {
-    const onRejected = () => void afterRejection(next.token);
+    token = next.token;
+    const onRejected = () => void afterRejection();
     state.setState({
       station: await openStation({ ports, preferences, notices, onRejected }, next),
     });
@@ -92,6 +103,7 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
   });
   const stored = await readStored();
   if (stored) await begin(stored);
+  const stopFollowing = ports.onOtherTab?.(() => void followOtherTab());
 
   return {
     api,
@@ -106,6 +118,7 @@ export async function openClient(ports: ClientPorts): Promise<Client> {
       state.getState().station?.stop();
       notices.dismiss();
       kiosk.close();
+      stopFollowing?.();
     },
   };
 }

@@ -26,6 +26,9 @@ export interface ClientPorts {
   storage: DeviceStorage;
   secrets: KeyValueStore;
   photoFiles: PhotoFiles;
+  /** Fires when another tab of a browser changes what is stored. */
+  onOtherTab?: Listen<void>;
+  isInFront: () => boolean;
   /** Fires with true when the app comes to the front, and false when it leaves. */
   onForeground: Listen<boolean>;
   /** Milliseconds on, off, on, and so forth. */

@@ -77,6 +77,7 @@ export function createPlatform(): Platform {
     backgroundService: createBackgroundService(),
     notificationPermission,
     battery: handset,
+    isInFront: () => AppState.currentState === 'active',
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),

@@ -186,6 +186,18 @@ test('a ring ends a latch', async (t) => {
   assert.equal(radio.state.getState().transmission, null);
 });
 
+test('a headset button pressed during a ring does not latch', async (t) => {
+  const { a, b } = await openPair(t);
+  const { radio } = b.station;
+  await until(() => !radio.state.getState().obstacle);
+  radio.arm('latch');
+  dial(a, b);
+  await reaches(b, 'incoming');
+  radio.press('headset');
+  radio.release('headset');
+  assert.equal(radio.state.getState().transmission, null);
+});
+
 test('busy that was set offline reaches the server and the user’s other devices', async (t) => {
   const { a, b, cutOff, proxy, secondOfB } = await openPair(t);
   const laptop = await secondOfB();

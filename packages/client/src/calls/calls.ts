@@ -90,7 +90,7 @@ export function createCalls(base: Base, link: Link, onPush: OnPush, radio: Radio
     timers = call ? [clock.after(timeLimit(call), () => dispatch({ type: 'timeout' }))] : [];
     if (!isEngaged(call)) release();
     // A ring covers the talk button, which would leave a latched microphone open unseen.
-    if (call && radio.state.getState().transmission?.kind === 'latch') radio.arm('hold');
+    if (call && radio.state.getState().armed === 'latch') radio.arm('hold');
     if (call?.phase === 'preparing') void engage(call.kind);
     if (call?.phase === 'reconnecting' && call.id) {
       const callId = call.id;

@@ -1,9 +1,10 @@
 import type { Endpoint, Output } from '@goodcheck/contracts/endpoint';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type DataTag, type QueryKey } from '@tanstack/query-core';
-import { persistQueryClient } from '@tanstack/query-persist-client-core';
+import { persistQueryClient, type PersistedClient } from '@tanstack/query-persist-client-core';
 import type { Api, InputArgs } from './api';
 import type { KeyValueStore } from './storage';
+import { parseSaved } from './store';
 
 export interface EndpointQuery<E extends Endpoint> {
   queryKey: DataTag<QueryKey, Output<E>>;
@@ -32,7 +33,12 @@ export async function openQueries(api: Api, storage: KeyValueStore): Promise<Que
   });
   const [stopSaving, restored] = persistQueryClient({
     queryClient: client,
-    persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 250 }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queries',
+      throttleTime: 250,
+      deserialize: (text) => parseSaved(text) as PersistedClient,
+    }),
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.saved === true && state.data !== undefined,

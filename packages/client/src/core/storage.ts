@@ -8,6 +8,18 @@ export interface DeviceStorage extends KeyValueStore {
   getAllKeys: () => Promise<readonly string[]>;
 }
 
+/** Calls `onFailure` for each write that fails, as on a full device. The write still rejects. */
+export const watchWrites = (storage: DeviceStorage, onFailure: () => void): DeviceStorage => ({
+  getAllKeys: () => storage.getAllKeys(),
+  getItem: (key) => storage.getItem(key),
+  removeItem: (key) => storage.removeItem(key),
+  setItem(key, value) {
+    const written = storage.setItem(key, value);
+    written.catch(onFailure);
+    return written;
+  },
+});
+
 const PRIVATE = 'private/';
 
 /** The signed-in user's part of the device's storage. Once `stopped`, late writes are dropped. */

@@ -1,19 +1,18 @@
-import type { z } from 'zod';
+import { parseJson } from '@goodcheck/contracts/json';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from './storage';
 
 /** Live state as its readers see it. Only its owner changes it. */
 export type Store<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
 
+const anyObject = z.looseObject({});
+
 /** Gives an empty object for an item that is missing or damaged, so that the app still opens. */
-export async function readSaved(storage: KeyValueStore, key: string): Promise<object> {
-  const text = await storage.getItem(key);
-  try {
-    return { ...(JSON.parse(text ?? '{}') as object) };
-  } catch {
-    return {};
-  }
-}
+export const parseSaved = (text: string | null): object => parseJson(anyObject, text ?? '') ?? {};
+
+export const readSaved = async (storage: KeyValueStore, key: string): Promise<object> =>
+  parseSaved(await storage.getItem(key));
 
 /**
  * State that is saved on each change and read back at start. Every field of `schema` has a
@@ -26,6 +25,9 @@ export async function openSavedStore<T extends object>(
 ): Promise<StoreApi<T>> {
   const saved = await readSaved(storage, key);
   const store = createStore<T>(() => schema.parse(saved));
-  store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)));
+  // After a write that fails, the state lives on in memory and is saved whole with its next change.
+  store.subscribe(
+    (state) => void storage.setItem(key, JSON.stringify(state)).catch(() => undefined),
+  );
   return store;
 }

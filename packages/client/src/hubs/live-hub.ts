@@ -1,15 +1,19 @@
 import { getOwnPlan } from '@goodcheck/contracts/billing';
 import { getHub, listHubs, type Hub } from '@goodcheck/contracts/hubs';
 import { listInvites } from '@goodcheck/contracts/invites';
-import { Refusal } from '@goodcheck/contracts/refusals';
+import type { Roster } from '@goodcheck/contracts/roster';
+import { findMember } from '@goodcheck/rules/access';
+import { hubView } from '@goodcheck/rules/hub-view';
 import { QueryObserver } from '@tanstack/query-core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Api } from '../core/api';
+import type { Listen } from '../core/signal';
 import type { Store } from '../core/store';
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
+import { watchForLosses, type IsLost } from './losses';
 
 export const chosenHub = z.object({ hubId: z.string().nullable().catch(null) });
 
@@ -29,6 +33,10 @@ export interface LiveHub {
   remember: (hub: Hub) => void;
   /** Makes a change to a hub, and resolves once the screens' data shows it. */
   change: Api['call'];
+  /** Takes in a newer roster that a peer has brought. */
+  adopt: (roster: Roster) => void;
+  /** The user has lost a hub or a channel, live or not. Whoever keeps anything of it lets that go. */
+  onLoss: Listen<IsLost>;
 }
 
 export function createLiveHub(
@@ -50,18 +58,17 @@ export function createLiveHub(
     return { hubId, hub, opening: hubId !== null && !isFetched };
   };
   const state = createStore<LiveHubState>(read);
-
-  function leave({ hubId, hub }: LiveHubState) {
-    if (hubId === null) return;
-    chosen.setState({ hubId: null });
-    queries.client.removeQueries({ queryKey: hubQuery(hubId).queryKey });
-    if (hub) notices.show({ tone: 'warning', text: `You are no longer in ${hub.name}.` });
-  }
+  const onLoss = watchForLosses(base, cloud, chosen);
 
   base.onStop(
-    observer.subscribe(({ error }) => {
-      if (error instanceof Refusal && error.code === 'not_found') leave(state.getState());
-      else if (!shallow(read(), state.getState())) state.setState(read());
+    onLoss((isLost) => {
+      const { hubId, hub } = state.getState();
+      if (!isLost({ hubId })) return;
+      chosen.setState({ hubId: null });
+      if (hub) notices.show({ tone: 'warning', text: `You are no longer in ${hub.name}.` });
+    }),
+    observer.subscribe(() => {
+      if (!shallow(read(), state.getState())) state.setState(read());
     }),
     chosen.subscribe(() => {
       observer.setOptions(options());
@@ -72,10 +79,19 @@ export function createLiveHub(
 
   return {
     state,
+    onLoss,
     open: (hubId) => chosen.setState({ hubId }),
     remember(hub) {
       queries.client.setQueryData(hubQuery(hub.id).queryKey, hub);
       void queries.refresh(listHubs, getOwnPlan);
+    },
+    adopt(roster) {
+      const member = findMember(roster, base.userId);
+      const view = member && hubView(roster, member, base.ports.clock.now());
+      queries.client.setQueryData(
+        hubQuery(roster.hubId).queryKey,
+        (hub) => hub && { ...hub, ...view },
+      );
     },
     async change(endpoint, ...input) {
       const result = await api.call(endpoint, ...input);

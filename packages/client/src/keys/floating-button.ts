@@ -29,17 +29,16 @@ function faceOf(radio: Radio): OverlayFace | null {
 
 /** Null where apps cannot draw over each other. */
 export async function openFloatingButton(base: Base, radio: Radio): Promise<FloatingButton | null> {
-  const { overlay, storage, onForeground } = base.ports;
+  const { overlay, storage, isInFront, onForeground } = base.ports;
   if (!overlay) return null;
   const saved = await openSavedStore(storage, 'floating-button', savedChoice);
   const read = () => ({ ...saved.getState(), allowed: overlay.allowed() });
   const state = createStore(read);
-  let inFront = true;
   let shown: OverlayFace | null = null;
 
   const follow = () => {
     const { wanted, allowed } = state.getState();
-    const face = wanted && allowed && !inFront ? faceOf(radio) : null;
+    const face = wanted && allowed && !isInFront() ? faceOf(radio) : null;
     if (shallow(face, shown)) return;
     shown = face;
     overlay.show(face);
@@ -50,10 +49,7 @@ export async function openFloatingButton(base: Base, radio: Radio): Promise<Floa
     () => overlay.show(null),
     overlay.onTouch((down) => (down ? radio.press(SOURCE) : radio.release(SOURCE))),
     // The permission is given and taken in the system's settings, while the app is away.
-    onForeground((now) => {
-      inFront = now;
-      state.setState(read());
-    }),
+    onForeground(() => state.setState(read())),
     saved.subscribe(() => state.setState(read())),
     state.subscribe(follow),
     radio.state.subscribe(follow),

@@ -42,10 +42,9 @@ interface Host {
 
 /** Runs the wizard's steps against the real keys, microphone and radio. */
 export function startWizard(ports: ClientPorts, radio: Radio, host: Host): Wizard {
-  const { clock, transceiver, onForeground } = ports;
+  const { clock, transceiver, isInFront } = ports;
   const state = createStore<WizardState>(() => firstStep);
   let deviceId: string | undefined;
-  let screenOff = false;
 
   function follow() {
     const current = state.getState();
@@ -64,8 +63,7 @@ export function startWizard(ports: ClientPorts, radio: Radio, host: Host): Wizar
   }
 
   const stops = [
-    onForeground((inFront) => (screenOff = !inFront)),
-    host.onKey((signal) => dispatch({ type: 'key', signal, screenOff })),
+    host.onKey((signal) => dispatch({ type: 'key', signal, screenOff: !isInFront() })),
     byType(transceiver.onReport)('level', ({ source, level }) => {
       if (source === 'microphone') dispatch({ type: 'level', level });
     }),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { openSavedStore, type Store } from '../core/store';
+import type { LiveHub } from '../hubs/live-hub';
 import type { Base } from '../station/base';
 
 const draft = z.object({
@@ -25,11 +26,16 @@ export interface Drafts {
   keep: (draft: Draft) => void;
 }
 
-export async function openDrafts({ storage }: Base): Promise<Drafts> {
+export async function openDrafts(base: Base, { onLoss }: LiveHub): Promise<Drafts> {
   const state = await openSavedStore(
-    storage,
+    base.storage,
     'drafts',
     z.object({ drafts: z.array(draft).catch([]) }),
+  );
+  base.onStop(
+    onLoss((isLost) =>
+      state.setState(({ drafts }) => ({ drafts: drafts.filter((each) => !isLost(each)) })),
+    ),
   );
   return {
     state,

@@ -113,6 +113,11 @@ export const withRead = (all: History, threadId: string, readSeq: number): Histo
     ? withThread(all, threadId, { readSeq, counted: null })
     : all;
 
+export const withoutThreads = (all: History, isGone: (threadId: string) => boolean): History => ({
+  ...all,
+  threads: Object.fromEntries(Object.entries(all.threads).filter(([id]) => !isGone(id))),
+});
+
 export function withDeletedUsers(all: History, userIds: string[]): History {
   const added = userIds.filter((userId) => !all.deletedUserIds.includes(userId));
   if (added.length === 0) return all;

@@ -47,6 +47,8 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
   let heard = 0;
   /** What a catch-up has found new, by id. It is told in order at the end. */
   const missed = new Map<string, Message>();
+  /** The hub has just been opened. What came while it was not live was told then. */
+  let entering = false;
 
   function isNew(message: Message) {
     const all = history.getState();
@@ -88,8 +90,9 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
     }
     failures = 0;
     state.setState({ error: null });
-    [...missed.values()].sort((a, b) => a.seq - b.seq).forEach(arrivals.emit);
+    if (!entering) [...missed.values()].sort((a, b) => a.seq - b.seq).forEach(arrivals.emit);
     missed.clear();
+    entering = false;
     idle = true;
     checkForGap();
   }
@@ -142,7 +145,9 @@ export function createInbox(base: Base, link: Link, history: StoreApi<History>):
       if (hubId === history.getState().hubId) catchUp();
     }),
     history.subscribe((next, previous) => {
-      if (next.hubId !== previous.hubId) catchUp();
+      if (next.hubId === previous.hubId) return;
+      entering = true;
+      catchUp();
     }),
     link.on('message.new', receive),
     link.on('message.changed', receive),

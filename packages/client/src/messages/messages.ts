@@ -51,23 +51,20 @@ export async function openMessages(
   const take = (message: Message) => history.setState((all) => withMessages(all, [message]));
   const inbox = createInbox(base, link, history);
   const photos = createPhotos(base);
-  const outbox = await openOutbox(base, link, photos, take);
-  const nearby = await openNearby(base, peers, history, inbox);
+  const outbox = await openOutbox(base, link, liveHub, photos, take);
+  const nearby = await openNearby(base, peers, liveHub, history, inbox);
   runCourier(base, peers, outbox);
   const watched = new Set<{ threadId: string }>();
-  let inFront = true;
 
-  const threadsOnScreen = () => (inFront ? [...watched].map(({ threadId }) => threadId) : []);
+  const threadsOnScreen = () =>
+    base.ports.isInFront() ? [...watched].map(({ threadId }) => threadId) : [];
   function readWatched() {
     for (const { read } of [inbox, nearby]) threadsOnScreen().forEach(read);
   }
   base.onStop(
     history.subscribe(readWatched),
     nearby.state.subscribe(readWatched),
-    base.ports.onForeground((front) => {
-      inFront = front;
-      readWatched();
-    }),
+    base.ports.onForeground(readWatched),
   );
 
   return {
@@ -76,7 +73,7 @@ export async function openMessages(
     photos,
     outbox,
     nearby: nearby.state,
-    drafts: await openDrafts(base),
+    drafts: await openDrafts(base, liveHub),
     search: createSearch(api, link, history),
     view: (place) => createThreadView(api, history, place),
     watch(threadId) {

@@ -5,9 +5,10 @@ import { createStore } from 'zustand/vanilla';
 import { explain } from '../core/notices';
 import { isPassing, retryDelayMs } from '../core/retry';
 import type { Store } from '../core/store';
+import type { LiveHub } from '../hubs/live-hub';
 import type { Link } from '../link/link';
 import type { Base } from '../station/base';
-import type { Photo, Photos } from './photos';
+import { discardPhoto, type Photo, type Photos } from './photos';
 import { dropped, marked, nextInLine, overdue, queued, type Unsent } from './queue';
 import { openSavedQueue } from './saved-queue';
 
@@ -31,6 +32,7 @@ export interface Outbox {
 export async function openOutbox(
   base: Base,
   link: Link,
+  liveHub: LiveHub,
   photos: Photos,
   onSent: (message: Message) => void,
 ): Promise<Outbox> {
@@ -94,7 +96,7 @@ export async function openOutbox(
 
   function remove(clientId: string) {
     if (stopped || !isHeld(clientId)) return;
-    void change(dropped(clientId)).then(() => photoFiles.remove(clientId));
+    void change(dropped(clientId)).then(() => discardPhoto(photoFiles, clientId));
   }
 
   function settle(message: Message) {
@@ -114,6 +116,12 @@ export async function openOutbox(
     () => (stopped = true),
     alarm.clear,
     link.on('message.new', ({ type, ...message }) => settle(message)),
+    liveHub.onLoss((isLost) => {
+      const lost = state.getState().queue.filter(isLost);
+      for (const { clientId } of lost) remove(clientId);
+      const text = 'Your message was not sent: you no longer have access to its conversation.';
+      if (lost.length > 0) base.notices.show({ tone: 'warning', text });
+    }),
     link.on('ready', () => {
       failures = 0;
       pump();

@@ -25,6 +25,10 @@ export interface PhotoFiles {
   erase: () => Promise<void>;
 }
 
+/** A file that cannot be removed now goes at sign-out. */
+export const discardPhoto = (files: PhotoFiles, name: string): void =>
+  void files.remove(name).catch(() => undefined);
+
 export interface Photos {
   /** Gives the `imageKey`. `onProgress` gets the share sent, from 0 to 1. */
   upload: (jpeg: ArrayBuffer, onProgress?: (share: number) => void) => Promise<string>;

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { openSavedStore } from '../core/store';
 import type { LiveHub } from '../hubs/live-hub';
 import type { Base } from '../station/base';
-import { emptyHistory, history, trimmed, type History } from './history';
+import { emptyHistory, history, trimmed, withoutThreads, type History } from './history';
 
 const SAVED_HUBS = 3;
 const SAVE_EVERY_MS = 2 * SECOND;
@@ -21,11 +21,11 @@ export async function openSavedHistory(base: Base, liveHub: LiveHub): Promise<St
   const alarm = createAlarm(base.ports.clock);
   let due = false;
 
-  function save(stillMember = true) {
+  function save() {
     due = false;
     const current = live.getState();
     const others = saved.getState().hubs.filter(({ hubId }) => hubId !== current.hubId);
-    const hubs = stillMember && current.listed ? [trimmed(current), ...others] : others;
+    const hubs = current.listed ? [trimmed(current), ...others] : others;
     saved.setState({ hubs: hubs.slice(0, SAVED_HUBS) });
   }
 
@@ -44,8 +44,14 @@ export async function openSavedHistory(base: Base, liveHub: LiveHub): Promise<St
     liveHub.state.subscribe(({ hubId }) => {
       if (hubId === live.getState().hubId) return;
       const next = restore(hubId);
-      save(hubId !== null);
+      save();
       live.setState(next);
+    }),
+    liveHub.onLoss((isLost) => {
+      const cut = (all: History) =>
+        withoutThreads(all, (threadId) => isLost({ hubId: all.hubId, threadId }));
+      live.setState(cut);
+      saved.setState(({ hubs }) => ({ hubs: hubs.filter((all) => !isLost(all)).map(cut) }));
     }),
   );
   return live;

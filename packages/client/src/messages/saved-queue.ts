@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Store } from '../core/store';
+import { readSaved, type Store } from '../core/store';
 import type { Base } from '../station/base';
 import { unsent, type QueueChange, type Unsent } from './queue';
 
 const KEY = 'outbox';
 
 /** One unreadable entry leaves the others whole. */
-const savedQueue = z
-  .array(unsent.nullable().catch(null))
-  .transform((entries) => entries.filter((entry) => entry !== null))
-  .catch([]);
+const savedQueue = z.object({
+  queue: z
+    .array(unsent.nullable().catch(null))
+    .transform((entries) => entries.filter((entry) => entry !== null))
+    .catch([]),
+});
 
 interface SavedQueue {
   state: Store<{ queue: Unsent[] }>;
@@ -22,8 +24,8 @@ interface SavedQueue {
  * The saved copy is changed rather than overwritten, since another tab of the same browser may
  * have put its own messages there.
  */
-export async function openSavedQueue({ storage, notices }: Base): Promise<SavedQueue> {
-  const read = async () => savedQueue.parse(JSON.parse((await storage.getItem(KEY)) ?? '[]'));
+export async function openSavedQueue({ storage }: Base): Promise<SavedQueue> {
+  const read = async () => savedQueue.parse(await readSaved(storage, KEY)).queue;
   const queue = await read();
   const state = createStore(() => ({ queue }));
   const unsaved: QueueChange[] = [];
@@ -33,22 +35,17 @@ export async function openSavedQueue({ storage, notices }: Base): Promise<SavedQ
     const changes = [...unsaved];
     if (changes.length === 0) return;
     const next = changes.reduce((saved, change) => change(saved), await read());
-    await storage.setItem(KEY, JSON.stringify(next));
+    await storage.setItem(KEY, JSON.stringify({ queue: next }));
     unsaved.splice(0, changes.length);
   }
-
-  const warn = () =>
-    notices.show({
-      tone: 'danger',
-      text: 'Can’t save on this device. Keep the app open until your messages are sent.',
-    });
 
   return {
     state,
     change(change) {
       state.setState((current) => ({ queue: change(current.queue) }));
       unsaved.push(change);
-      return (saving = saving.then(save).catch(warn));
+      // What cannot be saved now is saved with the next change.
+      return (saving = saving.then(save).catch(() => undefined));
     },
   };
 }

@@ -28,7 +28,7 @@ export function notifyOfMessages(
         body: text ?? 'Photo',
         opens: { hubId, threadId },
       });
-      if (clock.now() - soundedAt < QUIET_MS) return;
+      if (Math.abs(clock.now() - soundedAt) < QUIET_MS) return;
       soundedAt = clock.now();
       notifications.sound('message');
     }),

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LiveHub } from '../hubs/live-hub';
 import type { Radio } from '../radio/radio';
 import type { Base } from '../station/base';
 import type { Tally } from '../tally/tally';
@@ -30,12 +31,16 @@ export interface Notifications {
   tapped: StoreApi<{ destination?: Destination }>;
 }
 
-export function createNotifications(base: Base, tally: Tally, radio: Radio): Notifications {
-  const { notifier, chime, sound, transceiver, vibrate, onForeground } = base.ports;
+export function createNotifications(
+  base: Base,
+  liveHub: LiveHub,
+  tally: Tally,
+  radio: Radio,
+): Notifications {
+  const { notifier, chime, sound, transceiver, vibrate, isInFront, onForeground } = base.ports;
   const tapped = createStore<{ destination?: Destination }>(() => ({}));
   const waiting = new Map<string, Notification>();
   const shown = new Map<string, Destination | undefined>();
-  let inFront = true;
 
   function show({ opens, ...notification }: Notification) {
     waiting.delete(notification.id);
@@ -56,9 +61,11 @@ export function createNotifications(base: Base, tally: Tally, radio: Radio): Not
 
   base.onStop(
     () => [...shown.keys()].forEach(withdraw),
-    onForeground((front) => {
-      inFront = front;
-      if (!front) waiting.forEach(show);
+    onForeground((inFront) => {
+      if (!inFront) waiting.forEach(show);
+    }),
+    liveHub.onLoss((isLost) => {
+      for (const [id, opens] of shown) if (opens && isLost(opens)) withdraw(id);
     }),
     notifier.onPress(({ id }) => tapped.setState({ destination: shown.get(id) })),
   );
@@ -67,7 +74,7 @@ export function createNotifications(base: Base, tally: Tally, radio: Radio): Not
     tapped,
     withdraw,
     raise(notification) {
-      if (!inFront) show(notification);
+      if (!isInFront()) show(notification);
       else if (notification.kind !== 'message') waiting.set(notification.id, notification);
     },
     sound(tone) {

@@ -5,7 +5,7 @@ import { startTrial } from '@goodcheck/contracts/billing';
 import { createChannel } from '@goodcheck/contracts/channels';
 import { LATCH_CAP_MS, TALK_CAP_MS } from '@goodcheck/contracts/floor';
 import { DAY } from '@goodcheck/rules/clock';
-import { addCrew } from '@goodcheck/test/support/crew';
+import { addCrew, join } from '@goodcheck/test/support/crew';
 import { sines } from '@goodcheck/test/support/pitch';
 import { startProxy } from '@goodcheck/test/support/proxy';
 import { openRadio } from '@goodcheck/test/support/radios';
@@ -103,6 +103,37 @@ for (const [kind, capMs, goAhead] of [
     await granted(a);
   });
 }
+
+test('setting the clock back neither lengthens a Latch nor skips its warning', async (t) => {
+  const { a } = await pair(t);
+  a.radio.arm('latch');
+  a.radio.press('key');
+  await granted(a);
+  const { now } = a.clock;
+  a.clock.now = () => now() - DAY;
+  a.radio.release('key');
+  a.clock.advance(LATCH_CAP_MS - 10_000);
+  assert.equal(a.now().transmission.phase, 'warned');
+  a.clock.advance(10_000);
+  assert.equal(a.now().transmission, null);
+});
+
+test('a change of hub ends Latch, which is not heard on the new one', async (t) => {
+  const { a, b, owner, sentByA } = await pair(t);
+  const other = await addCrew(server, [], { pro: true });
+  await join(other.owner, other.hub.id, owner);
+  a.radio.arm('latch');
+  tap(a);
+  await granted(a);
+  a.station.liveHub.remember(other.hub);
+  a.station.liveHub.open(other.hub.id);
+  await falls(b);
+  await until(() => a.trafficOn());
+  assert.deepEqual(
+    [a.now().transmission, a.now().armed, sentByA('floor.request')],
+    [null, 'hold', 1],
+  );
+});
 
 test('a press at the instant of connecting, with a slow grant, arrives whole', async (t) => {
   const { a, b, proxy } = await pair(t);

@@ -31,13 +31,23 @@ export function createTransmitter(base: Base, link: Link, cue: (cue: Cue) => voi
   const { clock, transceiver, randomBytes } = base.ports;
   const state = createStore(() => idle);
   const alarm = createAlarm(clock);
+  let dueAt = Infinity;
   let ownIds: number[] = [];
 
-  function dispatch(event: KeyingEvent) {
-    const [next, ...effects] = stepKeying(state.getState(), event, clock.now());
-    const wait = nextDeadline(next) - clock.now();
-    if (wait === Infinity) alarm.clear();
-    else alarm.set(wait, () => dispatch({ type: 'deadline' }));
+  /** The timer decides when a deadline has come, so setting the clock back puts none off. */
+  function wakeAt(deadline: number, now: number) {
+    if (deadline === dueAt) return;
+    dueAt = deadline;
+    if (deadline === Infinity) return alarm.clear();
+    alarm.set(deadline - now, () => {
+      dueAt = Infinity;
+      dispatch({ type: 'deadline' }, Math.max(deadline, clock.now()));
+    });
+  }
+
+  function dispatch(event: KeyingEvent, now = clock.now()) {
+    const [next, ...effects] = stepKeying(state.getState(), event, now);
+    wakeAt(nextDeadline(next), now);
     state.setState(next);
     for (const effect of effects) {
       if (effect.type === 'key') ownIds = [...ownIds, effect.transmission].slice(-REMEMBERED_IDS);

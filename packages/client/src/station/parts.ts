@@ -41,7 +41,7 @@ export async function openParts(base: Base) {
   const messages = await openMessages(base, link, liveHub, peers);
   const presence = await openPresence(base, link, liveHub);
   const onPush = registerForPush(base, link);
-  const notifications = createNotifications(base, tally, radio);
+  const notifications = createNotifications(base, liveHub, tally, radio);
   const calls = createCalls(base, link, onPush, radio);
   const callLog = await openCallLog(base, link, notifications);
   const weather = await openWeather(base, link, onPush);

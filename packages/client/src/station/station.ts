@@ -8,7 +8,10 @@ import { openParts, type Parts } from './parts';
 
 /** Everything that runs while someone is signed in. */
 export interface Station extends Parts, Pick<Base, 'userId' | 'api' | 'queries'> {
+  /** Saves what is due, and stops all work. */
   stop: () => void;
+  /** Stops without saving, since the session is over. */
+  abandon: () => void;
   /** Removes the user's private data from this device. */
   erase: () => Promise<void>;
 }
@@ -44,15 +47,21 @@ export async function openStation(
   });
   for (const start of starts) start();
 
+  function stop() {
+    for (const cancel of stops.splice(0).reverse()) cancel();
+    stopped = true;
+    queries.close();
+  }
+
   return {
     ...parts,
     userId: user.id,
     api,
     queries,
-    stop() {
-      for (const stop of stops.splice(0).reverse()) stop();
+    stop,
+    abandon() {
       stopped = true;
-      queries.close();
+      stop();
     },
     async erase() {
       await Promise.all(erasers.map((erase) => erase()));

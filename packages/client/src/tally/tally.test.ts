@@ -73,6 +73,15 @@ test('a device that goes offline doubts every camera until it is back', async (t
   await sees(watcher, 'A Cam recording');
 });
 
+test('a camera that is unlinked offline is gone from that device', async (t) => {
+  const { assistant } = await linkCamera(t);
+  await server.stop();
+  t.after(server.start);
+  await until(() => assistant.now().obstacle === 'offline');
+  assistant.station.linkedCamera.unlink();
+  assert.deepEqual(tallyOf(assistant).cameras, []);
+});
+
 test('a camera whose reports stop turns unknown, and is later forgotten', async (t) => {
   const { hub, owner } = await addCrew(server);
   const watcher = await openRadio(t, server, { as: owner, hubId: hub.id });

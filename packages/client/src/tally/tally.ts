@@ -64,13 +64,16 @@ export function createTally(base: Base, link: Link, liveHub: LiveHub, own: Linke
 
   base.onStop(
     forgetAll,
-    own.state.subscribe(publish),
+    own.state.subscribe(({ camera }, { camera: before }) => {
+      if (before && !camera) forget(cameraKey({ ...before, reporterId: base.userId }));
+      publish();
+    }),
     link.on('tally.state', ({ type, ...camera }) =>
       keep(camera, UNKNOWN_AFTER_MS, () => doubt(camera)),
     ),
     link.on('tally.unlinked', (camera) => forget(cameraKey(camera))),
     link.state.subscribe(({ mode }) => {
-      if (mode === 'offline') state.getState().cameras.forEach(doubt);
+      if (mode === 'offline') [...entries.values()].forEach(({ camera }) => doubt(camera));
     }),
     liveHub.state.subscribe((next, previous) => {
       if (next.hubId !== previous.hubId) forgetAll();

@@ -11,6 +11,11 @@ export const device: Device = {
   deviceName: system ? `Browser on ${system}` : 'Browser',
   // A browser has no keychain.
   secrets: AsyncStorage,
+  onOtherTab(listener) {
+    const report = () => listener();
+    addEventListener('storage', report);
+    return () => removeEventListener('storage', report);
+  },
   vibrate(pattern) {
     // Before the first tap a browser refuses, with an error in its console.
     if (navigator.userActivation.hasBeenActive) Vibration.vibrate(pattern);

@@ -1,3 +1,6 @@
 import type { ClientPorts } from '@goodcheck/client/ports';
 
-export type Device = Pick<ClientPorts, 'serverUrl' | 'deviceName' | 'secrets' | 'vibrate'>;
+export type Device = Pick<
+  ClientPorts,
+  'serverUrl' | 'deviceName' | 'secrets' | 'onOtherTab' | 'vibrate'
+>;

@@ -72,10 +72,10 @@ export async function openWallet(base: Base, cloud: Link, liveHub: LiveHub): Pro
 
   base.onStop(
     saved.subscribe(publish),
-    liveHub.state.subscribe(({ hubId }, before) => {
-      // The radio is on no hub only once its user has left one.
-      if (before.hubId && !hubId) keep(before.hubId, undefined);
-      else publish();
+    liveHub.state.subscribe(publish),
+    liveHub.onLoss((isLost) => {
+      for (const hubId of Object.keys(saved.getState().byHub))
+        if (isLost({ hubId })) keep(hubId, undefined);
     }),
     cloud.on('peer.pass', ({ type, ...issued }) => keep(hubIdOf(issued.roster), issued)),
     cloud.on('peer.roster', ({ roster }) => keepRoster(roster)),
@@ -89,7 +89,9 @@ export async function openWallet(base: Base, cloud: Link, liveHub: LiveHub): Pro
       const offered = parseJson(veiledRoster, roster.text);
       const isNewer =
         held && offered?.hubId === held.roster.hubId && offered.version > held.roster.version;
-      if (isNewer && isSignedBy(held.papers.serverKey, roster)) keepRoster(roster);
+      if (!isNewer || !isSignedBy(held.papers.serverKey, roster)) return;
+      liveHub.adopt(unveil(offered, liveHub.state.getState().hub?.channels ?? []));
+      keepRoster(roster);
     },
   };
 }

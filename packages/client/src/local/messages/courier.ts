@@ -37,6 +37,8 @@ export function runCourier(base: Base, peers: Peers, outbox: Outbox): void {
     async (peer, clientId) => (await handed(peer).get(clientId)) ?? undefined,
   );
 
+  const readPhoto = (clientId: string) => photoFiles.read(clientId).catch(() => undefined);
+
   function deliver() {
     const { roster } = peers.state.getState();
     const recipients = directPeers(peers.state.getState());
@@ -51,7 +53,7 @@ export function runCourier(base: Base, peers: Peers, outbox: Outbox): void {
           threadAccess(roster, peer.userId, place, clock.now()) === 'none'
         )
           continue;
-        handed(peer).set(clientId, message.imageSize && (photo ??= photoFiles.read(clientId)));
+        handed(peer).set(clientId, message.imageSize && (photo ??= readPhoto(clientId)));
         peer.send(eventOf(message, clock.now()));
       }
     }

@@ -7,8 +7,10 @@ import { threadAccess, threadIdOf } from '@goodcheck/rules/threads';
 import { z } from 'zod';
 import { createSignal, type Listen } from '../../core/signal';
 import { openSavedStore, type Store } from '../../core/store';
+import type { LiveHub } from '../../hubs/live-hub';
 import { messagesIn, threadIn, unreadOf, type History, type Unread } from '../../messages/history';
 import type { Inbox } from '../../messages/inbox';
+import { discardPhoto } from '../../messages/photos';
 import { keyOf } from '../../messages/rows';
 import type { Base } from '../../station/base';
 import type { Peer, Peers } from '../peers';
@@ -42,6 +44,7 @@ export function withNearbyUnread(unread: Unread, nearby: NearbyMessage[], userId
 export async function openNearby(
   base: Base,
   peers: Peers,
+  liveHub: LiveHub,
   history: Store<History>,
   inbox: Inbox,
 ): Promise<Nearby> {
@@ -66,7 +69,7 @@ export async function openNearby(
   function drop(gone: NearbyMessage[]) {
     if (gone.length > 0)
       state.setState({ messages: held().filter((each) => !gone.includes(each)) });
-    for (const { imageKey } of gone) if (imageKey) void photoFiles.remove(imageKey);
+    for (const { imageKey } of gone) if (imageKey) discardPhoto(photoFiles, imageKey);
   }
 
   const isStored = ({ threadId, senderId, clientId }: NearbyMessage) =>
@@ -149,6 +152,7 @@ export async function openNearby(
 
   base.onStop(
     history.subscribe(giveWay),
+    liveHub.onLoss((isLost) => drop(held().filter(isLost))),
     peers.on('message.send', receive),
     inbox.onNew((stored) => {
       if (!replaced.has(keyOf(stored))) arrivals.emit(stored);

@@ -26,7 +26,7 @@ export function servePhotos(
     if (!next) return;
     const [peer, { clientId, from }] = next;
     asked.delete(peer);
-    const photo = await photoFor(peer, clientId).catch(() => undefined);
+    const photo = await photoFor(peer, clientId);
     const part = photo?.slice(from, from + PART_BYTES);
     peer.send(part?.byteLength ? new Uint8Array(part) : { type: 'photo.gone' });
     pause.set(

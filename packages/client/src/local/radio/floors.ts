@@ -129,6 +129,13 @@ export function createFloors(
     if (own) announce(own);
   }
 
+  /** Wi-Fi can stay up after the last peer is gone. That is a lost link too. */
+  function stranding(): Verdict['event'] | undefined {
+    const { cloud, inReach } = peers.state.getState();
+    if (!own || cloud || told.size === 0 || inReach.length > 0) return undefined;
+    return { type: 'floor.cut', transmission: own.transmission, reason: 'silence' };
+  }
+
   function review() {
     judge();
     listener.onChange();
@@ -148,7 +155,7 @@ export function createFloors(
     const isOnAir = claim !== undefined && (!claim.viaServer || audienceOf(claim).length > 0);
     keepBeat(isOnAir || others.length > 0);
 
-    const verdict = ownVerdict(ruling);
+    const verdict = stranding() ?? ownVerdict(ruling);
     if (claim && verdict && ends(verdict, claim)) {
       release();
       listener.onVerdict(verdict);

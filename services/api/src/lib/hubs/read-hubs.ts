@@ -2,8 +2,8 @@ import type { Hub, HubSummary } from '@goodcheck/contracts/hubs';
 import type { Role } from '@goodcheck/contracts/members';
 import type { Entitlement } from '@goodcheck/contracts/plans';
 import { Refusal } from '@goodcheck/contracts/refusals';
-import { channelsOpenTo } from '@goodcheck/rules/access';
-import { daysLeftAt, planAt } from '@goodcheck/rules/plans';
+import { hubView } from '@goodcheck/rules/hub-view';
+import { planAt } from '@goodcheck/rules/plans';
 import type { Caller, Context } from '../../context';
 import type { Sql } from '../db/database';
 import { countUnread } from '../messages/unread';
@@ -27,16 +27,7 @@ export async function readHub(
     ),
   ]);
   if (!row) throw new Refusal('not_found');
-  const { trialEndsAt } = roster.entitlement;
-  return {
-    ...row,
-    role: requireRole(roster, userId, 'member').role,
-    plan: planAt(roster.entitlement, clock.now()),
-    trialEndsAt: trialEndsAt === null ? null : new Date(trialEndsAt).toISOString(),
-    daysLeft: daysLeftAt(roster.entitlement, clock.now()),
-    channels: channelsOpenTo(roster, userId, clock.now()),
-    members: roster.members,
-  };
+  return { ...row, ...hubView(roster, requireRole(roster, userId, 'member'), clock.now()) };
 }
 
 export async function readHubList(ctx: Context, { userId }: Caller): Promise<HubSummary[]> {
