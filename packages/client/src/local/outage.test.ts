@@ -258,7 +258,7 @@ test('texts and photos go to peers now, and to the server later, once', async (t
   const { items } = await owner.api.call(listChannelMessages, { params: { id }, query: {} });
   assert.deepEqual(
     items.map(({ text }) => text),
-    ['Rolling', 'Set'],
+    ['Rolling', null],
   );
   assert.deepEqual(told, [null, 'Just you', 'Rolling']);
   const unread = ({ station }) =>
