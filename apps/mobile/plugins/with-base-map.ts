@@ -1,19 +1,19 @@
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 import {
   IOSConfig,
   withDangerousMod,
   withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { tsImport } from 'tsx/esm/api';
 
-async function buildInto(folder: string) {
-  const script = '../scripts/build-base-map.mts';
-  const { buildBaseMap } = (await tsImport(script, pathToFileURL(__filename).href)) as {
-    buildBaseMap: (folder: string) => Promise<void>;
-  };
-  await buildBaseMap(folder);
+/** Expo compiles a plugin's own file alone, so the script gets a process that reads TypeScript. */
+function buildInto(folder: string) {
+  const script = pathToFileURL(join(__dirname, '../scripts/build-base-map.mts')).href;
+  const code = 'import(process.argv[1]).then((map) => map.buildBaseMap(process.argv[2]))';
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', '-e', code, script, folder]);
 }
 
 /** Puts the base map where `asset://map.bundle` finds it. Xcode copies a bundle folder whole. */
