@@ -13,7 +13,7 @@ export const webRtcOn =
   (bindAddress: string): ClientPorts['createPeerConnection'] =>
   (configuration) => {
     const bound = { ...configuration, bindAddress };
-    return new NodePeerConnection(bound);
+    return new NodePeerConnection(bound) as unknown as RTCPeerConnection;
   };
 
 /** What a device has stored once it has been online on a hub. With it, one can start with no server. */

@@ -76,6 +76,27 @@ async function comeBack(...devices) {
 const hear = (talker, ...listeners) =>
   until(() => listeners.every(({ speaker }) => speaker.heard(talker.hz)));
 
+test('a link is made even if the first try fails, and before the hub has been read', async (t) => {
+  const { hub, owner, members } = await addCrew(server, ['Key Grip']);
+  let tries = 0;
+  const a = await openRadio(t, server, {
+    as: owner,
+    hubId: hub.id,
+    createPeerConnection: (configuration) =>
+      tries++ === 0 ? assert.fail() : webRtcOn('127.0.0.1')(configuration),
+  });
+  await until(() => a.station.peers.state.getState().roster);
+  const b = await openDevice(server.url, {
+    as: members[0],
+    createPeerConnection: webRtcOn('127.0.0.1'),
+  });
+  t.after(b.close);
+  b.station.api.http.interceptors.request.use(() => new Promise(() => undefined));
+  b.station.liveHub.open(hub.id);
+  await until(() => peersOf(a).length === 1);
+  assert.equal(b.station.liveHub.state.getState().hub, null);
+});
+
 test('in a mixed crew everyone hears everyone, and is counted and shown once', async (t) => {
   const { a, b, c, channels } = await setUp(t);
   await goLocal(c);

@@ -29,7 +29,8 @@ export interface Attempt {
 export interface Links {
   made: ReadonlyMap<string, PeerLink>;
   attempts: ReadonlyMap<string, Attempt>;
-  attempt: (deviceId: string) => Attempt;
+  /** `onOver` runs when the attempt has made its link, or failed to. */
+  attempt: (deviceId: string, onOver?: () => void) => Attempt;
   closeAll: () => void;
 }
 
@@ -41,13 +42,14 @@ export function createLinks(
   const made = new Map<string, PeerLink>();
   const attempts = new Map<string, Attempt>();
 
-  function attempt(deviceId: string): Attempt {
+  function attempt(deviceId: string, onOver?: () => void): Attempt {
     attempts.get(deviceId)?.close();
     if (made.size + attempts.size >= MOST_LINKS) throw new Error('Too many links');
     let link: PeerLink | undefined;
 
     function settle() {
       stopWaiting();
+      onOver?.();
       return attempts.get(deviceId) === begun && attempts.delete(deviceId);
     }
 

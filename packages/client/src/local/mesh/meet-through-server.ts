@@ -9,6 +9,7 @@ import type { Handshake } from './handshake';
 /** Joining again renews the pass, and has each neighbour without a link try once more. */
 const REJOIN_MS = 10 * MINUTE;
 const AFTER_LOSS_MS = 5 * SECOND;
+const TRIES = 3;
 
 interface Own {
   handshake: Handshake;
@@ -32,6 +33,11 @@ export function meetThroughServer(
       cloud.send({ type: 'peer.offer', deviceId, greeting });
     });
 
+  async function dial(deviceId: string) {
+    for (let tries = 0; tries < TRIES; tries++)
+      await handshake.dial(deviceId, exchangeWith(deviceId));
+  }
+
   async function reply(deviceId: string, offer: Greeting) {
     const greeting = await handshake.answer(offer).catch(() => undefined);
     if (greeting) cloud.send({ type: 'peer.answer', deviceId, greeting });
@@ -48,10 +54,7 @@ export function meetThroughServer(
     state.subscribe(({ inReach }, before) => {
       if (inReach.length < before.inReach.length) rejoin.set(AFTER_LOSS_MS, join);
     }),
-    cloud.on(
-      'peer.nearby',
-      ({ deviceId }) => void handshake.dial(deviceId, exchangeWith(deviceId)),
-    ),
+    cloud.on('peer.nearby', ({ deviceId }) => void dial(deviceId)),
     cloud.on('peer.offer', ({ deviceId, greeting }) => void reply(deviceId, greeting)),
     cloud.on('peer.answer', ({ deviceId, greeting }) => {
       awaited.get(deviceId)?.(greeting);

@@ -47,18 +47,19 @@ async function openSigner({ ports: { secrets, randomBytes }, onErase }: Base): P
 export async function openWallet(base: Base, cloud: Link, liveHub: LiveHub): Promise<Wallet> {
   const signer = await openSigner(base);
   const saved = await openSavedStore(base.storage, 'papers', savedPapers);
-  const papersOf = (hubId = '') => saved.getState().byHub[hubId];
+  const papersOf = (hubId: string) => saved.getState().byHub[hubId];
   const keep = (hubId: string, kept: Papers | undefined) =>
     saved.setState(({ byHub }) => ({ byHub: { ...byHub, [hubId]: kept } }));
 
   function read(): Credentials | undefined {
-    const { hub } = liveHub.state.getState();
-    const held = papersOf(hub?.id);
-    if (!hub || !held) return undefined;
+    const { hubId, hub } = liveHub.state.getState();
+    const held = papersOf(hubId ?? '');
+    if (!held) return undefined;
     const own = parseJson(pass, held.pass.text);
     const roster = parseJson(veiledRoster, held.roster.text);
     if (!roster || own?.deviceKey !== signer.publicKey) return undefined;
-    return { papers: held, pass: own, roster: unveil(roster, hub.channels) };
+    // Neighbours may call before the hub has been read, and must not be turned away.
+    return { papers: held, pass: own, roster: unveil(roster, hub?.channels ?? []) };
   }
   const state = createStore(() => ({ credentials: read() }));
   const publish = () => state.setState({ credentials: read() });
