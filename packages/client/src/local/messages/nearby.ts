@@ -104,6 +104,9 @@ export async function openNearby(
     const mayPost = (id: string) =>
       roster && threadAccess(roster, id, place, clock.now()) === 'talk';
     if (!roster || !mayPost(peer.userId) || !mayPost(userId)) return undefined;
+    // Uneven delays must not put it ahead of what its sender said before.
+    const before = held().findLast(({ senderId }) => senderId === peer.userId);
+    const sentAt = Math.max(clock.now() - sent.ageMs, before ? Date.parse(before.sentAt) : 0);
     return {
       ...place,
       id: newId(),
@@ -118,7 +121,7 @@ export async function openNearby(
       imageSize: sent.photo && { width: sent.photo.width, height: sent.photo.height },
       reactions: [],
       status: 'sent',
-      sentAt: new Date(clock.now() - sent.ageMs).toISOString(),
+      sentAt: new Date(sentAt).toISOString(),
       seq: 0,
       revision: 0,
       read: peer.userId === userId,
