@@ -2,7 +2,7 @@ import { getMe } from '@goodcheck/contracts/accounts';
 import { setAvatar } from '@goodcheck/contracts/media';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconDisc, InlineError, Row, Tap, target } from '../../design-system';
+import { IconDisc, InlineError, Row, space, Tap, target } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { useMe } from '../../shell/use-endpoint';
