@@ -6,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { storedFor } from '../support/crew';
 import { fromRoot } from '../support/paths';
 import { startServer, type ServerOptions, type TestServer } from '../support/server';
 
@@ -69,11 +70,7 @@ export const test = base.extend<Fixtures>({
         contexts.push(context);
         const page = await context.newPage();
         page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
-        const items = {
-          ...(as && { session: { token: as.token, user: as.user } }),
-          ...(hubId && { 'private/hub': { hubId } }),
-          ...stored,
-        };
+        const items = { ...storedFor(as, hubId), ...stored };
         await page.addInitScript(
           ({ items, perTab }) => {
             if (!location.protocol.startsWith('http') || sessionStorage.getItem('prepared')) return;

@@ -59,3 +59,9 @@ export async function addCrew(
   await join(owner, id, ...members);
   return { hub: await owner.api.call(getHub, { params: { id } }), owner, members };
 }
+
+/** What a browser has stored, by key, once this person has signed in and opened this hub. */
+export const storedFor = (as?: Session, hubId?: string): Record<string, unknown> => ({
+  ...(as && { session: { token: as.token, user: as.user } }),
+  ...(hubId && { 'private/hub': { hubId } }),
+});
