@@ -105,7 +105,7 @@ test('a chain of updates is one event with the last one’s words, in any order'
     fc.property(fc.shuffledSubarray(chain, { minLength: 6 }), fc.nat(5), (answer, seen) => {
       const events = eventsAfter([chain[seen]], answer);
       assert.deepEqual(
-        events.map(({ bulletin }) => bulletin.providerId),
+        events.map(({ bulletin }) => bulletin.id),
         [chain.at(-1).id],
       );
     }),

@@ -6,7 +6,7 @@ import { acknowledgeAlert, listAcks } from '@goodcheck/contracts/weather';
 import { HOUR, MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { update, warning } from '../../dev/server/weather/bulletins';
 import { openWeatherService, outage } from '../../dev/server/weather/service';
-import { addCrew } from '../support/crew';
+import { addCrew, join } from '../support/crew';
 import { startServer } from '../support/server';
 import { openSocket } from '../support/socket';
 import { until } from '../support/until';
@@ -30,6 +30,19 @@ test('two servers ask once for two hubs at one point, each five minutes, and say
   for (const { list } of sites) assert.equal((await list()).items.length, 1);
   await poll(MINUTE);
   assert.equal(service.requests.length, 2);
+});
+
+test('the service’s own id acknowledges a storm at each of the user’s hubs, for them alone', async (t) => {
+  const [ours, theirs] = [await addSite(t), await addSite(t)];
+  await join(theirs.owner, theirs.hub.id, ours.owner);
+  service.active = [warning(clock.now())];
+  await poll(SECOND);
+  await ours.owner.api.call(acknowledgeAlert, { params: { id: service.active[0].id } });
+  const lists = await Promise.all([ours.list(), theirs.list(ours.owner), theirs.list()]);
+  assert.deepEqual(
+    lists.map(({ items }) => items[0].acked),
+    [true, true, false],
+  );
 });
 
 test('a Free hub is not polled until it has Pro', async (t) => {
@@ -58,12 +71,14 @@ test('acknowledgments carry over updates, and only a rise in severity asks again
     await locate({ hub, owner }, { lat: 30 + service.requests.length, lon: -100 });
     await poll(SECOND / 2);
     await socket.flush();
-    return (await list(member)).items.map(({ id, acked }) => ({ id, acked }));
+    return (await list(member)).items.map(({ eventId, acked }) => ({ id: eventId, acked }));
   }
   const reissue = (changes) => serve(update(clock.now(), service.active[0], changes));
 
-  const [{ id }] = await serve(warning(clock.now()));
-  const acks = async () => (await owner.api.call(listAcks, { params: { id } })).items.length;
+  const first = warning(clock.now());
+  const [{ id }] = await serve(first);
+  const acks = async () =>
+    (await owner.api.call(listAcks, { params: { eventId: id } })).items.length;
   const bare = await fetch(`${server.url}/v1/alerts/${id}/ack`, {
     method: 'POST',
     headers: { authorization: `Bearer ${member.token}` },
@@ -75,6 +90,9 @@ test('acknowledgments carry over updates, and only a rise in severity asks again
 
   assert.deepEqual(await reissue({ severity: 'Extreme' }), [{ id, acked: false }]);
   await member.api.call(acknowledgeAlert, { params: { id }, body: { severity: 'Severe' } });
+  await assert.rejects(member.api.call(acknowledgeAlert, { params: { id: first.id } }), {
+    code: 'not_found',
+  });
   assert.equal(await acks(), 0, 'an answer to the milder alert does not count');
   await until(() => socket.all('alert.new').at(-1).severity === 'Extreme');
   assert.equal(socket.all('alert.new').length, 2);

@@ -12,10 +12,12 @@ export type Place = z.infer<typeof place>;
 /** A GeoJSON polygon's coordinates: rings of longitude, latitude. */
 export const polygon = z.array(z.array(z.array(z.number()).min(2)).min(4)).min(1);
 
+export const bulletinId = z.string().regex(/^[ -~]{1,500}$/, 'That is not an alert’s id.');
+
 /** What the weather service last said about an event. */
 const bulletin = z.object({
-  /** The service gives each update a new one. */
-  providerId: z.string(),
+  /** The weather service's own. It gives each update a new one. */
+  id: z.string(),
   event: z.string(),
   severity,
   headline: z.string(),
@@ -32,9 +34,10 @@ const bulletin = z.object({
 });
 export type Bulletin = z.infer<typeof bulletin>;
 
-/** One event at one hub, as one member sees it. Its `id` lasts through every update. */
+/** One event at one hub, as one member sees it. */
 export const alert = bulletin.extend({
-  id,
+  /** Lasts through every update. */
+  eventId: id,
   hubId: id,
   hubName: z.string(),
   site: place,
@@ -73,21 +76,22 @@ export const acknowledgeAlert = endpoint({
   method: 'POST',
   path: '/alerts/:id/ack',
   summary: 'Acknowledge an alert. With `severity`, a rise since the user saw it is not covered',
-  params: byId,
+  /** An `eventId`, or the `id` of an event's latest bulletin, which covers each of the user's hubs. */
+  params: z.object({ id: bulletinId }),
   body: z.object({ severity: severity.optional() }).nullish(),
   response: done,
 });
 
 export const listAcks = endpoint({
   method: 'GET',
-  path: '/alerts/:id/acks',
+  path: '/alerts/:eventId/acks',
   summary: 'Who has acknowledged an alert at its present severity, for admins',
-  params: byId,
+  params: z.object({ eventId: id }),
   response: listOf(z.object({ userId: id, ackedAt: timestamp })),
 });
 
 export const weatherServerEvents = [
   alert.extend({ type: z.literal('alert.new') }),
   z.object({ type: z.literal('alerts.changed'), hubId: id }),
-  z.object({ type: z.literal('alert.acked'), alertId: id, userId: id }),
+  z.object({ type: z.literal('alert.acked'), eventId: id, userId: id }),
 ] as const;

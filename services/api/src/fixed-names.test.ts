@@ -163,11 +163,10 @@ test('weather alerts', async () => {
   const place = { lat: 34.05, lon: -118.24 };
   await ad.call(`POST ${at}/trial`, {});
   assertHas(await ad.call(`PATCH ${at}`, place), place, 'plan channels');
-  const { id, ...rest } = storm;
-  const raised = await socket.hear('alert.new', { ...rest, hubId: hub.id, acked: false });
+  await socket.hear('alert.new', { ...storm, hubId: hub.id, acked: false });
 
-  await grip.call(`POST /alerts/${raised.id}/ack`);
+  await grip.call(`POST /alerts/${storm.id}/ack`);
   const list = await grip.call(`GET ${at}/alerts`);
   assertHas(list, { staleSince: null, covered: true });
-  assertHas(list.items[0], { ...rest, requiresAck: true, acked: true }, 'effective expires');
+  assertHas(list.items[0], { ...storm, requiresAck: true, acked: true }, 'effective expires');
 });

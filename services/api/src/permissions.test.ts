@@ -302,7 +302,7 @@ async function onAlert({ id }) {
   const alert = await server.ctx.db.one(
     `with site as (insert into weather_sites values ($1, '34,-118', 'infinity') on conflict do nothing)
      insert into alerts values (gen_random_uuid(), $1, null, '{}', '{}', 0, false, 'Severe', now(), '{}')
-     returning id`,
+     returning id, id as "eventId"`,
     [id],
   );
   return { params: alert };

@@ -22,9 +22,9 @@ export function soundAlerts(
     repeat.set(REPEAT_MS, sound);
   }
 
-  const raise = ({ id, requiresAck, event, hubId, hubName, instruction, headline }: Alert) =>
+  const raise = ({ eventId, requiresAck, event, hubId, hubName, instruction, headline }: Alert) =>
     notifications.raise({
-      id,
+      id: eventId,
       kind: requiresAck ? 'alert' : 'message',
       title: `${event} · ${hubName}`,
       body: instruction || headline,
@@ -35,12 +35,12 @@ export function soundAlerts(
     repeat.clear,
     weather.state.subscribe(({ alerts }, { alerts: earlier }) => {
       const [blocking, before] = [alerts.filter(isBlocking), earlier.filter(isBlocking)];
-      for (const { id } of before)
-        if (!blocking.some((still) => still.id === id)) notifications.withdraw(id);
+      for (const { eventId } of before)
+        if (!blocking.some((still) => still.eventId === eventId)) notifications.withdraw(eventId);
 
       const fresh = blocking.filter(
-        ({ id, severity }) =>
-          !before.some((old) => old.id === id && isAtLeast(old.severity, severity)),
+        ({ eventId, severity }) =>
+          !before.some((old) => old.eventId === eventId && isAtLeast(old.severity, severity)),
       );
       fresh.forEach(raise);
       if (fresh.length > 0) sound();

@@ -21,7 +21,7 @@ import type { Base } from '../station/base';
 const CATCH_UP_MS = 5 * MINUTE;
 const RETRY_MS = 15 * SECOND;
 
-const sighting = alert.pick({ id: true, severity: true });
+const sighting = alert.pick({ eventId: true, severity: true });
 type Sighting = z.infer<typeof sighting>;
 
 const savedWeather = z.object({
@@ -53,8 +53,8 @@ export interface Weather {
 
 export const isBlocking = ({ requiresAck, acked }: Alert): boolean => requiresAck && !acked;
 
-const covers = (seen: Sighting, { id, severity }: Sighting) =>
-  seen.id === id && isAtLeast(seen.severity, severity);
+const covers = (seen: Sighting, { eventId, severity }: Sighting) =>
+  seen.eventId === eventId && isAtLeast(seen.severity, severity);
 
 export async function openWeather(base: Base, link: Link, onPush: OnPush): Promise<Weather> {
   const { api, queries } = base;
@@ -80,9 +80,9 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
     state.setState({ alerts, hubs });
   }
 
-  async function send({ id, severity }: Sighting) {
+  async function send({ eventId, severity }: Sighting) {
     try {
-      await api.call(acknowledgeAlert, { params: { id }, body: { severity } });
+      await api.call(acknowledgeAlert, { params: { id: eventId }, body: { severity } });
     } catch (error) {
       if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
     }
@@ -118,7 +118,9 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
     onPush('alert.new', (pushed) => {
       const { items } = saved.getState();
       if (!items.some((known) => covers(known, pushed)))
-        saved.setState({ items: [...items.filter(({ id }) => id !== pushed.id), pushed] });
+        saved.setState({
+          items: [...items.filter(({ eventId }) => eventId !== pushed.eventId), pushed],
+        });
       sync();
     }),
     link.on('alert.acked', ({ userId }) => {
@@ -136,8 +138,8 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
 
   return {
     state,
-    acknowledge({ id, severity }) {
-      saved.setState(({ queued }) => ({ queued: [...queued, { id, severity }] }));
+    acknowledge({ eventId, severity }) {
+      saved.setState(({ queued }) => ({ queued: [...queued, { eventId, severity }] }));
       sync();
     },
   };

@@ -16,7 +16,7 @@ export function weatherRoutes({ serve, ctx }: Router): void {
   serve(acknowledgeAlert, ({ caller, params, body }) =>
     acknowledge(ctx, caller, params.id, body?.severity),
   );
-  serve(listAcks, ({ caller, params }) => readAcks(ctx, caller, params.id));
+  serve(listAcks, ({ caller, params }) => readAcks(ctx, caller, params.eventId));
 }
 
 export function radarRoutes({ app, serve, ctx }: Router): void {

@@ -43,8 +43,8 @@ function Roll({ acks }: { acks: { userId: string; ackedAt: string }[] }) {
 }
 
 /** For admins: the whole crew, with those who have not answered first. */
-export function Acknowledgments({ alertId }: { alertId: string }) {
-  const acks = useEndpoint(listAcks, { params: { id: alertId } });
+export function Acknowledgments({ eventId }: { eventId: string }) {
+  const acks = useEndpoint(listAcks, { params: { eventId } });
   return (
     <Loaded query={acks} what="acknowledgments">
       {({ items }) => <Roll acks={items} />}

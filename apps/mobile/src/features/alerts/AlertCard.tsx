@@ -55,7 +55,7 @@ export function AlertCard({ alert }: { alert: ActiveAlert }) {
       {alert.ackQueued && (
         <Banner tone="info" icon="time-outline" text="Your acknowledgment is queued." />
       )}
-      {alert.requiresAck && isAdmin(role) && <Acknowledgments alertId={alert.id} />}
+      {alert.requiresAck && isAdmin(role) && <Acknowledgments eventId={alert.eventId} />}
     </Card>
   );
 }

@@ -94,7 +94,7 @@ export function AlertModal() {
   const [alert, ...others] = useBlocking();
   if (!alert || call) return null;
 
-  const key = alert.id + alert.severity;
+  const key = alert.eventId + alert.severity;
   return (
     <Cover label="Weather alert">
       <SafeAreaView edges={['top']} style={{ backgroundColor: colours.danger }} />

@@ -95,7 +95,7 @@ function SiteWeather({ site }: { site: Place }) {
       {trouble ? <Banner tone="warning" icon="cloud-offline" text={trouble} /> : null}
       {!compact && radar}
       {alerts.map((alert) => (
-        <AlertCard key={alert.id} alert={alert} />
+        <AlertCard key={alert.eventId} alert={alert} />
       ))}
       {alerts.length === 0 && <NoAlerts status={status} trouble={trouble} />}
       {compact && radar}

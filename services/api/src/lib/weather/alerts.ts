@@ -19,7 +19,7 @@ const OVERDUE_MS = 5 * MINUTE;
 /** Offices use an event's number again the next year, so ended events are not kept long. */
 const KEPT_MS = 7 * DAY;
 
-type Row = Pick<Alert, 'id' | 'hubId' | 'hubName' | 'site'> & {
+type Row = Pick<Alert, 'eventId' | 'hubId' | 'hubName' | 'site'> & {
   bulletin: Bulletin;
   /** The members who have not acknowledged it. */
   awaited: string[];
@@ -27,7 +27,7 @@ type Row = Pick<Alert, 'id' | 'hubId' | 'hubName' | 'site'> & {
 
 export const readActiveAlerts = (ctx: Context, hubIds: string[]): Promise<Row[]> =>
   ctx.db.rows<Row>(
-    `select a.id, h.id as "hubId", h.name as "hubName", a.bulletin,
+    `select a.id as "eventId", h.id as "hubId", h.name as "hubName", a.bulletin,
        json_build_object('lat', h.lat, 'lon', h.lon) as site,
        array(
          select user_id from memberships where hub_id = h.id

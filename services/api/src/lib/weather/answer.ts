@@ -1,4 +1,4 @@
-import { polygon, severity, type Bulletin } from '@goodcheck/contracts/weather';
+import { bulletinId, polygon, severity, type Bulletin } from '@goodcheck/contracts/weather';
 import { z } from 'zod';
 
 /** One of the weather service's messages. A storm has many. */
@@ -21,7 +21,6 @@ export interface Answer {
 const VTEC = /^\/?(?<kind>\w)\.(?<action>\w{3})\.(?<event>\w{4}\.\w{2}\.\w\.\d{4})/;
 const ENDING_ACTIONS = ['CAN', 'UPG'];
 
-const identifier = z.string().regex(/^[ -~]{1,500}$/);
 const time = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
 const optionalTime = time.optional().catch(undefined);
 const word = z.string().catch('');
@@ -43,7 +42,7 @@ const feature = z.object({
     ])
     .catch({ coordinates: [] }),
   properties: z.object({
-    id: identifier,
+    id: bulletinId,
     event: z.string().min(1),
     severity: severity.catch('Unknown'),
     status: z.string().catch('Actual'),
@@ -58,7 +57,7 @@ const feature = z.object({
     expires: time,
     onset: optionalTime,
     ends: optionalTime,
-    references: z.array(z.object({ identifier })).catch([]),
+    references: z.array(z.object({ identifier: bulletinId })).catch([]),
     parameters: z.object({ VTEC: z.array(z.string()) }).catch({ VTEC: [] }),
   }),
 });
@@ -85,8 +84,7 @@ function toMessages({ geometry, properties }: z.infer<typeof feature>): Message[
   return [
     {
       bulletin: {
-        providerId: id,
-        ...{ event, severity, description, instruction, effective, expires, onset, ends },
+        ...{ id, event, severity, description, instruction, effective, expires, onset, ends },
         headline: headline || event,
         polygons: geometry.coordinates,
       },

@@ -26,7 +26,7 @@ const union = (...lists: string[][]) => [...new Set(lists.flat())];
 
 const identityOf = ({ vtec, bulletin, references }: Message): Identity => ({
   vtec,
-  messageIds: [bulletin.providerId, ...references],
+  messageIds: [bulletin.id, ...references],
 });
 
 /** A warning may refer to the watch before it, so VTEC decides wherever both sides have it. */
@@ -67,7 +67,7 @@ function follow({ known, messages, ...identity }: Chain, now: number): WeatherEv
   const lasts = ({ bulletin }: { bulletin: Bulletin }) => Date.parse(bulletin.ends) > now;
   const replacedIds = union(known?.replacedIds ?? [], ...messages.map((one) => one.references));
   const current = messages
-    .filter(({ bulletin }) => !replacedIds.includes(bulletin.providerId))
+    .filter(({ bulletin }) => !replacedIds.includes(bulletin.id))
     .sort((a, b) => b.sent - a.sent || worstFirst(a.bulletin, b.bulletin));
   const newest = (standing: Message['standing']) =>
     current.find((one) => one.standing === standing && lasts(one));

@@ -17,7 +17,7 @@ const WRITERS = 2;
 async function tellMembers(ctx: Context, hubId: string, { changed, raisedIds }: News) {
   if (!changed) return;
   for (const row of await readActiveAlerts(ctx, [hubId])) {
-    if (!raisedIds.includes(row.id)) continue;
+    if (!raisedIds.includes(row.eventId)) continue;
     for (const userId of row.awaited)
       sendToUsers(ctx, [userId], { type: 'alert.new', ...alertFor(userId, row) });
   }
