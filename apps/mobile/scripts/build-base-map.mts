@@ -16,6 +16,7 @@ interface Town {
 }
 
 const require = createRequire(import.meta.url);
+const glyphPackage = import.meta.resolve('tileserver-gl-styles/package.json');
 
 const SERVED_COUNTRIES = ['US', 'PR', 'VI', 'GU', 'MP', 'AS'];
 const NEIGHBOURS = ['Canada', 'Mexico', 'Cuba', 'Bahamas', 'Haiti', 'Dominican Rep.'];
@@ -63,7 +64,7 @@ export async function buildBaseMap(folder: string): Promise<void> {
   if (inputs.every((input) => changedAt(input) < builtAt)) return;
 
   for (const range of GLYPH_RANGES) {
-    const glyphs = require.resolve(`tileserver-gl-styles/fonts/Noto Sans Regular/${range}.pbf`);
+    const glyphs = new URL(`fonts/Noto Sans Regular/${range}.pbf`, glyphPackage);
     await cp(glyphs, join(folder, `noto-sans/${range}.pbf`));
   }
   for (const [name, features] of Object.entries({ ground: ground(), towns: towns() })) {

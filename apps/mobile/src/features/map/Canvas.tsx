@@ -31,14 +31,8 @@ function addressOf({ time, bounds, png }: RadarFrame): string {
   return file.uri;
 }
 
-export function Canvas({
-  label,
-  viewpoint,
-  marks,
-  frame,
-  interactive = false,
-  placing,
-}: CanvasProps) {
+export function Canvas(props: CanvasProps) {
+  const { label, viewpoint, marks, frame, interactive = false, placing } = props;
   const { colours } = useTheme();
   const camera = useRef<CameraRef>(null);
   const [first] = useState(viewpoint);
