@@ -53,6 +53,8 @@ test('a Free hub is not polled until it has Pro', async (t) => {
   t.after(() => locate(free, { lat: null, lon: null }));
   await locate(free, { lat: 40, lon: -100 });
   assert.deepEqual(await claimPolls(server.ctx, 10), []);
+  await poll(SECOND);
+  assert.equal(service.requests.length, 1);
   await assert.rejects(free.owner.api.http.get(`/hubs/${params.id}/alerts`), {
     code: 'plan_limit',
   });

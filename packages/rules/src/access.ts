@@ -14,7 +14,7 @@ export const findMember = (
 ): Member | undefined => members.find((member) => member.userId === userId);
 
 export function mayOpen(
-  member: Member,
+  member: Pick<Member, 'userId' | 'role' | 'shared'>,
   channel: Pick<Channel, 'restricted' | 'memberIds'>,
 ): boolean {
   const listed = !member.shared && channel.memberIds.includes(member.userId);

@@ -30,7 +30,7 @@ export async function readHub(
   return { ...row, ...hubView(roster, requireRole(roster, userId, 'member'), clock.now()) };
 }
 
-export async function readHubList(ctx: Context, { userId }: Caller): Promise<HubSummary[]> {
+export async function readHubList(ctx: Context, caller: Caller): Promise<HubSummary[]> {
   const rows = await ctx.db.rows<
     Omit<HubSummary, 'plan' | 'unread'> & { entitlement: Entitlement }
   >(
@@ -39,10 +39,10 @@ export async function readHubList(ctx: Context, { userId }: Caller): Promise<Hub
      from memberships m
      join hubs h on h.id = m.hub_id
      where m.user_id = $1 order by m.joined_at desc`,
-    [userId],
+    [caller.userId],
   );
   const hubIds = rows.map(({ id }) => id);
-  const unread = await countUnread(ctx, userId, hubIds);
+  const unread = await countUnread(ctx.db, caller, hubIds);
   return rows.map(({ entitlement, ...row }) => ({
     ...row,
     plan: planAt(entitlement, ctx.clock.now()),

@@ -5,9 +5,9 @@ import { findMember, isAdmin } from '@goodcheck/rules/access';
 import type { Sql } from '../db/database';
 import { ENTITLEMENT_OF_H } from '../plans/entitlement';
 
-/** In one statement, so that each roster's parts agree. */
-export const readRosters = (sql: Sql, hubIds: string[]): Promise<Roster[]> =>
-  sql.rows(
+/** Reads a roster in one statement, so that its parts agree. Refuses if the hub is gone. */
+export async function readRoster(sql: Sql, hubId: string): Promise<Roster> {
+  const [roster] = await sql.rows<Roster>(
     `select h.id as "hubId", h.version,
        ${ENTITLEMENT_OF_H} as entitlement,
        array(
@@ -23,13 +23,9 @@ export const readRosters = (sql: Sql, hubIds: string[]): Promise<Roster[]> =>
            'order', c.position, 'restricted', c.restricted,
            'memberIds', array(select user_id from channel_access where channel_id = c.id order by 1))
          from channels c where c.hub_id = h.id order by c.position) as channels
-     from hubs h where h.id = any($1)`,
-    [hubIds],
+     from hubs h where h.id = $1`,
+    [hubId],
   );
-
-/** Refuses if the hub is gone. */
-export async function readRoster(sql: Sql, hubId: string): Promise<Roster> {
-  const [roster] = await readRosters(sql, [hubId]);
   if (!roster) throw new Refusal('not_found');
   return roster;
 }

@@ -1,11 +1,12 @@
+import type { Channel } from '@goodcheck/contracts/channels';
 import type { Output } from '@goodcheck/contracts/endpoint';
+import type { Role } from '@goodcheck/contracts/members';
 import type { listThreads, ThreadSummary } from '@goodcheck/contracts/messages';
-import { channelsOpenTo } from '@goodcheck/rules/access';
+import { mayOpen } from '@goodcheck/rules/access';
 import { threadIdOf } from '@goodcheck/rules/threads';
-import type { Context } from '../../context';
+import type { Caller, Context } from '../../context';
 import { sendToUsers } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { readRosters } from '../hubs/roster';
 import { readCursor } from './cursor';
 import { IS_READABLE, READABLE_THREADS, readMessageAs, type Reader } from './readable';
 import { selectMessages } from './select';
@@ -24,18 +25,29 @@ const JOIN_UNREAD = `
           order by seq desc limit ${MAX_UNREAD}) newest
     where sent_at >= (select joined_at from memberships where hub_id = t.hub_id and user_id = $2)) unread`;
 
+type ChannelRow = Pick<Channel, 'id' | 'restricted' | 'memberIds'> & { role: Role };
+
 /** By hub id. A hub with no thread for the user is left out. */
 export async function countUnread(
-  { db, clock }: Context,
-  userId: string,
+  sql: Sql,
+  { userId, shared }: Caller,
   hubIds: string[],
 ): Promise<Map<string, number>> {
-  const rosters = await readRosters(db, hubIds);
-  const channels = rosters.flatMap((roster) => channelsOpenTo(roster, userId, clock.now()));
-  const hubs = await db.rows<{ id: string; total: number }>(
+  // Whole rosters would cost several times as much as the counting.
+  const channels = await sql.rows<ChannelRow>(
+    `select c.id, c.restricted, m.role,
+       array(select user_id from channel_access where channel_id = c.id and c.restricted) as "memberIds"
+     from memberships m join threads t using (hub_id) join channels c on c.id = t.channel_id
+     where m.user_id = $1`,
+    [userId],
+  );
+  const open = channels.filter((channel) =>
+    mayOpen({ userId, shared, role: channel.role }, channel),
+  );
+  const hubs = await sql.rows<{ id: string; total: number }>(
     `select t.hub_id as id, sum(unread.count)::int as total from threads t ${JOIN_UNREAD}
      where t.hub_id = any($1) and ${IS_READABLE} group by t.hub_id`,
-    [hubIds, userId, channels.map(({ id }) => id)],
+    [hubIds, userId, open.map(({ id }) => id)],
   );
   return new Map(hubs.map(({ id, total }) => [id, total]));
 }

@@ -4,6 +4,7 @@ import { dateIn, type Context } from '../../context';
 import type { Sql } from '../db/database';
 import { touchHubs } from '../hubs/change-hub';
 import { hubIdsOf } from '../hubs/read-hubs';
+import { pollSoon } from '../weather/sites';
 import { readEntitlement } from './entitlement';
 
 /** Has the members of a user's hubs told that the plan changed, by whichever server looks first. */
@@ -23,7 +24,10 @@ export async function announcePlan(ctx: Context, userId: string): Promise<void> 
     // Next when the days left fall by one. The last such moment is the plan's end.
     const due = end === null ? null : new Date(now + ((end - now) % DAY || DAY));
     await tx.rows('update plan_notices set due_at = $2 where user_id = $1', [userId, due]);
-    return touchHubs(ctx, tx, await hubIdsOf(tx, userId, 'owner'));
+    const hubIds = await hubIdsOf(tx, userId, 'owner');
+    const announce = await touchHubs(ctx, tx, hubIds);
+    await pollSoon(tx, hubIds);
+    return announce;
   });
   announce();
 }

@@ -31,12 +31,19 @@ export interface News {
   raisedIds: string[];
 }
 
-/** Takes the points that have waited longest, so that no other server asks for them. */
+/**
+ * Takes the points that have waited longest, so that no other server asks for them. Hubs whose plan
+ * has no weather are put off by a round, or every look would have to pass over them all.
+ */
 export async function claimPolls(ctx: Context, count: number): Promise<Poll[]> {
   const id = randomUUID();
   const nextAt = dateIn(ctx, ctx.settings.WEATHER_POLL_SECONDS * SECOND);
   const points = await ctx.db.rows<Pick<Poll, 'point' | 'hubIds'>>(
-    `with due as (
+    `with put_off as (
+       update weather_sites set due_at = $5 where hub_id in (
+         select hub_id from weather_sites s where due_at <= $1 and not ${S_HAS_WEATHER}
+         for no key update skip locked)),
+     due as (
        select point from weather_sites s where due_at <= $1 and ${S_HAS_WEATHER}
        order by due_at limit $2 for no key update skip locked),
      sharing as (
@@ -47,7 +54,7 @@ export async function claimPolls(ctx: Context, count: number): Promise<Poll[]> {
        update weather_sites set poll_id = $3, due_at = $4
        where hub_id in (select hub_id from sharing) returning point, hub_id)
      select point, array_agg(hub_id) as "hubIds" from claimed group by point`,
-    [dateIn(ctx), count, id, dateIn(ctx, CLAIM_MS)],
+    [dateIn(ctx), count, id, dateIn(ctx, CLAIM_MS), nextAt],
   );
   return points.map((point) => ({ ...point, id, nextAt }));
 }

@@ -32,3 +32,11 @@ export async function moveSite(
   if (moved)
     await tx.rows('update alerts set misses = $2 where hub_id = $1', [hubId, MISSES_TO_END]);
 }
+
+/** For hubs whose plan may just have gained weather. */
+export async function pollSoon(tx: Sql, hubIds: string[]): Promise<void> {
+  await tx.rows(
+    'update weather_sites set due_at = default where hub_id = any($1) and poll_id is null',
+    [hubIds],
+  );
+}
