@@ -27,6 +27,7 @@ export function createFakeHandset(clock = systemClock) {
     outputs: [EARPIECE, LOUDSPEAKER],
     outputId: null as number | null,
     awake: false,
+    restartNotice: null as string | null,
     wifi: true,
     boundToWifi: false,
     deviceOwner: false,
@@ -56,6 +57,7 @@ export function createFakeHandset(clock = systemClock) {
     setAudioOutput: (outputId) => void set({ outputId }),
     requestTick: (ms) => tick.set(ms, () => events.emit('onTick', {})),
     setAwake: (awake) => void set({ awake }),
+    setRestartNotice: (restartNotice) => void set({ restartNotice }),
     bindToWifi(on) {
       system.boundToWifi = on && system.wifi;
       return system.boundToWifi === on;

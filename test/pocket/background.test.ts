@@ -27,15 +27,17 @@ for (const [ending, end] of Object.entries({
   'turning the radio off': (phone) => phone.station.radio.setOn(false),
   'signing out': (phone) => phone.client.signOut(),
 })) {
-  test(`${ending} lets go of the service, the locks and the sound`, async (t) => {
+  test(`${ending} lets go of the service, the locks, the sound and the notice after a restart`, async (t) => {
     const { phone } = await openPhoneAndPeer(t, server);
     const { system } = phone.handset;
     await phone.ready();
     assert.ok(system.awake && system.voiceMode);
+    assert.match(system.restartNotice, /Tap to resume/);
 
     await end(phone);
     await until(() => !phone.notifications.service && !system.awake && !system.voiceMode);
     assert.equal(phone.audio.isRecording() || phone.audio.isPlaying(), false);
+    assert.equal(system.restartNotice, null);
   });
 }
 

@@ -53,7 +53,7 @@ test('a Whisper goes to the earpiece, and the radio gets its loudspeaker back', 
   const route = () => phone.audioRoutes.state.getState().current.kind;
   const headset = { id: 40, type: 3, name: 'Headset' };
   await phone.ready();
-  const hangUp = routeCall(phone.audioRoutes, 'voice');
+  const hangUp = routeCall(phone.audioRoutes, null, 'voice');
   assert.equal(route(), 'earpiece');
   phone.plug(headset);
   await until(() => route() === 'wired');
@@ -61,4 +61,23 @@ test('a Whisper goes to the earpiece, and the radio gets its loudspeaker back', 
   await until(() => route() === 'earpiece');
   hangUp();
   assert.equal(route(), 'speaker');
+});
+
+test('the screen goes dark at the ear only while a voice call is on the earpiece', async (t) => {
+  const { phone } = await openPhoneAndPeer(t, server);
+  const { state, choose } = phone.audioRoutes;
+  let dark;
+  const proximity = { setDarkAtEar: (on) => (dark = on) };
+  function isDarkOn(kind) {
+    choose(state.getState().routes.find((route) => route.kind === kind));
+    return dark;
+  }
+  await phone.ready();
+
+  const hangUp = routeCall(phone.audioRoutes, proximity, 'voice');
+  assert.deepEqual([dark, isDarkOn('speaker'), isDarkOn('earpiece')], [true, false, true]);
+  hangUp();
+  assert.equal(isDarkOn('earpiece'), false);
+  routeCall(phone.audioRoutes, proximity, 'video');
+  assert.equal(dark, false);
 });

@@ -122,8 +122,7 @@ test("ML Kit's usage reports have no way out", () => {
 for (const platform of ['android', 'ios']) {
   test(`${platform} links our modules, and neither Firebase nor other analytics`, () => {
     const libraries = linked(APP, platform);
-    assert.ok(libraries.opus);
-    assert.equal('handset' in libraries, platform === 'android');
+    assert.ok(libraries.opus && libraries.handset);
     assert.deepEqual(linked('dev', platform), libraries);
 
     const buildFiles = [...Object.values(libraries), fromRoot(APP)].flatMap((cwd) =>

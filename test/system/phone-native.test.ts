@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { test } from 'node:test';
 import ts from 'typescript';
 import { run } from '../support/command';
@@ -21,6 +22,11 @@ function membersOf(path, name) {
   );
 }
 
+function assertIsLoaded(module) {
+  const [name] = found(module, /\bName\("(\w+)"/g);
+  assert.ok(read('src/platform/handset/handset.ts').includes(`<${name}>('${name}')`));
+}
+
 test('the Android module has the functions and events that the TypeScript expects', () => {
   const kotlin = read(`${KOTLIN}/HandsetModule.kt`);
   const { addListener, ...functions } = membersOf('src/platform/handset/port.ts', 'Handset');
@@ -35,11 +41,18 @@ test('the Android module has the functions and events that the TypeScript expect
   const events = Object.keys(membersOf('src/platform/handset/port.ts', 'HandsetEvents')).sort();
   assert.deepEqual(found(/Events\(.*?\)/s.exec(kotlin)[0], /"(\w+)"/g).sort(), events);
   assert.deepEqual(found(kotlin, /sendEvent\("(\w+)"/g).sort(), events);
-  assert.deepEqual(
-    found(kotlin, /\bName\("(\w+)"/g),
-    found(read('src/platform/handset/handset.ts'), />\('(\w+)'/g),
-  );
+  assertIsLoaded(kotlin);
 });
+
+for (const path of [`${KOTLIN}/ProximityModule.kt`, 'modules/handset/ios/ProximityModule.swift']) {
+  test(`${basename(path)} has the functions that the TypeScript expects`, () => {
+    assert.deepEqual(
+      found(read(path), /AsyncFunction\("(\w+)"/g),
+      Object.keys(membersOf('src/platform/handset/port.ts', 'Proximity')),
+    );
+    assertIsLoaded(read(path));
+  });
+}
 
 test('the C++ module has the functions that the TypeScript expects', () => {
   const declared = [

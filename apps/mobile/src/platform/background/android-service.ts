@@ -71,6 +71,7 @@ export function createAndroidService({
       await run({ ...wanted, microphone: running.microphone });
     }
     handset.setAwake(running !== null);
+    handset.setRestartNotice(running && 'Your radio has stopped. Tap to resume.');
   }
 
   function update() {

@@ -1,6 +1,7 @@
 import type { CallMedia } from '@goodcheck/client/calls/port';
 import { mediaDevices, type MediaStream as NativeStream } from 'react-native-webrtc';
 import type { AudioRoutes } from '../audio/port';
+import { proximity } from '../handset/handset';
 import { routeCall } from './route-call';
 
 /** The library follows the web's interface, under types of its own. */
@@ -15,7 +16,7 @@ export function createCallMedia({ audioRoutes }: { audioRoutes: AudioRoutes }): 
       return stream;
     },
     openSpeaker(kind) {
-      const restoreRoute = routeCall(audioRoutes, kind);
+      const restoreRoute = routeCall(audioRoutes, proximity, kind);
       return {
         // The library plays what arrives by itself.
         play: () => undefined,

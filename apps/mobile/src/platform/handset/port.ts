@@ -70,6 +70,8 @@ export interface Handset {
 
   /** Keeps the processor and the Wi-Fi radio from sleeping. */
   setAwake: (on: boolean) => void;
+  /** What to notify after the phone restarts or the app is updated. Takes away one that is showing. */
+  setRestartNotice: (text: string | null) => void;
   /** Sends all new sockets over Wi-Fi, even where it has no internet. Says whether that worked. */
   bindToWifi: (on: boolean) => boolean;
 
@@ -82,4 +84,10 @@ export interface Handset {
 
   isBatteryExempt: () => boolean;
   requestBatteryExemption: () => void;
+}
+
+/** The one part of `modules/handset` that an iPhone has too. */
+export interface Proximity {
+  /** While on, the screen is dark and takes no touch whenever something is close to it. */
+  setDarkAtEar: (on: boolean) => Promise<void>;
 }
