@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { openClient } from '@goodcheck/client/client';
+import { openClient, SESSION_KEY } from '@goodcheck/client/client';
 import { getMe } from '@goodcheck/contracts/accounts';
 import { getHub } from '@goodcheck/contracts/hubs';
 import { createKiosk, kioskPin } from '@goodcheck/contracts/kiosk';
@@ -11,6 +11,7 @@ import { createManualClock } from '../fakes/clock';
 import { createFakeHandset } from '../fakes/handset';
 import { addCrew } from '../support/crew';
 import { openDevice } from '../support/device';
+import { post, shownOn } from '../support/messages';
 import { startProxy } from '../support/proxy';
 import { startServer } from '../support/server';
 import { until } from '../support/until';
@@ -41,7 +42,18 @@ async function startKiosk(t) {
     return (client = await openClient({ ...device.ports, clock }));
   }
   const seats = async () => (await members[0].api.call(getHub, { params: hub })).members.length;
-  return { ...device, hub, owner, session, network, handset, taskLock, restart, seats };
+  return {
+    ...device,
+    hub,
+    owner,
+    grip: members[0],
+    session,
+    network,
+    handset,
+    taskLock,
+    restart,
+    seats,
+  };
 }
 
 const readAll = async (store) =>
@@ -63,6 +75,37 @@ test('a kiosk replaces the admin’s session, and keeps neither it nor the PIN',
   );
   const stored = (await readAll(ports.storage)) + (await readAll(ports.secrets));
   for (const secret of [PIN, owner.token, owner.email]) assert.ok(!stored.includes(secret));
+});
+
+test('a set-up that was cut short does not resume the admin’s session', async (t) => {
+  const { ports, owner, restart } = await startKiosk(t);
+  await ports.secrets.setItem(
+    SESSION_KEY,
+    JSON.stringify({ token: owner.token, user: owner.user }),
+  );
+  const client = await restart();
+  assert.equal(client.state.getState().station, null);
+  assert.ok(!(await readAll(ports.secrets)).includes(owner.token));
+});
+
+test('a kiosk writes under its own name, gets direct messages, and can be rung', async (t) => {
+  const { client, hub, grip, session } = await startKiosk(t);
+  const kiosk = client.state.getState();
+  const caller = await openDevice(server.url, { as: grip, hubId: hub.id });
+  t.after(caller.close);
+  await caller.online();
+  const threadId = hub.channels[0].id;
+  await kiosk.station.messages.outbox.send({
+    hubId: hub.id,
+    threadId,
+    direct: false,
+    text: 'Truck',
+  });
+  assert.equal((await until(() => shownOn(caller, threadId)[0])).senderName, 'Gate 2');
+  await post(grip, hub.id, { toUserId: session.user.id, text: 'Let it in' });
+  await until(() => shownOn(kiosk, grip.id).length === 1);
+  caller.station.calls.dial({ ...session.user, userId: session.user.id }, 'voice');
+  await until(() => kiosk.station.calls.state.getState().call?.phase === 'incoming');
 });
 
 test('a kiosk survives a restart, and says how firmly it is locked', async (t) => {

@@ -59,6 +59,18 @@ test('an alert from another hub sounds in a pocket until one of the user’s dev
   assert.deepEqual(phone.notifier.shown(), []);
 });
 
+test('a severe alert sounds while a camera records, and leaves a talker on air', async (t) => {
+  const { hub, device } = await onSite(t);
+  const { link, tally, radio } = device.station;
+  const camera = { cameraId: hub.id, label: 'A Cam', channelId: null };
+  link.send({ type: 'tally.report', ...camera, status: 'recording' });
+  await until(() => tally.state.getState().recording);
+  radio.press('key');
+  service.active = [warning(clock.now())];
+  await until(() => sirens(device) === 1);
+  assert.ok(radio.state.getState().transmission);
+});
+
 test('a lesser alert is listed and notified, and blocks nothing', async (t) => {
   const { device } = await onSite(t);
   device.setForeground(false);

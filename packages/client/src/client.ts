@@ -102,7 +102,10 @@ export async function openClient(device: ClientPorts): Promise<Client> {
     forget: () => erase(stop()),
   });
   const stored = await readStored();
-  if (stored) await begin(stored);
+  const lockedTo = kiosk.state.getState().userId;
+  // A kiosk's set-up that was cut short leaves the admin's session behind the lock.
+  if (stored && lockedTo && stored.user.id !== lockedTo) await erase(null);
+  else if (stored) await begin(stored);
   const stopFollowing = ports.onOtherTab?.(() => void followOtherTab());
 
   return {

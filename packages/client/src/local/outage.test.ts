@@ -218,6 +218,19 @@ test('monitoring, Latch, All Call, the cap and tally work with no server', async
   );
 });
 
+test('a flapping uplink goes straight back to Local, and still ends Latch', async (t) => {
+  const { a } = await setUp(t);
+  await goLocal(a);
+  await until(() => a.speaker.tones.includes('local'));
+  await comeBack(a);
+  a.radio.arm('latch');
+  a.radio.press('key');
+  await until(() => a.speaker.tones.includes('latched'));
+  a.uplink.cut();
+  await until(() => modeOf(a) !== 'cloud');
+  assert.deepEqual([modeOf(a), a.now().transmission], ['local', null]);
+});
+
 test('a talker carries on when the server returns, and is then heard far away too', async (t) => {
   const { hub, runner, a, b, channels } = await setUp(t);
   const far = await openSocket(server, runner, hub.id);

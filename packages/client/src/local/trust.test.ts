@@ -256,3 +256,17 @@ test('a phone that is the hotspot is Local with its guests, and Latch ends when 
   assert.deepEqual([modeOf(guest), transmission, armed], ['local', null, 'hold']);
   assert.ok(guest.audio.speaker.tones.includes('cutOff'));
 });
+
+test('with multicast blocked, Local has nobody in reach, and calls say why they are off', async (t) => {
+  const { hub, owner, grip, visit, startCold } = await setUp(t);
+  await startCold(await visit(grip));
+  const phone = await startCold({ ...(await visit(owner)), lan: { open: () => () => undefined } });
+  phone.radio.press('key');
+  const { reach } = await until(() => phone.radio.state.getState().transmission);
+  assert.deepEqual(
+    [modeOf(phone), peersOf(phone), reach],
+    ['local', [], { reached: 0, listening: 0 }],
+  );
+  phone.station.calls.dial(hub.members[1], 'voice');
+  assert.match(phone.client.notices.state.getState().notice.text, /Calls need the internet/);
+});

@@ -35,13 +35,6 @@ export async function openPresence(
     if (!unsent || busy === busyByChoice) choice.setState({ busy: busyByChoice, unsent: false });
   }
 
-  function loseSightOf(presence: Presence) {
-    const lastSeen = new Date(base.ports.clock.now()).toISOString();
-    state.setState({
-      [presence.userId]: { ...presence, state: 'offline', channelId: null, lastSeen },
-    });
-  }
-
   base.onStop(
     link.on('presence.update', ({ type, ...presence }) => {
       if (presence.hubId !== liveHub.state.getState().hubId) return;
@@ -50,8 +43,6 @@ export async function openPresence(
     }),
     link.state.subscribe(({ mode }, before) => {
       if (mode === before.mode) return;
-      for (const presence of Object.values(state.getState()))
-        if (presence.mode !== mode && presence.state !== 'offline') loseSightOf(presence);
       if (mode === 'local' || choice.getState().unsent) sendChoice();
     }),
     liveHub.state.subscribe((next, before) => {

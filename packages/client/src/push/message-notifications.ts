@@ -1,3 +1,4 @@
+import type { Link } from '../link/link';
 import type { Messages } from '../messages/messages';
 import type { Base } from '../station/base';
 import type { Notifications } from './notifications';
@@ -5,9 +6,12 @@ import type { Notifications } from './notifications';
 /** A catch-up brings many messages at once, and should sound like one. */
 const QUIET_MS = 2000;
 
+const idOf = (hubId: string, threadId: string) => `thread ${hubId} ${threadId}`;
+
 /** Direct messages and mentions ask for attention. The rest of a channel does not. */
 export function notifyOfMessages(
   base: Base,
+  link: Link,
   messages: Messages,
   notifications: Notifications,
 ): void {
@@ -19,7 +23,7 @@ export function notifyOfMessages(
     messages.onArrival(({ message, threadId, onScreen }) => {
       const { hubId, channelId, mentions, senderName, text } = message;
       if (onScreen || (channelId && !mentions.includes(base.userId))) return;
-      const id = `thread ${hubId} ${threadId}`;
+      const id = idOf(hubId, threadId);
       raised.add(id);
       notifications.raise({
         id,
@@ -32,6 +36,7 @@ export function notifyOfMessages(
       soundedAt = clock.now();
       notifications.sound('message');
     }),
+    link.on('thread.read', ({ hubId, threadId }) => notifications.withdraw(idOf(hubId, threadId))),
     onForeground((inFront) => {
       if (!inFront) return;
       for (const id of raised) notifications.withdraw(id);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { updateChannel } from '@goodcheck/contracts/channels';
+import { markRead } from '@goodcheck/contracts/messages';
 import { addCrew, join } from '@goodcheck/test/support/crew';
 import { openDevice } from '@goodcheck/test/support/device';
 import { post } from '@goodcheck/test/support/messages';
@@ -64,4 +65,13 @@ test('a message from another hub is not announced again when that hub is opened'
   station.liveHub.open(hub.id);
   await until(() => station.messages.history.getState().cursor === 1);
   assert.deepEqual(told, ['Come back']);
+});
+
+test('a thread that is read on another device leaves this one’s notifications', async (t) => {
+  const { grip, say, notifier, setForeground } = await setUp(t);
+  setForeground(false);
+  const { id } = await say({ toUserId: grip.id, text: 'Got a minute?' });
+  await until(() => notifier.shown().length === 1);
+  await grip.api.call(markRead, { params: { id } });
+  await until(() => notifier.shown().length === 0);
 });

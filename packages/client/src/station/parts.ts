@@ -47,7 +47,7 @@ export async function openParts(base: Base) {
   const weather = await openWeather(base, link, onPush);
   soundAlerts(base, weather, onPush, notifications);
   ringForCalls(base, calls, notifications);
-  notifyOfMessages(base, messages, notifications);
+  notifyOfMessages(base, link, messages, notifications);
   keepOnDuty(base, liveHub, radio, calls);
 
   // Anything may have changed while the socket was down.

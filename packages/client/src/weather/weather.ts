@@ -99,6 +99,8 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
     nextSync.set(answer ? CATCH_UP_MS : RETRY_MS, sync);
     state.setState({ unreachable: !answer });
     if (!answer) return;
+    // Or each storm's list of names would stay on an admin's device for good.
+    if (answer.items.length === 0) queries.client.removeQueries({ queryKey: [listAcks.path] });
     saved.setState(({ queued }) => ({
       items: answer.items,
       hubs: answer.hubs,

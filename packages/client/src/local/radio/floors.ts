@@ -129,11 +129,12 @@ export function createFloors(
     if (own) announce(own);
   }
 
-  /** Wi-Fi can stay up after the last peer is gone. That is a lost link too. */
-  function stranding(): Verdict['event'] | undefined {
+  /** A link can be lost with the mode staying Local: the last peer's, or a flapping server's. */
+  function cutIfStranded({ transmission, viaServer, latch }: Claim): Verdict['event'] | undefined {
     const { cloud, inReach } = peers.state.getState();
-    if (!own || cloud || told.size === 0 || inReach.length > 0) return undefined;
-    return { type: 'floor.cut', transmission: own.transmission, reason: 'silence' };
+    const isLeftAlone = inReach.length === 0 && (viaServer || told.size > 0);
+    if (cloud || !(isLeftAlone || (viaServer && latch))) return undefined;
+    return { type: 'floor.cut', transmission, reason: 'silence' };
   }
 
   function review() {
@@ -145,6 +146,7 @@ export function createFloors(
     const { roster, cloud } = peers.state.getState();
     const now = clock.now();
     const claim = own;
+    const stranded = claim && cutIfStranded(claim);
     if (claim && !cloud) claim.viaServer = false;
     // Frames are reported only while somebody is sent them.
     if (claim && listeners.length === 0) claim.heardAt = now;
@@ -155,7 +157,7 @@ export function createFloors(
     const isOnAir = claim !== undefined && (!claim.viaServer || audienceOf(claim).length > 0);
     keepBeat(isOnAir || others.length > 0);
 
-    const verdict = stranding() ?? ownVerdict(ruling);
+    const verdict = stranded ?? ownVerdict(ruling);
     if (claim && verdict && ends(verdict, claim)) {
       release();
       listener.onVerdict(verdict);
