@@ -46,7 +46,7 @@ export function runCourier(base: Base, peers: Peers, outbox: Outbox): void {
       const { clientId, threadId, direct } = message;
       if (message.hubId !== roster?.hubId || message.failure || !fitsNearby(message)) continue;
       const place = { channelId: direct ? null : threadId, dmPeerIds: [base.userId, threadId] };
-      let photo;
+      let photo: Promise<ArrayBuffer | undefined> | undefined;
       for (const peer of recipients) {
         if (
           handed(peer).has(clientId) ||

@@ -133,7 +133,10 @@ export async function openNearby(
     const incoming = messageOf(peer, sent);
     if (!incoming) return;
     const confirm = () => peer.send({ type: 'message.received', clientId });
-    if (isStored(incoming)) return confirm();
+    if (isStored(incoming)) {
+      confirm();
+      return;
+    }
 
     const { id, imageKey } = held().find((each) => keyOf(each) === keyOf(incoming)) ?? incoming;
     if (id === incoming.id) {
