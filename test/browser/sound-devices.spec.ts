@@ -102,7 +102,7 @@ test('a browser that cannot read a track talks through a worklet, also after los
   await talk(talker, listener, 1500);
 });
 
-test('with the microphone denied and sound suspended, one tap lets a member listen', async ({
+test('with the microphone denied and sound suspended, a tap anywhere lets a member listen', async ({
   server,
   open,
 }) => {
@@ -119,7 +119,8 @@ test('with the microphone denied and sound suspended, one tap lets a member list
       resume = () => (tapped ? super.resume() : new Promise(() => undefined));
     };
   });
-  await denied.getByText('Tap to turn the radio on').click();
+  await expect(denied.getByText('Tap to turn the radio on')).toBeVisible();
+  await denied.getByRole('tab', { name: 'Radio' }).click();
   await expect(denied.getByText('The microphone is blocked.')).toBeVisible();
   await talk(other, denied, 900);
   expect(await peakLevel(denied, 900)).toBeGreaterThan(AUDIBLE);

@@ -50,6 +50,10 @@ export function createSoundDevices(
       setSpeaker('suspended');
     });
 
+    // Any tap or key lets a page sound, so nobody reads messages beside a silent radio.
+    for (const gesture of ['pointerup', 'keyup'])
+      addEventListener(gesture, speaker.wake, { signal, capture: true });
+
     /** The first device of each kind is the system's default. */
     async function readDefaults() {
       const devices = await navigator.mediaDevices.enumerateDevices();
