@@ -27,6 +27,10 @@ test('check 6: with the server stopped, the badge shows Local and talk and messa
 
   await server.stop();
   for (const page of [a, b]) await expect(badge(page, 'Local, 1 in reach')).toBeVisible();
+  const asked = a.waitForEvent('dialog');
+  await a.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+
   await hum(a, HZ);
   await hold(talkButton(a));
   await playsAt(b, HZ, 1);

@@ -16,6 +16,7 @@ import { resetAddress } from './platform/device/address';
 import type { Platform } from './platform/platform';
 import { ClientContext, PlatformContext, StationContext } from './shell/context';
 import { CrashScreen } from './shell/CrashScreen';
+import { LeaveGuard } from './shell/LeaveGuard';
 import { NoticeHost } from './shell/NoticeHost';
 
 function Root({ opening }: { opening: Promise<Client> }) {
@@ -35,6 +36,7 @@ function Root({ opening }: { opening: Promise<Client> }) {
                 <Navigation />
                 <AlertModal />
                 <CallScreen />
+                <LeaveGuard />
               </QueryClientProvider>
             </StationContext>
           ) : (

@@ -2,3 +2,10 @@
 export function resetAddress(): void {
   if (!location.pathname.startsWith('/join/')) history.replaceState(null, '', '/');
 }
+
+/** Has the browser ask before Back, a reload or a close ends the page. Gives the way to stop. */
+export function askBeforeLeaving(): () => void {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}
