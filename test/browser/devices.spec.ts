@@ -87,18 +87,20 @@ test('a kiosk is set up from Hub Admin, outlasts a restart and its removal, and 
   await button(page, 'Start kiosk mode').click();
   await expect(talkButton(page)).toBeVisible();
 
-  await page.reload();
+  await page.goto(`${server.url}/settings/delete-account`);
   await radioReady(page);
+  await expect(button(page, /Switch hub/)).toHaveCount(0);
   await button(page, 'Settings').click();
   await shows(page, 'No system lock');
   await expect(button(page, /Sign out|Delete account|Hub Admin/)).toHaveCount(0);
   async function unlockWith(pin) {
     await button(page, 'Exit kiosk mode').click();
     await page.getByLabel('Admin PIN').fill(pin);
-    await button(page, 'Unlock').click();
+    await page.keyboard.press('Enter');
   }
   await unlockWith('1111');
   await shows(page, 'That PIN is wrong.');
+  await expect(page.getByLabel('Admin PIN')).toBeFocused();
 
   const kiosk = (await owner.api.call(getHub, { params: hub })).members.at(-1);
   expect(kiosk).toMatchObject({ displayName: 'Gate 2', shared: true });

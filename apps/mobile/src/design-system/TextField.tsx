@@ -75,6 +75,8 @@ export function FormField<Values extends FieldValues, Checked>({
   return (
     <TextField
       {...rest}
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- the web has no `submitBehavior`
+      blurOnSubmit={!rest.onSubmitEditing}
       ref={field.ref}
       value={field.value}
       error={fieldState.error?.message}

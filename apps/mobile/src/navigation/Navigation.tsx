@@ -11,6 +11,7 @@ import { OnAirFrame } from '../features/radio/OnAirFrame';
 import { RadioAnnouncer } from '../features/radio/RadioAnnouncer';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import { HubContext, usePlatform, useStation } from '../shell/context';
+import { useMe } from '../shell/use-endpoint';
 import { screenPaths, tabPaths } from './paths';
 import { navigationRef, type Routes } from './routes';
 import { screens, type StackScreen } from './screens';
@@ -55,6 +56,7 @@ export function Navigation() {
   const { serverUrl, storage } = usePlatform();
   const { colours, dark, wide } = useTheme();
   const { hub, opening } = useStore(useStation().liveHub.state);
+  const { shared } = useMe();
   const inHub = hub !== null;
   const linking = useMemo(() => linksOn(serverUrl, inHub), [serverUrl, inHub]);
   const theme = useMemo(
@@ -65,7 +67,7 @@ export function Navigation() {
   function onReady() {
     // A phone would offer the link that launched the app to whoever signs in next, too.
     clearInitialURL();
-    void resumeInvite(storage);
+    if (!shared) void resumeInvite(storage);
   }
 
   if (opening) return <Loading label="Opening your hub…" />;
@@ -89,7 +91,7 @@ export function Navigation() {
             <Stack.Group navigationKey={hub?.id ?? 'no hub'}>
               {inHub && <Stack.Screen name="Home" component={Home} />}
               {stackScreens
-                .filter(([, screen]) => inHub || !screen.inHub)
+                .filter(([, screen]) => (inHub || !screen.inHub) && !(shared && screen.personal))
                 .map(([name, { component }]) => (
                   <Stack.Screen key={name} name={name} component={component} />
                 ))}

@@ -25,13 +25,15 @@ export interface StackScreen<Props> {
   component: ComponentType<Props>;
   /** It calls `useHub`, so it exists only while a hub is live. */
   inHub?: true;
+  /** It needs an account, so a kiosk does not have it. */
+  personal?: true;
 }
 
 /** Every screen that opens over the tabs. With no live hub, the app starts on the first. */
 export const screens: { [Name in ScreenName]: StackScreen<RouteProps<Name>> } = {
-  HubList: { component: HubListScreen },
-  CreateHub: { component: CreateHubScreen },
-  Join: { component: JoinScreen },
+  HubList: { component: HubListScreen, personal: true },
+  CreateHub: { component: CreateHubScreen, personal: true },
+  Join: { component: JoinScreen, personal: true },
   Plan: { component: PlanScreen },
   HubAdmin: { component: adminsOnly(HubAdminScreen), inHub: true },
   Invite: { component: adminsOnly(InviteScreen), inHub: true },
@@ -41,9 +43,9 @@ export const screens: { [Name in ScreenName]: StackScreen<RouteProps<Name>> } = 
   Radar: { component: RadarScreen, inHub: true },
   HubLocation: { component: adminsOnly(HubLocationScreen), inHub: true },
   Settings: { component: SettingsScreen },
-  Passkeys: { component: PasskeysScreen },
-  SignedInDevices: { component: SignedInDevicesScreen },
-  DeleteAccount: { component: DeleteAccountScreen },
+  Passkeys: { component: PasskeysScreen, personal: true },
+  SignedInDevices: { component: SignedInDevicesScreen, personal: true },
+  DeleteAccount: { component: DeleteAccountScreen, personal: true },
   Headsets: { component: HeadsetsScreen, inHub: true },
   HeadsetWizard: { component: HeadsetWizardScreen, inHub: true },
   Tally: { component: TallyScreen, inHub: true },

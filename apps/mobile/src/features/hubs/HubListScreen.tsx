@@ -44,7 +44,7 @@ export function HubListScreen({ navigation }: RouteProps<'HubList'>) {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      footer={!me.shared && footer}
+      footer={footer}
     >
       <Loaded query={hubs} what="your hubs">
         {({ items }) =>
