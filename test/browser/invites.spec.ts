@@ -40,7 +40,7 @@ test('check 2: a sixth person who opens a Free hub’s invite link sees “hub f
 test('a link opened while signed out survives a restart and sign-in', async ({ server, open }) => {
   const { url } = await invite(await addCrew(server));
   const page = await open({ path: new URL(url).pathname });
-  await expect(page.getByLabel('Email')).toBeVisible();
+  await expect(page.getByText('You are invited')).toBeVisible();
 
   await page.goto(server.url);
   await page.getByLabel('Email').fill('day.player@crew.test');

@@ -3,12 +3,13 @@ import { MINUTE } from '@goodcheck/rules/clock';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Button, Card, EmptyState, Section } from '../../design-system';
-import { useStation } from '../../shell/context';
+import { usePlatform, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
 import { TabPage } from '../../shell/TabPage';
 import { useEndpoint } from '../../shell/use-endpoint';
 import { useNow } from '../../shell/use-now';
 import { dayName } from '../../shell/words';
+import { NotificationsBanner } from '../phone/NotificationsBanner';
 import { NoCallsBanner } from './CallButton';
 import { CallRow } from './CallRow';
 
@@ -52,9 +53,11 @@ function CallList({ calls }: { calls: Call[] }) {
 }
 
 export function CallsScreen() {
+  const { notificationPermission } = usePlatform();
   return (
     <TabPage title="Calls">
       <NoCallsBanner />
+      {notificationPermission && <NotificationsBanner permission={notificationPermission} />}
       <Loaded query={useEndpoint(listCalls)} what="your calls">
         {({ items }) => <CallList calls={items.filter(({ endedAt }) => endedAt)} />}
       </Loaded>

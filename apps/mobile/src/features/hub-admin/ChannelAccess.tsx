@@ -3,6 +3,7 @@ import { isAdmin } from '@goodcheck/rules/access';
 import { Card, Section, SwitchRow } from '../../design-system';
 import { useHub } from '../../shell/context';
 import { Avatar } from '../people/Avatar';
+import { byName } from '../people/by-name';
 
 type Access = Pick<ChannelSettings, 'restricted' | 'memberIds'>;
 
@@ -11,7 +12,7 @@ export function ChannelAccess({
   memberIds,
   onChange,
 }: Access & { onChange: (change: Partial<Access>) => void }) {
-  const listable = useHub().members.filter(({ role, shared }) => !isAdmin(role) && !shared);
+  const listable = byName(useHub().members).filter(({ role, shared }) => !isAdmin(role) && !shared);
   const allow = (userId: string, on: boolean) =>
     onChange({
       memberIds: listable

@@ -5,6 +5,7 @@ import { Card, Row, Section } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { roleNames } from '../hubs/words';
 import { Avatar } from '../people/Avatar';
+import { byName } from '../people/by-name';
 import { MemberSheet } from './MemberSheet';
 
 export function MemberList() {
@@ -15,7 +16,7 @@ export function MemberList() {
   return (
     <Section title={`Members · ${hub.members.length} of ${planLimits[hub.plan].members}`}>
       <Card rows>
-        {hub.members.map((member) => {
+        {byName(hub.members).map((member) => {
           const self = member.userId === userId;
           return (
             <Row

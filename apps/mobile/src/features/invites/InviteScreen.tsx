@@ -37,7 +37,8 @@ export function InviteScreen({ navigation }: RouteProps<'Invite'>) {
   }, [invites.isFetchedAfterMount]);
 
   function content() {
-    if (create.busy) return <Loading label="Making an invite…" />;
+    if (create.busy || (!shown && !invites.isFetchedAfterMount))
+      return <Loading label="Making an invite…" />;
     if (!shown) {
       return (
         <EmptyState
@@ -69,7 +70,11 @@ export function InviteScreen({ navigation }: RouteProps<'Invite'>) {
         <Banner
           tone="warning"
           text="Hub full. Nobody can join until a seat is free."
-          action={{ label: 'Plan', onPress: () => navigation.navigate('Plan') }}
+          action={
+            hub.plan === 'free'
+              ? { label: 'Upgrade', onPress: () => navigation.navigate('Plan') }
+              : undefined
+          }
         />
       )}
       <InlineError message={create.error} />

@@ -3,21 +3,23 @@ import { readInviteCode } from '@goodcheck/rules/invite-code';
 import { useLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { navigationRef } from '../../navigation/routes';
-import { useClient, usePlatform } from '../../shell/context';
+import { usePlatform } from '../../shell/context';
 
 const KEY = 'held-invite';
+
+/** The code in the link that opened the app, if that was an invite. */
+export function useLinkedInvite(): string | undefined {
+  const url = useLinkingURL();
+  return (url?.includes('/join/') && readInviteCode(url)) || undefined;
+}
 
 /** Stores an invite that is opened while signed out, since fetching the email may close the app. */
 export function HoldInvite(): null {
   const { storage } = usePlatform();
-  const { notices } = useClient();
-  const url = useLinkingURL();
+  const code = useLinkedInvite();
   useEffect(() => {
-    const code = url?.includes('/join/') && readInviteCode(url);
-    if (!code) return;
-    void storage.setItem(KEY, code);
-    notices.show({ tone: 'info', text: 'Sign in to use your invite.' });
-  }, [url, storage, notices]);
+    if (code) void storage.setItem(KEY, code);
+  }, [code, storage]);
   return null;
 }
 

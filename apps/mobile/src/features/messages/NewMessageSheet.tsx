@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, EmptyState, Row, Sheet } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { Avatar } from '../people/Avatar';
+import { byName } from '../people/by-name';
 
 export function NewMessageSheet({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
   const { userId } = useStation();
-  const others = useHub()
-    .members.filter((member) => member.userId !== userId)
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+  const others = byName(useHub().members).filter((member) => member.userId !== userId);
 
   function open(threadId: string) {
     onClose();

@@ -9,6 +9,7 @@ import { TabPage } from '../../shell/TabPage';
 import { useNow } from '../../shell/use-now';
 import { NoCallsBanner } from '../calls/CallButton';
 import { BusySwitch } from './BusySwitch';
+import { byName } from './by-name';
 import { PersonRow } from './PersonRow';
 
 export function PeopleScreen() {
@@ -21,10 +22,10 @@ export function PeopleScreen() {
   const now = useNow(MINUTE / 2);
 
   const isHere = ({ userId }: Member) => (everyone[userId]?.state ?? 'offline') !== 'offline';
-  const byName = [...members].sort((a, b) => a.displayName.localeCompare(b.displayName));
+  const crew = byName(members);
   const groups = [
-    { title: cloud ? 'On the radio' : 'In reach', people: byName.filter(isHere) },
-    { title: cloud ? 'Offline' : 'Out of reach', people: byName.filter((one) => !isHere(one)) },
+    { title: cloud ? 'On the radio' : 'In reach', people: crew.filter(isHere) },
+    { title: cloud ? 'Offline' : 'Out of reach', people: crew.filter((one) => !isHere(one)) },
   ].filter(({ people }) => people.length > 0);
 
   return (

@@ -62,7 +62,7 @@ export function PlanScreen({ route }: RouteProps<'Plan'>) {
   return (
     <Page
       title="Plan"
-      subtitle="It covers every hub you own"
+      subtitle={hubId && 'It covers every hub you own'}
       footer={hubId && own.plan === 'free' && !own.trialUsed && <TrialButton hubId={hubId} />}
     >
       {reason ? <Banner tone="action" text={reason} /> : null}
@@ -87,7 +87,7 @@ export function PlanScreen({ route }: RouteProps<'Plan'>) {
       {!billing && hubId !== undefined && (
         <Banner
           tone="info"
-          text="This app sells nothing. For Pro, ask whoever runs your Goodcheck server."
+          text="This app sells nothing. For Pro beyond the trial, ask whoever runs your Goodcheck server."
         />
       )}
     </Page>

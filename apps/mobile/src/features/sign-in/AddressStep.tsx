@@ -5,6 +5,7 @@ import type { Passkeys } from '../../platform/passkeys/port';
 import { useClient, usePlatform } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { useCheckedForm } from '../../shell/use-checked-form';
+import { useLinkedInvite } from '../invites/held-invite';
 import { RadioCheck } from './RadioCheck';
 import { Retry } from './Retry';
 import { Step, StepButtons } from './Step';
@@ -34,6 +35,7 @@ function PasskeyButton({ passkeys }: { passkeys: Passkeys }) {
 export function AddressStep({ email }: { email: string }) {
   const { emailSignIn } = useClient();
   const { passkeys, OtherSignIn } = usePlatform();
+  const invited = useLinkedInvite();
   const { form, submit } = useCheckedForm(requestCode.body, { email }, (values) =>
     emailSignIn.sendCode(values.email),
   );
@@ -41,7 +43,11 @@ export function AddressStep({ email }: { email: string }) {
     <Step
       picture={<RadioCheck />}
       title="Goodcheck"
-      text="The radio for your whole crew. Sign in or get started with a code, no password."
+      text={
+        invited
+          ? 'You are invited to your crew’s radio. Join with your email, no password.'
+          : 'The radio for your whole crew. Sign in or get started with your email, no password.'
+      }
     >
       <FormField
         control={form.control}
