@@ -16,7 +16,8 @@ export function CreateHubScreen() {
     { clientId: usePlatform().newId(), name: '' },
     async (body) => enter(await api.call(createHub, { body })),
   );
-  const { name, templateId = 'blank' } = form.watch();
+  const name = form.watch('name');
+  const templateId = form.watch('templateId') ?? 'blank';
 
   return (
     <Page
