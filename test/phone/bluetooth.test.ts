@@ -1,6 +1,7 @@
 import { buttonFamilies } from '@goodcheck/client/keys/bluetooth-buttons';
 import { cameraFamilies } from '@goodcheck/client/tally/watch-camera';
 import { bluetooth } from '@goodcheck/mobile/platform/bluetooth/bluetooth';
+import { hasServicesEnabledAsync } from 'expo-location';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 jest.mock('react-native-ble-manager', () => {
@@ -27,6 +28,10 @@ jest.mock('react-native-ble-manager', () => {
   };
 });
 
+jest.mock('expo-location', () => ({ hasServicesEnabledAsync: jest.fn(async () => false) }));
+
+const version = jest.spyOn(Platform, 'Version', 'get');
+beforeEach(() => void version.mockReturnValue(34));
 const Ble = jest.requireMock('react-native-ble-manager').default;
 const ask = jest
   .spyOn(PermissionsAndroid, 'requestMultiple')
@@ -60,6 +65,21 @@ test('a scan says when Bluetooth is off, or is not allowed', async () => {
   else ask.mockResolvedValueOnce({ scan: 'denied' });
   await expect(scan()).rejects.toThrow('Allow Goodcheck to use Bluetooth');
 });
+
+if (Platform.OS === 'android') {
+  test('before Android 12, a scan says when Location is not allowed, or is off', async () => {
+    const scan = () => bluetooth.scan(cameraFamilies, jest.fn());
+    version.mockReturnValue(30);
+    ask.mockResolvedValueOnce({ location: 'denied' });
+    await expect(scan()).rejects.toThrow(/needs Location.*Allow it/);
+    await expect(scan()).rejects.toThrow(/needs Location.*Turn it on/);
+
+    hasServicesEnabledAsync.mockResolvedValueOnce(true);
+    const scanning = scan();
+    await jest.runAllTimersAsync();
+    await expect(scanning).resolves.toBeUndefined();
+  });
+}
 
 test('a connection hears only its own device', async () => {
   const [{ service, reports }] = buttonFamilies;

@@ -13,7 +13,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, PermissionsAndroid, Platform } from 'react-native';
 
 const { session, hub, userId } = JSON.parse(process.env.SCENES)[Platform.OS];
 /** For the parameters in a screen's path. */
@@ -119,6 +119,30 @@ test('Settings warns of battery saving on Android alone, and asks to be exempt',
   fireEvent.press(await screen.findByText(handset ? 'At risk' : /Works with the screen off/));
   expect(handset?.system.batteryExempt).toBe(handset ? true : undefined);
 });
+
+if (handset) {
+  test('Back goes from the code to the address', async () => {
+    await launch({ signedIn: false });
+    await act(() => client.emailSignIn.sendCode('gaffer@example.com'));
+    await screen.findByText('Check your email');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('gaffer@example.com');
+  });
+
+  test('the wizard offers the permission that a speaker mic needs, until it is given', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    const check = jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+    await launch();
+    await show('HeadsetWizard', 'HeadsetWizard');
+    const offer = await screen.findByText('Allow Nearby devices');
+    check.mockResolvedValue(true);
+    fireEvent.press(offer);
+    await waitFor(() => expect(offer).not.toBeOnTheScreen());
+    expect(request.mock.calls).toEqual([['android.permission.BLUETOOTH_CONNECT']]);
+    version.mockRestore();
+  });
+}
 
 test('a hub placed under a storm gets the modal, and its map gets radar', async () => {
   await launch();

@@ -28,7 +28,16 @@ export interface Gatt {
   close: () => void;
 }
 
+/** Without it, Android keeps a speaker microphone's talk key from the app. */
+export interface BluetoothPermission {
+  read: () => Promise<boolean>;
+  /** Asks the user, or opens the system's settings where asking would not help. */
+  request: () => Promise<void>;
+}
+
 export interface Bluetooth {
+  /** Absent in a browser, which asks for each device by itself. */
+  permission?: BluetoothPermission;
   /**
    * Reports devices of these families until it resolves, asking for permission if need be. A browser
    * shows a list of its own, and reports the one that the user picks.

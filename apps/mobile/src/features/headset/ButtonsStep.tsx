@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Button, Card, Row, Section } from '../../design-system';
 import { usePlatform, useStation } from '../../shell/context';
 import { DeviceScan } from '../bluetooth/DeviceScan';
+import { SpeakerMicAccess } from './SpeakerMicAccess';
 import type { StepProps } from './step-props';
 import { StepPage } from './StepPage';
 import { showCodes } from './words';
@@ -80,6 +81,7 @@ export function ButtonsStep({ wizard, state: { buttons } }: StepProps<'buttons'>
           ))}
         </Card>
       </Section>
+      {bluetooth?.permission && <SpeakerMicAccess permission={bluetooth.permission} />}
       {bluetooth && <BluetoothButtonRow wizard={wizard} bluetooth={bluetooth} />}
     </StepPage>
   );

@@ -1,10 +1,15 @@
 import { fullUuid, type Bluetooth, type DeviceFamily } from '@goodcheck/client/bluetooth/port';
 import { Refusal } from '@goodcheck/contracts/refusals';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { hasServicesEnabledAsync } from 'expo-location';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import Ble, { BleScanMode, BleState, type Peripheral } from 'react-native-ble-manager';
 
 const SCAN_MS = 10_000;
 const ANDROID_12 = 31;
+const CONNECT = 'android.permission.BLUETOOTH_CONNECT';
+
+/** From Android 12, Bluetooth has permissions of its own. Before, a scan counts as locating. */
+const hasOwnPermissions = () => Platform.OS === 'android' && Platform.Version >= ANDROID_12;
 
 let started: Promise<void> | undefined;
 
@@ -35,20 +40,26 @@ async function start() {
 async function prepareToScan() {
   if (Platform.OS === 'android') {
     const answers = await PermissionsAndroid.requestMultiple(
-      Platform.Version >= ANDROID_12
-        ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
+      hasOwnPermissions()
+        ? ['android.permission.BLUETOOTH_SCAN', CONNECT]
         : ['android.permission.ACCESS_FINE_LOCATION'],
     );
-    if (Object.values(answers).some((answer) => answer !== 'granted')) throw notAllowed();
+    const granted = Object.values(answers).every((answer) => answer === 'granted');
+    // With Location off, the scan would run and find nothing.
+    if (!hasOwnPermissions() && !(granted && (await hasServicesEnabledAsync()))) {
+      const remedy = granted ? 'Turn it on' : 'Allow it in the phone’s settings';
+      throw new Refusal(
+        'forbidden',
+        `This phone needs Location to find Bluetooth devices. ${remedy}.`,
+      );
+    }
+    if (!granted) throw notAllowed();
   }
   await start();
 }
 
 /** Android throws if a connection is made after the user has taken this permission back. */
-const mayConnect = async () =>
-  Platform.OS !== 'android' ||
-  Platform.Version < ANDROID_12 ||
-  PermissionsAndroid.check('android.permission.BLUETOOTH_CONNECT');
+const mayConnect = async () => !hasOwnPermissions() || PermissionsAndroid.check(CONNECT);
 
 function belongsTo({ advertising }: Peripheral, { service, companyId }: DeviceFamily) {
   const makers = Object.keys(advertising.manufacturerData ?? {});
@@ -59,6 +70,14 @@ function belongsTo({ advertising }: Peripheral, { service, companyId }: DeviceFa
 }
 
 export const bluetooth: Bluetooth | undefined = {
+  permission: {
+    read: mayConnect,
+    async request() {
+      if ((await PermissionsAndroid.request(CONNECT)) === 'never_ask_again')
+        await Linking.openSettings();
+    },
+  },
+
   async scan(families, onFound) {
     await prepareToScan();
     const found = Ble.onDiscoverPeripheral((device) => {

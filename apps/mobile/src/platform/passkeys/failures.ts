@@ -5,6 +5,7 @@ const closed = /NotAllowedError|AbortError|cancell?ed/i;
 const causes: [sign: RegExp, message: string][] = [
   [/Invalid_?State/i, 'This device already has a passkey for your account.'],
   [/NoCredentials/, 'This device has no Goodcheck passkey. Use an email code.'],
+  [/Biometrics must be enabled/, 'Passkeys need Face ID or Touch ID on this device.'],
 ];
 
 /** Gives null for a dialog that the user closed, and otherwise refuses in the user's words. */
