@@ -15,7 +15,7 @@ export const email = z
   .max(254, { error: badEmail, abort: true })
   .check(z.email(badEmail));
 
-export const signInCode = z
+const signInCode = z
   .string()
   .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `Enter the ${CODE_DIGITS} digits from the email.`);

@@ -5,8 +5,8 @@ import { on, once } from 'node:events';
 import { after, test } from 'node:test';
 import Fastify from 'fastify';
 import { WebSocket } from 'ws';
-import { cameraPhoto } from '@goodcheck/test/support/photos';
-import { startServer } from '@goodcheck/test/support/server';
+import { cameraPhoto } from './support/photos';
+import { startServer } from './support/server';
 
 const storm = {
   id: 'urn:oid:2.49.0.1.840.0.x',
