@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8888 transparent;
+      }
     </style>
   </head>
   <body>

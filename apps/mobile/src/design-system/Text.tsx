@@ -2,6 +2,9 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from './theme';
 import { typeScale, type Colour } from './tokens';
 
+/** Text follows the system's size up to double, and large type stops sooner, so that words still fit. */
+const LARGEST = { scale: 2, points: 40 };
+
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   colour?: Colour;
@@ -12,6 +15,7 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
   const { colours } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(LARGEST.scale, LARGEST.points / typeScale[variant].fontSize)}
       {...rest}
       style={[
         typeScale[variant],

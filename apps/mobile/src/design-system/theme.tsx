@@ -6,7 +6,7 @@ import type { Preferences } from '@goodcheck/client/core/preferences';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useMemo, useState, type PropsWithChildren } from 'react';
-import { Dimensions, useColorScheme, View } from 'react-native';
+import { Dimensions, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { palettes, type Palette } from './tokens';
 
 const WIDE_FROM = 900;
@@ -15,7 +15,7 @@ const COMPACT_BELOW = { width: 350, height: 640 };
 interface Theme {
   colours: Palette;
   dark: boolean;
-  /** A small rugged screen, or the user's choice. */
+  /** A small rugged screen, large text, or the user's choice. */
   compact: boolean;
   /** Room for the radio beside another screen. */
   wide: boolean;
@@ -42,11 +42,14 @@ export function ThemeProvider({
     ...Ionicons.font,
   });
   const system = useColorScheme();
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
   // Measured, since the window of a phone's browser shrinks whenever the keyboard opens.
   const [{ width, height }, setSize] = useState<typeof COMPACT_BELOW>(Dimensions.get('window'));
   const dark = (theme === 'system' ? system : theme) !== 'light';
   const compact =
-    layout === 'compact' || width < COMPACT_BELOW.width || height < COMPACT_BELOW.height;
+    layout === 'compact' ||
+    width < COMPACT_BELOW.width ||
+    height < COMPACT_BELOW.height * fontScale;
   const wide = width >= WIDE_FROM;
   const value = useMemo(
     () => ({ colours: palettes[dark ? 'dark' : 'light'], dark, compact, wide }),

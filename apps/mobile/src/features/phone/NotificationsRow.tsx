@@ -3,16 +3,10 @@ import type { NotificationAccess, NotificationPermission } from '../../platform/
 import { useSystemSetting } from './use-system-setting';
 
 const wording: Record<NotificationAccess, { value: string; detail: string }> = {
-  on: { value: 'On', detail: 'Calls and alerts reach you in other apps' },
-  noFullScreen: {
-    value: 'Limited',
-    detail: 'Allow full-screen notifications, so that calls wake the screen',
-  },
-  off: { value: 'Off', detail: 'Calls cannot ring while you are away from the app. Tap to allow' },
-  blocked: {
-    value: 'Off',
-    detail: 'Calls will not show outside this tab. Allow them from the icon beside the address',
-  },
+  on: { value: 'On', detail: 'For calls and alerts' },
+  noFullScreen: { value: 'Limited', detail: 'Tap to let calls wake the screen' },
+  off: { value: 'Off', detail: 'Tap to allow calls and alerts' },
+  blocked: { value: 'Off', detail: 'Blocked in this site’s settings' },
 };
 
 export function NotificationsRow({ permission }: { permission: NotificationPermission }) {

@@ -50,11 +50,11 @@ function Chip({ channel, stacked }: { channel: Channel; stacked: boolean }) {
 }
 
 export function MonitorChips() {
-  const { colours, compact } = useTheme();
+  const { colours } = useTheme();
   const { channels } = useHub();
   const sides = sideChannels(useStore(useStation().radio.state));
   const [choosing, setChoosing] = useState(false);
-  const roomy = sides.length < (compact ? 2 : 3);
+  const roomy = sides.length < 2;
   return (
     <View style={[styles.chips, { gap: sides.length > 2 ? space.xs : space.sm }]}>
       {sides.map(({ channel }) => (
