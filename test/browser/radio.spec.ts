@@ -44,7 +44,7 @@ test('check 3: B hears A and sees their name, and B’s press is refused with a 
 
   await a.mouse.up();
   await playsAt(b, A_HZ, 0);
-  await expect(talkButton(b)).toContainText('Hold to talk');
+  await expect(talkButton(b)).toContainText('Push to talk');
   expect(await peakLevel(a, B_HZ)).toBeLessThan(AUDIBLE);
 
   for (const page of [a, b]) {

@@ -11,7 +11,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
     <View
       style={[styles.badge, { backgroundColor: colours.action, borderColor: colours.card }, style]}
     >
-      <Text variant="tiny" colour="onAccent">
+      <Text variant="tiny" colour="onAccent" maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

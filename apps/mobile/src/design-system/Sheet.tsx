@@ -40,7 +40,13 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>) {
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={4}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />

@@ -15,6 +15,7 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
   const { colours } = useTheme();
   return (
     <NativeText
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={Math.min(LARGEST.scale, LARGEST.points / typeScale[variant].fontSize)}
       {...rest}
       style={[

@@ -11,7 +11,7 @@ export { OptionRow, Row, SwitchRow } from './Row';
 export { Header, Screen, type HeaderProps, type ScreenProps } from './Screen';
 export { Confirm, Sheet } from './Sheet';
 export { EmptyState, Loading } from './States';
-export { Tap } from './Tap';
+export { Tap, TapOver } from './Tap';
 export { Text } from './Text';
 export { FormField, InlineError, TextField } from './TextField';
 export { ThemeProvider, useTheme } from './theme';

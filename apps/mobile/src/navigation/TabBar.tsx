@@ -31,15 +31,13 @@ function TabButton({ tab, active, onPress }: { tab: Tab; active: boolean; onPres
         active && { backgroundColor: colours.action },
       ]}
     >
-      <View>
-        <Icon name={active ? tab.activeIcon : tab.icon} colour={ink} />
-        <CountBadge count={count} style={styles.count} />
-      </View>
+      <Icon name={active ? tab.activeIcon : tab.icon} colour={ink} />
       {!compact && (
         <Text variant="tiny" colour={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {name}
         </Text>
       )}
+      <CountBadge count={count} style={styles.count} />
     </Tap>
   );
 }
@@ -82,5 +80,5 @@ const styles = StyleSheet.create({
   dock: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingTop: space.xs },
   bar: { flexDirection: 'row', borderRadius: radius.capsule },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.capsule },
-  count: { position: 'absolute', top: -space.sm, left: space.md - 2 },
+  count: { position: 'absolute', top: 1, left: '50%', marginLeft: space.xs },
 });

@@ -11,7 +11,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
     <ThemeProvider theme="dark" layout="auto">
       <Screen>
         <EmptyState
-          icon="construct"
+          icon="construct-outline"
           colour="warning"
           title="Goodcheck hit a problem"
           text="This screen stopped working. Restart to get back on the radio. Queued messages are kept."

@@ -7,16 +7,18 @@ interface Props<T> {
   query: UseQueryResult<T>;
   /** What is being read, in lower case: "your hubs". */
   what: string;
+  /** The screen already says that the server is away. */
+  explained?: boolean;
   children: (data: T) => ReactNode;
 }
 
 /** A query's loading, failed and out-of-date states, around its content. */
-export function Loaded<T>({ query, what, children }: Props<T>) {
+export function Loaded<T>({ query, what, explained, children }: Props<T>) {
   const retry = () => void query.refetch();
   if (query.data !== undefined) {
     return (
       <>
-        {query.isError && (
+        {query.isError && !explained && (
           <Banner
             tone="warning"
             icon="cloud-offline"
@@ -31,7 +33,7 @@ export function Loaded<T>({ query, what, children }: Props<T>) {
   if (!query.isError) return <Loading label={`Loading ${what}…`} />;
   return (
     <EmptyState
-      icon="cloud-offline"
+      icon="cloud-offline-outline"
       colour="warning"
       title={`Can’t load ${what}`}
       text={explain(query.error)}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Screen,
   space,
+  target,
   Text,
   useTheme,
   type HeaderProps,
@@ -37,6 +38,6 @@ export function TabPage({ title, actions, ...screen }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: space.sm },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: target.usual },
   title: { flex: 1, paddingLeft: space.xs },
 });

@@ -8,13 +8,14 @@ export const counted = (count: number, noun: string): string =>
 export const channelTitle = ({ order, name }: Channel): string => `${order} ${name}`;
 
 export const clockTime = (at: number): string =>
-  DateTime.fromMillis(at).toLocaleString(DateTime.TIME_SIMPLE);
+  DateTime.fromMillis(at).toLocaleString(DateTime.TIME_SIMPLE).replace(' ', '\u00A0');
 
 export function dayName(at: number, now: number): string {
   const day = DateTime.fromMillis(at);
   const today = DateTime.fromMillis(now);
   if (day.hasSame(today, 'day')) return 'Today';
   if (day.hasSame(today.minus({ days: 1 }), 'day')) return 'Yesterday';
+  if (day.hasSame(today.plus({ days: 1 }), 'day')) return 'Tomorrow';
   return day.toLocaleString(
     day.hasSame(today, 'year')
       ? { weekday: 'short', month: 'short', day: 'numeric' }

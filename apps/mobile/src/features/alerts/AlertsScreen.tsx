@@ -1,6 +1,7 @@
 import type { Place, WeatherStatus } from '@goodcheck/contracts/weather';
 import { isAdmin } from '@goodcheck/rules/access';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Banner,
@@ -8,8 +9,7 @@ import {
   IconButton,
   IconDisc,
   Loading,
-  radius,
-  Tap,
+  TapOver,
   useTheme,
 } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
@@ -42,7 +42,7 @@ function NoAlerts({ status, trouble }: { status?: WeatherStatus; trouble?: strin
   if (trouble) {
     return (
       <EmptyState
-        icon="help"
+        icon="help-outline"
         colour="warning"
         title="Alerts may be missing"
         text="Watch the sky, and use another source until this list refreshes."
@@ -52,7 +52,7 @@ function NoAlerts({ status, trouble }: { status?: WeatherStatus; trouble?: strin
   if (!status?.checkedAt) return <Loading label="Asking the weather service…" />;
   return (
     <EmptyState
-      icon="shield-checkmark"
+      icon="shield-checkmark-outline"
       colour="good"
       title="No active alerts"
       text={`Checked with the National Weather Service at ${localTime(status.checkedAt)}.`}
@@ -72,7 +72,7 @@ function SiteWeather({ site }: { site: Place }) {
   if (status?.covered === false) {
     return (
       <EmptyState
-        icon="earth"
+        icon="earth-outline"
         colour="warning"
         title="This place is not covered"
         text="The National Weather Service covers only the United States and its territories. Use a local weather service here."
@@ -80,15 +80,12 @@ function SiteWeather({ site }: { site: Place }) {
     );
   }
   const radar = (
-    <Tap
-      aria-label="Open radar"
-      onPress={() => navigation.navigate('Radar')}
-      style={{ borderRadius: radius.card }}
-    >
+    <View>
       <RadarGlance hubId={id} {...{ site, alerts, inView }}>
         <IconDisc icon="expand" size={32} />
       </RadarGlance>
-    </Tap>
+      <TapOver label="Open radar" onPress={() => navigation.navigate('Radar')} />
+    </View>
   );
   return (
     <>

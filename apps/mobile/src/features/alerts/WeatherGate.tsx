@@ -18,7 +18,7 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
     const next = role === 'owner' ? '' : ' Ask the hub’s owner to upgrade.';
     return (
       <EmptyState
-        icon="thunderstorm"
+        icon="thunderstorm-outline"
         title="Weather alerts come with Pro"
         text={`Storm warnings reach the whole crew at once, with live radar.${next}`}
       >
@@ -34,7 +34,7 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
   if (site) return children(site);
   return (
     <EmptyState
-      icon="location"
+      icon="location-outline"
       title="Set hub location"
       text={`Alerts and radar need to know where the site is.${isAdmin(role) ? '' : ' Ask an admin to set it.'}`}
     >

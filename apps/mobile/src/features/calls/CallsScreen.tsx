@@ -2,6 +2,7 @@ import { listCalls, type Call } from '@goodcheck/contracts/calls';
 import { MINUTE } from '@goodcheck/rules/clock';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { Button, Card, EmptyState, Section } from '../../design-system';
 import { usePlatform, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
@@ -26,7 +27,7 @@ function CallList({ calls }: { calls: Call[] }) {
   if (!newest) {
     return (
       <EmptyState
-        icon="call"
+        icon="call-outline"
         title="No calls yet"
         text="Whisper is a private voice call. Live-Sight adds video."
       >
@@ -53,12 +54,13 @@ function CallList({ calls }: { calls: Call[] }) {
 }
 
 export function CallsScreen() {
+  const { mode } = useStore(useStation().link.state);
   const { notificationPermission } = usePlatform();
   return (
     <TabPage title="Calls">
       <NoCallsBanner />
       {notificationPermission && <NotificationsBanner permission={notificationPermission} />}
-      <Loaded query={useEndpoint(listCalls)} what="your calls">
+      <Loaded query={useEndpoint(listCalls)} what="your calls" explained={mode !== 'cloud'}>
         {({ items }) => <CallList calls={items.filter(({ endedAt }) => endedAt)} />}
       </Loaded>
     </TabPage>

@@ -55,7 +55,7 @@ export function HubListScreen({ navigation }: RouteProps<'HubList'>) {
               text="A hub holds the channels and people of one production, event or site. Start your own, or use an invite."
             />
           ) : (
-            <Card rows>
+            <Card rows role="list">
               {items.map((hub) => (
                 <HubRow key={hub.id} hub={hub} />
               ))}

@@ -1,6 +1,7 @@
 import { getHub, type HubSummary } from '@goodcheck/contracts/hubs';
 import { use } from 'react';
-import { CountBadge, IconDisc, InlineError, Row } from '../../design-system';
+import { View } from 'react-native';
+import { CountBadge, Icon, IconDisc, InlineError, Row, TapOver } from '../../design-system';
 import { HubContext, useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { counted } from '../../shell/words';
@@ -21,20 +22,23 @@ export function HubRow({ hub }: { hub: HubSummary }) {
     ' · ',
   );
   return (
-    <>
+    <View role="listitem">
       <Row
         title={hub.name}
         detail={live ? `Live · ${facts}` : facts}
-        aria-label={hub.name}
-        accessibilityHint={`${facts} · ${hub.unread} unread`}
         leading={
           <IconDisc icon={templateIcon(hub.templateId)} accent={live ? 'action' : undefined} />
         }
-        trailing={hub.unread > 0 ? <CountBadge count={hub.unread} /> : undefined}
-        disabled={open.busy}
-        onPress={() => open.run()}
+        trailing={
+          hub.unread > 0 ? (
+            <CountBadge count={hub.unread} />
+          ) : (
+            <Icon name="chevron-forward" colour="quiet" size={18} />
+          )
+        }
       />
+      <TapOver label={hub.name} onPress={() => open.run()} />
       <InlineError message={open.error} />
-    </>
+    </View>
   );
 }

@@ -23,7 +23,12 @@ export function TemplatePicker({ value, onChange }: Props) {
             style={[styles.tile, { backgroundColor: chosen ? colours.text : colours.card }]}
           >
             <Icon name={templateIcon(id)} colour={chosen ? 'page' : 'action'} size={24} />
-            <Text variant="smallStrong" colour={chosen ? 'page' : 'text'} centred>
+            <Text
+              variant="smallStrong"
+              colour={chosen ? 'page' : 'text'}
+              centred
+              maxFontSizeMultiplier={1.15}
+            >
               {templates[id].name}
             </Text>
           </Tap>

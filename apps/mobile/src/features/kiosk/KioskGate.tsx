@@ -9,7 +9,7 @@ function OffTheAir({ title, text }: { title: string; text: string }) {
   const [exiting, setExiting] = useState(false);
   return (
     <Screen>
-      <EmptyState icon="lock-closed" title={title} text={text}>
+      <EmptyState icon="lock-closed-outline" title={title} text={text}>
         <Button look="plain" label="Exit kiosk mode" onPress={() => setExiting(true)} />
       </EmptyState>
       {exiting && <ExitKioskSheet onClose={() => setExiting(false)} />}

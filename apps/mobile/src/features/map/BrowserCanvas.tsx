@@ -20,6 +20,7 @@ function createMarker({ action, onAccent }: Palette) {
   element.style.cssText = `position: absolute; top: 0; left: 0; cursor: grab;
     width: ${target.usual}px; height: ${target.usual}px;
     background: radial-gradient(${onAccent} 5px, ${action} 6px 15px, transparent 16px)`;
+  element.role = 'img';
   element.ariaLabel = 'Hub pin';
   return new Marker({ element, draggable: true });
 }

@@ -10,7 +10,7 @@ export function NetworkBadge() {
   const { mode, inReach, alone } = useNetwork();
   const [open, setOpen] = useState(false);
   const { label, icon, colour } = modeLooks[mode];
-  const reach = mode === 'local' ? `, ${alone ? 'nobody' : inReach.length} in reach` : '';
+  const reach = mode === 'local' ? `, ${inReach.length} in reach` : '';
   return (
     <>
       <Chip

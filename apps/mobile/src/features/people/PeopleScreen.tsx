@@ -54,7 +54,7 @@ export function PeopleScreen() {
       ))}
       {members.length === 1 && isAdmin(role) && (
         <EmptyState
-          icon="people"
+          icon="people-outline"
           title="Only you so far"
           text="Your crew shows up here as they join."
         >

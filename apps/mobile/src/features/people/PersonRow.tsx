@@ -60,7 +60,7 @@ export function PersonRow({ member, presence, now }: Props) {
       buttons={buttons}
     >
       {presence && (
-        <Text variant="small" colour="quiet">
+        <Text variant="small" colour="quiet" numberOfLines={2}>
           <Status presence={presence} now={now} />
         </Text>
       )}

@@ -2,7 +2,7 @@ import { getMe } from '@goodcheck/contracts/accounts';
 import { setAvatar } from '@goodcheck/contracts/media';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconDisc, InlineError, Row, space, Tap, target } from '../../design-system';
+import { IconDisc, InlineError, Row, space, TapOver, target } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { useMe } from '../../shell/use-endpoint';
@@ -26,12 +26,13 @@ export function ProfilePicture() {
   if (me.shared) return avatar;
   return (
     <>
-      <Tap aria-label="Change profile picture" onPress={() => setChoosing(true)}>
+      <View>
         {avatar}
         <View style={styles.hint}>
-          <IconDisc icon="camera" size={28} />
+          <IconDisc icon="camera" size={24} />
         </View>
-      </Tap>
+        <TapOver label="Change profile picture" onPress={() => setChoosing(true)} />
+      </View>
       {choosing && (
         <PhotoSheet
           title="Profile picture"

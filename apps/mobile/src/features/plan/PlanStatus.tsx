@@ -20,7 +20,7 @@ export function PlanStatus({ label, plan, daysLeft, note }: Props) {
         size={56}
       />
       <View style={styles.words}>
-        <Text variant="label" colour="quiet">
+        <Text variant="label" colour="quiet" numberOfLines={1}>
           {label}
         </Text>
         <Text role="heading" aria-level={2} variant="title">

@@ -20,7 +20,14 @@ function Cell({ value, colour }: { value: number | boolean; colour: Colour }) {
     );
   }
   return (
-    <Text role="cell" variant="strong" colour={colour} centred style={styles.cell}>
+    <Text
+      role="cell"
+      variant="strong"
+      colour={colour}
+      centred
+      maxFontSizeMultiplier={1.15}
+      style={styles.cell}
+    >
       {value === Infinity ? 'Unlimited' : value}
     </Text>
   );

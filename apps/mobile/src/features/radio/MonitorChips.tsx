@@ -11,11 +11,12 @@ import { MonitorSheet } from './MonitorSheet';
 import { TalkKey } from './talk/TalkKey';
 
 /** Lit while someone talks on its channel. Holding it replies there. */
-function Chip({ channel, stacked }: { channel: Channel; stacked: boolean }) {
+function MonitorChip({ channel, among }: { channel: Channel; among: number }) {
   const { colours } = useTheme();
   const { radio } = useStation();
   const talker = useStore(radio.traffic, (traffic) => traffic[channel.id]?.talker);
   const replying = useStore(radio.state, (state) => state.transmission?.channelId === channel.id);
+  const stacked = among > 2;
   const lit = replying ? 'action' : talker && 'good';
   const words = {
     colour: lit && 'onAccent',
@@ -26,7 +27,12 @@ function Chip({ channel, stacked }: { channel: Channel; stacked: boolean }) {
     <TalkKey
       replyOn={channel.id}
       aria-label={`Reply on ${channelTitle(channel)}${talker ? `, ${talker.name} is talking` : ''}`}
-      style={[styles.chip, stacked && styles.stacked, { backgroundColor: colours[lit ?? 'card'] }]}
+      style={[
+        styles.chip,
+        among === 2 && styles.paired,
+        stacked && styles.stacked,
+        { backgroundColor: colours[lit ?? 'card'] },
+      ]}
     >
       <View style={styles.line}>
         <View style={styles.lamp}>
@@ -54,11 +60,10 @@ export function MonitorChips() {
   const { channels } = useHub();
   const sides = sideChannels(useStore(useStation().radio.state));
   const [choosing, setChoosing] = useState(false);
-  const roomy = sides.length < 2;
   return (
     <View style={[styles.chips, { gap: sides.length > 2 ? space.xs : space.sm }]}>
       {sides.map(({ channel }) => (
-        <Chip key={channel.id} channel={channel} stacked={sides.length > 2} />
+        <MonitorChip key={channel.id} channel={channel} among={sides.length} />
       ))}
       {channels.length > 1 && (
         <Tap
@@ -67,7 +72,7 @@ export function MonitorChips() {
           style={[styles.chip, styles.line, styles.add, { borderColor: colours.divider }]}
         >
           <Icon name="ear-outline" colour="quiet" size={20} />
-          {roomy && (
+          {sides.length < 2 && (
             <Text variant="smallStrong" colour="quiet" maxFontSizeMultiplier={1.3}>
               Monitor
             </Text>
@@ -91,6 +96,8 @@ const styles = StyleSheet.create({
     paddingRight: space.md - 2,
     borderRadius: radius.field,
   },
+  // A long name must not squeeze its neighbour's out.
+  paired: { maxWidth: '39%' },
   stacked: { flex: 1, paddingLeft: space.xs + 2, paddingRight: space.xs + 2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   lamp: { width: 14, alignItems: 'center' },

@@ -13,18 +13,12 @@ export function OnAirFrame() {
   if (!transmission || transmission.kind === 'hold') return null;
   const colour = colours[onAirLook(transmission).accent];
   return (
-    <View
-      style={[
-        styles.frame,
-        insets,
-        { borderColor: colour, alignItems: compact ? 'flex-end' : 'center' },
-      ]}
-    >
+    <View style={[styles.frame, insets, { borderColor: colour }]}>
       <Text
         variant="label"
         colour="onAccent"
         allowFontScaling={false}
-        style={[styles.tab, { backgroundColor: colour }]}
+        style={[styles.tab, compact && styles.slim, { backgroundColor: colour }]}
       >
         On air
       </Text>
@@ -33,11 +27,13 @@ export function OnAirFrame() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', borderWidth: 3, pointerEvents: 'none' },
+  frame: { position: 'absolute', alignItems: 'flex-end', borderWidth: 3, pointerEvents: 'none' },
   tab: {
     marginTop: -3,
     paddingHorizontal: space.md,
     borderBottomLeftRadius: space.sm,
     borderBottomRightRadius: space.sm,
   },
+  // A compact screen's margin is all the room that it has.
+  slim: { fontSize: 9, lineHeight: 10, paddingHorizontal: space.sm },
 });

@@ -59,7 +59,7 @@ export function PasskeysScreen() {
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
-              icon="finger-print"
+              icon="finger-print-outline"
               title="No passkeys yet"
               text="Add one to sign in with your face, fingerprint or screen lock, with no email to wait for."
             />

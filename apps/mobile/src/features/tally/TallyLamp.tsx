@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { radius, space, Tap, target, Text, useTheme } from '../../design-system';
+import { radius, space, TapOver, target, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { statusLooks } from './status-looks';
 
@@ -18,18 +18,24 @@ export function TallyLamp({ style }: { style?: StyleProp<ViewStyle> }) {
   const labels = cameras.filter((camera) => camera.status === status).map(({ label }) => label);
   const { word, short, fill, ink } = statusLooks[status];
   return (
-    <Tap
-      aria-label={`Tally. ${word}: ${labels.join(', ')}`}
-      onPress={() => navigation.navigate('Tally')}
-      style={[styles.lamp, { backgroundColor: colours[fill] }, style]}
-    >
-      <Text variant="smallStrong" colour={ink} numberOfLines={1}>
+    <View style={[styles.lamp, { backgroundColor: colours[fill] }, style]}>
+      <Text variant="smallStrong" colour={ink} numberOfLines={1} allowFontScaling={false}>
         {short}
       </Text>
-      <Text variant="tiny" colour={ink} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="tiny"
+        colour={ink}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
         {labels.length > 1 ? `${labels.length} cams` : labels[0]}
       </Text>
-    </Tap>
+      <TapOver
+        label={`Tally. ${word}: ${labels.join(', ')}`}
+        onPress={() => navigation.navigate('Tally')}
+      />
+    </View>
   );
 }
 

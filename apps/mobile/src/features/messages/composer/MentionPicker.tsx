@@ -1,7 +1,6 @@
 import type { Member } from '@goodcheck/contracts/members';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, space, Text } from '../../../design-system';
-import { Avatar } from '../../people/Avatar';
+import { Chip, Icon, space, Text } from '../../../design-system';
 
 /** One line, so that it fits above the keyboard on the smallest screen. */
 export function MentionPicker({
@@ -19,9 +18,8 @@ export function MentionPicker({
           key={person.userId}
           aria-label={`Mention ${person.displayName}`}
           onPress={() => onPick(person)}
-          style={styles.person}
         >
-          <Avatar person={person} size={38} />
+          <Icon name="at" colour="action" size={18} />
           <Text variant="strong">{person.displayName}</Text>
         </Chip>
       ))}
@@ -31,5 +29,4 @@ export function MentionPicker({
 
 const styles = StyleSheet.create({
   people: { gap: space.sm },
-  person: { paddingLeft: space.xs },
 });

@@ -53,7 +53,7 @@ export function SearchResults({ q }: { q: string }) {
       )}
       {first.items.length === 0 ? (
         <EmptyState
-          icon="search"
+          icon="search-outline"
           colour="quiet"
           title="No matches"
           text="Check the spelling, or try fewer words."

@@ -14,7 +14,7 @@ interface Face {
 }
 
 const ready = {
-  hold: { icon: 'mic', label: 'Hold to talk', ring: 'action', ink: 'text' },
+  hold: { icon: 'mic', label: 'Push to talk', ring: 'action', ink: 'text' },
   latch: { icon: 'lock-open', label: 'Tap to talk', ring: 'action', ink: 'action' },
   allCall: {
     icon: 'megaphone',

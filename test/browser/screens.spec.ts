@@ -1,0 +1,110 @@
+import { createRequire } from 'node:module';
+import { updateChannel } from '@goodcheck/contracts/channels';
+import { updateHub } from '@goodcheck/contracts/hubs';
+import axe from 'axe-core';
+import { addCrew } from '../support/crew';
+import { post } from '../support/messages';
+import { BURBANK } from '../support/weather';
+import { expect, sizes, test } from './fixtures';
+import { radioReady } from './radio-controls';
+
+// The app is CommonJS.
+const { screenPaths, tabPaths } = createRequire(import.meta.url)(
+  '@goodcheck/mobile/navigation/paths',
+);
+
+/** What the test runner and a browser with no graphics card say of themselves. */
+const NOT_OURS = /blocked by Playwright|GL Driver Message|software WebGL/;
+
+const seriousFindings = async () =>
+  (await window.axe.run({ resultTypes: ['violations'] })).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+
+/** Words and controls that reach past either side of the window. */
+const overflowing = () =>
+  [...document.querySelectorAll('[dir], [role], input')]
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < 0 || Math.floor(right) > innerWidth;
+    })
+    .map(({ outerHTML }) => outerHTML);
+
+/** As Back and Forward do, which is quicker than loading the app again. */
+function visit(address) {
+  history.pushState(null, '', address);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
+test('every screen fits 320 wide with the longest names, passes axe and logs nothing', async ({
+  server,
+  open,
+}) => {
+  test.slow();
+  const { hub, owner, members } = await addCrew(server, ['M'.repeat(40)], { pro: true });
+  const [{ id: channelId }] = hub.channels;
+  await owner.api.call(updateHub, {
+    params: { id: hub.id },
+    body: { name: 'H'.repeat(60), ...BURBANK },
+  });
+  await owner.api.call(updateChannel, {
+    params: { id: channelId },
+    body: { name: 'W'.repeat(30) },
+  });
+  await post(members[0], hub.id, { channelId, text: 'T'.repeat(200) });
+
+  const logged = [];
+  const page = await open({
+    as: owner,
+    hubId: hub.id,
+    viewport: sizes.compact,
+    prepare: async (opening) =>
+      opening.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
+          logged.push(message.text());
+      }),
+  });
+  await radioReady(page);
+  await page.evaluate(axe.source);
+
+  const title = page.getByRole('heading', { level: 1 });
+  let lastTitle = '';
+  for (const [name, path] of Object.entries({ ...tabPaths, ...screenPaths })) {
+    await page.evaluate(visit, `/${path.replace(/:\w+Id\??/, channelId).replace('/:code?', '')}`);
+    await expect(title, name).not.toHaveText(lastTitle);
+    await expect(page.getByText(/^(Loading|Making) .*…$/), name).toHaveCount(0);
+    lastTitle = await title.textContent();
+    expect.soft(await page.evaluate(seriousFindings), name).toEqual([]);
+    expect.soft(await page.evaluate(overflowing), name).toEqual([]);
+    expect.soft(logged.splice(0), name).toEqual([]);
+  }
+});
+
+test('the keyboard reaches tabs, switches, choices and sheets, and shows where it is', async ({
+  server,
+  open,
+}) => {
+  const { hub, owner } = await addCrew(server);
+  const page = await open({ as: owner, hubId: hub.id });
+  await radioReady(page);
+
+  async function enter(role, name) {
+    const control = page.getByRole(role, { name });
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await control.and(page.locator(':focus')).count()).toBe(1);
+    }).toPass({ intervals: [0] });
+    await expect(control).not.toHaveCSS('outline-style', 'none');
+    await page.keyboard.press('Enter');
+    return control;
+  }
+
+  await expect(await enter('tab', 'People')).toHaveAttribute('aria-selected', 'true');
+  await expect(await enter('switch', 'Busy')).toBeChecked();
+  await enter('button', 'Settings');
+  await expect(await enter('radio', 'Light')).toBeChecked();
+  const signOut = await enter('button', 'Sign out');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(signOut).toBeFocused();
+});
