@@ -5,8 +5,9 @@ import axe from 'axe-core';
 import { addCrew } from '../support/crew';
 import { post } from '../support/messages';
 import { BURBANK } from '../support/weather';
-import { expect, sizes, test } from './fixtures';
+import { expect, sizes } from './fixtures';
 import { radioReady } from './radio-controls';
+import { test } from './with-weather';
 
 // The app is CommonJS.
 const { screenPaths, tabPaths } = createRequire(import.meta.url)(
@@ -40,7 +41,6 @@ test('every screen fits 320 wide with the longest names, passes axe and logs not
   server,
   open,
 }) => {
-  test.slow();
   const { hub, owner, members } = await addCrew(server, ['M'.repeat(40)], { pro: true });
   const [{ id: channelId }] = hub.channels;
   await owner.api.call(updateHub, {

@@ -1,28 +1,17 @@
 import { createRequire } from 'node:module';
 import { getHub } from '@goodcheck/contracts/hubs';
-import { systemClock } from '@goodcheck/rules/clock';
 import sharp from 'sharp';
 import { warning } from '../../dev/server/weather/bulletins';
-import { openWeatherService, outage } from '../../dev/server/weather/service';
+import { outage } from '../../dev/server/weather/service';
 import { addCrew } from '../support/crew';
 import { locate } from '../support/weather';
-import { test as base, expect } from './fixtures';
+import { expect } from './fixtures';
 import { hold, playsAt, radioReady, talkButton } from './radio-controls';
 import { hum, wireSound } from './sound';
+import { test } from './with-weather';
 
 // The app is CommonJS.
 const { palettes } = createRequire(import.meta.url)('@goodcheck/mobile/design-system/tokens');
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- how Playwright takes a fixture that needs no other
-  weather: async ({}, use) => {
-    const service = await openWeatherService(systemClock);
-    await use(service);
-    await service.close();
-  },
-  serverOptions: ({ weather }, use) =>
-    use({ env: { ...weather.env, WEATHER_POLL_SECONDS: '0.5' } }),
-});
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const modal = (page) => page.getByRole('dialog', { name: 'Weather alert' });

@@ -4,7 +4,10 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 
-/** With `rows` it has little padding of its own, for a list of `Row`s. */
+/**
+ * With `rows` it has little padding of its own, for a list of `Row`s. Where nothing else can take
+ * the focus, give it a `tabIndex`, or a keyboard cannot scroll to it.
+ */
 export function Card({ rows, style, ...rest }: ViewProps & { rows?: boolean }) {
   const { colours, compact } = useTheme();
   const padding = rows ? styles.rows : { padding: compact ? space.md : space.lg, gap: space.md };

@@ -57,7 +57,7 @@ export function NetworkSheet({ onClose }: { onClose: () => void }) {
     if (listed.length === 0) return null;
     return (
       <Section title={`${title} · ${listed.length}`}>
-        <Card rows>
+        <Card rows tabIndex={0}>
           {listed.map((member) => {
             const route = routeTo(member);
             const look = route && modeLooks[route];

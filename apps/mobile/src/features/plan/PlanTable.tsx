@@ -36,7 +36,7 @@ function Cell({ value, colour }: { value: number | boolean; colour: Colour }) {
 export function PlanTable() {
   const { colours } = useTheme();
   return (
-    <Card role="table" aria-label="Free and Pro compared" style={styles.table}>
+    <Card tabIndex={0} role="table" aria-label="Free and Pro compared" style={styles.table}>
       <View role="row" style={styles.row}>
         <Text role="columnheader" variant="label" colour="quiet" style={styles.feature}>
           Compare

@@ -94,7 +94,7 @@ export function DeleteAccountScreen() {
     >
       {blocked && <HubsToHandOver hubs={withCrew} />}
       <Section title="This can’t be undone">
-        <Card rows>
+        <Card rows tabIndex={0}>
           <Row
             icon="person-remove-outline"
             title="Your profile is erased"
