@@ -31,6 +31,7 @@ test('check 10: 15 days into a trial the open app shows Free limits, and Latch i
   await expect(page.getByText('Latch needs the Pro plan.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Free' })).toBeVisible();
   await expect(button(page, 'free trial')).toBeHidden();
+  await expect(page.getByText('This app sells nothing.')).toBeVisible();
 });
 
 test.describe('with a store', () => {

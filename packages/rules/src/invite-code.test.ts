@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { INVITE_ALPHABET } from '@goodcheck/contracts/invites';
 import { readInviteCode } from './invite-code';
 
 test('a code is read however people type or paste it', () => {
@@ -21,4 +22,8 @@ test('text without a whole code has none', () => {
   for (const text of ['', 'K7QM4XT', 'K7QM4XTDD', 'K7QM4XT0', 'https://radio.example/']) {
     assert.equal(readInviteCode(text), undefined, text);
   }
+});
+
+test('no character of a code looks like another', () => {
+  assert.doesNotMatch(INVITE_ALPHABET, /[0O1IL]/);
 });

@@ -38,11 +38,12 @@ export function createTransmitter(base: Base, link: Link, cue: (cue: Cue) => voi
   function wakeAt(deadline: number, now: number) {
     if (deadline === dueAt) return;
     dueAt = deadline;
-    if (deadline === Infinity) return alarm.clear();
-    alarm.set(deadline - now, () => {
-      dueAt = Infinity;
-      dispatch({ type: 'deadline' }, Math.max(deadline, clock.now()));
-    });
+    if (deadline === Infinity) alarm.clear();
+    else
+      alarm.set(deadline - now, () => {
+        dueAt = Infinity;
+        dispatch({ type: 'deadline' }, Math.max(deadline, clock.now()));
+      });
   }
 
   function dispatch(event: KeyingEvent, now = clock.now()) {
