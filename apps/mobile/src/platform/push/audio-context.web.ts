@@ -1,1 +1,3 @@
-export const openAudioContext = (): AudioContext => new AudioContext();
+import { SAMPLE_RATE } from '@goodcheck/client/voice/codec';
+
+export const openAudioContext = (): AudioContext => new AudioContext({ sampleRate: SAMPLE_RATE });
