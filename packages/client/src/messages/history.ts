@@ -118,7 +118,7 @@ export const withoutThreads = (all: History, isGone: (threadId: string) => boole
   threads: Object.fromEntries(Object.entries(all.threads).filter(([id]) => !isGone(id))),
 });
 
-export function withDeletedUsers(all: History, userIds: string[]): History {
+function withDeletedUsers(all: History, userIds: string[]): History {
   const added = userIds.filter((userId) => !all.deletedUserIds.includes(userId));
   if (added.length === 0) return all;
   return withEachThread(
