@@ -13,7 +13,13 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, PermissionsAndroid, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 
 const { session, hub, userId } = JSON.parse(process.env.SCENES)[Platform.OS];
 /** For the parameters in a screen's path. */
@@ -89,6 +95,15 @@ test.each(Object.entries(screenPaths))('%s', async (name, path) => {
   await launch();
   await show(name, name, Object.fromEntries(params));
   expectWhole();
+});
+
+test('a screen reader is told who is talking, also where the radio is out of sight', async () => {
+  await launch();
+  await show('Settings', 'Settings');
+  const { traffic } = client.state.getState().station.radio;
+  const talker = { userId, name: 'Key Grip', transmission: 1, allCall: false };
+  act(() => traffic.setState({ [samples.channelId]: { talker } }));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Key Grip');
 });
 
 test('Live-Sight rings with a self-view, and its speaker key leaves the headset', async () => {
