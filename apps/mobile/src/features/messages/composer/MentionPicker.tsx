@@ -20,7 +20,9 @@ export function MentionPicker({
           onPress={() => onPick(person)}
         >
           <Icon name="at" colour="action" size={18} />
-          <Text variant="strong">{person.displayName}</Text>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
+            {person.displayName}
+          </Text>
         </Chip>
       ))}
     </ScrollView>
@@ -29,4 +31,5 @@ export function MentionPicker({
 
 const styles = StyleSheet.create({
   people: { gap: space.sm },
+  name: { maxWidth: 180 },
 });
