@@ -171,7 +171,11 @@ test('the radio says why it cannot talk, and leads to the remedy', async ({ serv
   await page.getByText('Tap to turn the radio on').click();
   await radioReady(page);
 
-  await page.evaluate('speaker.suspend()');
+  // A radio that is still turning on wakes its speaker once more when the microphone has opened.
+  await expect(async () => {
+    await page.evaluate('speaker.suspend()');
+    await expect(talkButton(page)).toContainText('Tap to turn the radio on', { timeout: 1000 });
+  }).toPass();
   await page.getByText('Tap to turn the radio on').click();
   await radioReady(page);
 
