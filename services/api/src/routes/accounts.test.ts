@@ -17,7 +17,7 @@ import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
 import { addCrew, addPerson, join } from '@goodcheck/test/support/crew';
 import { startServer } from '@goodcheck/test/support/server';
 import { openSocket } from '@goodcheck/test/support/socket';
-import { startSession } from '../lib/accounts/sessions';
+import { MAX_SESSIONS, startSession } from '../lib/accounts/sessions';
 
 const server = await startServer();
 after(server.close);
@@ -70,6 +70,20 @@ test('only its own user can sign a device out, and its socket then closes', asyn
   assert.equal(await socket.closed, CLOSE_SIGNED_OUT);
   await assert.rejects(createApi(server.url, lost).call(getMe), { status: 401 });
   await person.api.call(getMe);
+});
+
+test('one sign-in too many ends the oldest session, and only that user’s', async () => {
+  const bystander = await addPerson(server, 'Gaffer');
+  const person = await addPerson(server, 'Key Grip');
+  const socket = await openSocket(server, person);
+  for (let count = 1; count < MAX_SESSIONS; count++) await startSession(ctx, ctx.db, person.id);
+  await person.api.call(getMe);
+
+  const newest = createApi(server.url, await startSession(ctx, ctx.db, person.id));
+  assert.equal(await socket.closed, CLOSE_SIGNED_OUT);
+  await assert.rejects(person.api.call(getMe), { status: 401 });
+  assert.equal((await newest.call(listSessions)).items.length, MAX_SESSIONS);
+  await bystander.api.call(getMe);
 });
 
 test('a deleted account leaves its hubs, and its address starts afresh', async () => {

@@ -6,14 +6,23 @@ import { announceEndedSessions } from '../bus/announce';
 import type { Sql } from '../db/database';
 import { readUser } from './users';
 
+export const MAX_SESSIONS = 100;
+
 const hashToken = (token: string) => createHash('sha256').update(token).digest();
 
+/** Past the limit, the user's oldest session makes room for the new one. */
 export async function startSession(
   ctx: Context,
   tx: Sql,
   userId: string,
   deviceName = 'Unnamed device',
 ): Promise<Session> {
+  const ended = await tx.rows<{ id: string }>(
+    `delete from sessions where id in (
+       select id from sessions where user_id = $1 order by created_at desc offset $2) returning id`,
+    [userId, MAX_SESSIONS - 1],
+  );
+  for (const { id } of ended) announceEndedSessions(ctx, userId, [id]);
   const token = randomBytes(32).toString('base64url');
   await tx.rows(
     'insert into sessions (user_id, token_hash, device_name, created_at) values ($1, $2, $3, $4)',
