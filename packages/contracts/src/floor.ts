@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from './fields';
+import { id, timestamp } from './fields';
 import { refusalBody } from './refusals';
 
 export const MAX_MONITORED = 4;
@@ -56,6 +56,7 @@ export const floorServerEvents = [
     channelId: id,
     talkerId: id.nullable(),
     talkerName: z.string().optional(),
+    startedAt: timestamp.optional(),
     transmission: transmission.optional(),
     allCall: z.boolean().optional(),
   }),

@@ -53,6 +53,14 @@ test('a channel has one talker, and the next is told who', () => {
   assert.deepEqual(answerTo(pressBy('gaffer', 'three')), ['gaffer floor.granted']);
 });
 
+test('listeners are told when a transmission began, and nothing new while it lasts', () => {
+  const press = pressBy('grip', 'one');
+  const told = floorState(holding(press), pro, 'one');
+  assert.equal(told.startedAt, '1970-01-01T00:00:00.000Z');
+  const { holds } = requestFloor(renewFloors(holding(press), ['grip'], 500), pro, press, 900);
+  assert.deepEqual(floorState(holds, pro, 'one'), told);
+});
+
 test('a press is refused for access, role and plan before anyone is named as its talker', () => {
   const holds = holding(pressBy('grip', 'closed'));
   for (const [roster, press, code] of [

@@ -150,6 +150,7 @@ export function floorState(
     channelId,
     talkerId: hold.userId,
     talkerName: nameOf(roster, hold),
+    startedAt: new Date(hold.startedAt).toISOString(),
     transmission: hold.transmission,
     allCall: hold.allCall ?? false,
   };

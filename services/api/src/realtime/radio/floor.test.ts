@@ -51,7 +51,9 @@ test('a request and a release need only a channel', async (t) => {
   a.send({ type: 'floor.request', channelId });
   a.send({ type: 'floor.release', channelId });
   const { transmission } = await a.next('floor.granted');
-  assert.deepEqual(await b.next('floor.state'), {
+  const { startedAt, ...state } = await b.next('floor.state');
+  assert.ok(Date.parse(startedAt));
+  assert.deepEqual(state, {
     type: 'floor.state',
     channelId,
     talkerId: a.id,
