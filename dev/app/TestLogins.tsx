@@ -1,4 +1,5 @@
 import type { Session } from '@goodcheck/contracts/accounts';
+import type { Hub } from '@goodcheck/contracts/hubs';
 import { Button, InlineError, Section, space } from '@goodcheck/mobile/design-system';
 import { useClient, usePlatform } from '@goodcheck/mobile/shell/context';
 import { useAction } from '@goodcheck/mobile/shell/use-action';
@@ -13,9 +14,12 @@ export function TestLogins() {
     const response = await fetch(`${serverUrl}${LOGIN_PATH}/${encodeURIComponent(role)}`, {
       method: 'POST',
     });
-    const { hubId, ...session } = (await response.json()) as Session & { hubId?: string };
+    const { hub, ...session } = (await response.json()) as Session & { hub?: Hub };
     await client.signIn(session);
-    if (hubId) client.state.getState().station?.liveHub.open(hubId);
+    if (!hub) return;
+    const liveHub = client.state.getState().station?.liveHub;
+    liveHub?.remember(hub);
+    liveHub?.open(hub.id);
   });
 
   return (

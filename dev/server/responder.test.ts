@@ -11,8 +11,8 @@ test('someone alone on any channel of the demo hub hears an answer', async (t) =
   const server = await startServer();
   await seedDemoHub(server.ctx);
   t.after(await startResponder(server.ctx, server.url));
-  const { hubId, ...as } = await logIn(server.ctx, 'Key Grip');
-  const { station, audio, online, close } = await openDevice(server.url, { as, hubId });
+  const { hub, ...as } = await logIn(server.ctx, 'Key Grip');
+  const { station, audio, online, close } = await openDevice(server.url, { as, hubId: hub?.id });
   t.after(close);
   t.after(server.close);
 

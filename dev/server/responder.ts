@@ -40,10 +40,10 @@ function answerChecks({ station: { radio, liveHub }, audio }: Device, firstChann
 
 /** A crew member who says "good check" to anyone alone on a channel. Two radios cover all ten. */
 export async function startResponder(ctx: Context, serverUrl: string): Promise<Cancel> {
-  const { hubId, ...as } = await logIn(ctx, RESPONDER);
+  const { hub, ...as } = await logIn(ctx, RESPONDER);
   const devices: Device[] = [];
   for (const firstChannel of [0, CHANNELS_PER_RADIO]) {
-    const device = await openDevice(serverUrl, { as, hubId });
+    const device = await openDevice(serverUrl, { as, hubId: hub?.id });
     answerChecks(device, firstChannel);
     devices.push(device);
   }
