@@ -73,6 +73,7 @@ export function RadarScreen() {
       title="Radar"
       subtitle="National Weather Service"
       scroll={false}
+      hasTalkBar={!compact}
       footer={!compact && !wide && <TalkBar />}
     >
       <WeatherGate>{(site) => <Loop site={site} />}</WeatherGate>

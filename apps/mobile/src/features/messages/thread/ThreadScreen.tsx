@@ -51,6 +51,7 @@ export function ThreadScreen({ route, navigation }: RouteProps<'Thread'>) {
         />
       }
       scroll={false}
+      hasTalkBar
       footer={
         conversation.closed ? (
           <Banner tone="info" icon="lock-closed" text={conversation.closed} />
