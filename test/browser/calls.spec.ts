@@ -95,6 +95,18 @@ test('Live-Sight carries sound and picture both ways, through a mute, a flip and
   await a.getByRole('tab', { name: 'Calls' }).click();
   await expect(a.getByText(/^\d+ (sec|min) · /)).toBeVisible();
   expect([await camerasOn(a), await camerasOn(b)]).toEqual([0, 0]);
+
+  await test.step('a reload hangs up', async () => {
+    await a.getByRole('tab', { name: 'People' }).click();
+    await button(a, 'Whisper Key Grip').click();
+    await button(b, 'Accept').click();
+    await expect(a.getByRole('timer')).toBeVisible();
+    b.once('dialog', (question) => question.accept());
+    await Promise.all([
+      b.reload(),
+      a.waitForFunction(() => document.body.innerText.includes('Call ended')),
+    ]);
+  });
   await proxy.close();
 });
 

@@ -86,6 +86,29 @@ test('check 4: a monitored channel plays quieter and lights its chip', async ({ 
   });
 });
 
+test('a Latch can be stopped on any screen, and leaving the page asks first', async ({
+  server,
+  open,
+}) => {
+  const [a, b] = await openRadios({ server, open }, [{}, {}], { pro: true });
+  await a.getByRole('switch', { name: 'Latch' }).click();
+  await talkButton(a).click();
+  await a.getByRole('tab', { name: 'Messages' }).click();
+  await a.getByRole('button', { name: /Production/ }).click();
+  await expect(a.getByRole('textbox')).toBeVisible();
+  await expect(talkButton(a)).toHaveCount(1);
+  await a.getByRole('button', { name: 'Search messages' }).click();
+
+  const question = a.waitForEvent('dialog');
+  await a.close({ runBeforeUnload: true });
+  await (await question).dismiss();
+  await expect(radioStatus(a)).toContainText('Latched on air');
+
+  await talkButton(a).click();
+  await radioReady(b);
+  await expect(talkButton(a)).toHaveCount(0);
+});
+
 test('check 5: an admin’s All Call is heard on every channel', async ({ server, open }) => {
   const [a, b, c] = await openRadios({ server, open }, [{}, {}, {}], { pro: true });
   await expect(b.getByRole('switch', { name: 'All Call' })).toHaveCount(0);

@@ -32,6 +32,8 @@ export interface CurrentCall {
   id?: string;
   hubName?: string | null;
   connectedAt?: number;
+  /** The server has lost the other side's socket, and ends the call unless it comes back. */
+  peerAway?: boolean;
   outcome?: Outcome;
   /** The server's own words, when the outcome is `refused`. */
   refusal?: string;
@@ -67,6 +69,9 @@ export type CallEffect =
 /** Whether the call has the microphone, and so the radio must not. */
 export const isEngaged = (call: CurrentCall | null): boolean =>
   call !== null && call.phase !== 'incoming' && call.phase !== 'over';
+
+export const isSteady = ({ phase, peerAway }: CurrentCall): boolean =>
+  phase === 'connected' && !peerAway;
 
 export const peerOf = (call: Call, userId: string): Peer =>
   call.callerId === userId

@@ -126,6 +126,17 @@ test('a ring, an answer and a hang-up each outlive a dropped socket', async (t) 
   await until(async () => (await logOf(a))[0] === 'ended');
 });
 
+test('one side knows at once that the other’s socket has gone, and that it is back', async (t) => {
+  const { a, both, answered, cutOff, proxy } = await openPair(t);
+  await answered();
+  await both('connected');
+  await cutOff();
+  await until(() => callOn(a).peerAway);
+  proxy.restore();
+  await until(() => !callOn(a).peerAway);
+  assert.equal(callOn(a).phase, 'connected');
+});
+
 test('a call finds a new route after a change of network, or ends as lost', async (t) => {
   const { a, b, both, answered, cutOff, proxy, network } = await openPair(t);
   const loseRoute = () => [a, b].forEach(({ paths }) => paths.at(-1).become('disconnected'));

@@ -19,7 +19,13 @@ const news = fc
     const live = state === 'ringing' || state === 'active';
     const held = here && (state === 'active' || (live && call.callerId === 'me'));
     const facts = { kind: 'voice', reason: null, endedAt: live ? null : 'then' };
-    return { type: 'call.state', ...call, ...facts, state, connectionIds: held ? ['socket'] : [] };
+    return {
+      type: 'call.state',
+      ...call,
+      ...facts,
+      state,
+      connectionIds: held ? ['socket', 'theirs'] : [],
+    };
   });
 const plain = [
   'accept',

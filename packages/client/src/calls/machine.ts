@@ -91,10 +91,11 @@ function hearOfOwn(state: CallState, before: CurrentCall, news: News, held: bool
   // Whatever the server says, only the user answers a call.
   if (call.phase !== 'waiting' && !isAnswered(call)) return hangUp(state, call);
   const { id: callId, kind, iceServers } = news;
-  return [
-    { ...state, call: { ...call, kind, phase: isAnswered(call) ? call.phase : 'connecting' } },
-    { type: 'negotiate', callId, offering: call.outgoing, kind, iceServers },
-  ];
+  const phase = isAnswered(call) ? call.phase : 'connecting';
+  const peerAway = news.connectionIds.length < 2;
+  const next = { ...state, call: { ...call, kind, phase, peerAway } };
+  if (peerAway) return [next];
+  return [next, { type: 'negotiate', callId, offering: call.outgoing, kind, iceServers }];
 }
 
 function hear(before: CallState, call: CurrentCall | null, news: News): Step {

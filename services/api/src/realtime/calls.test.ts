@@ -90,6 +90,7 @@ test('a call moves to a new socket, on any server', async (t) => {
   const { a, b } = await tuneIn(t);
   const { id: callId } = await connect(a, b);
   await b.close();
+  assert.equal((await reaches(a, 'active')).connectionIds.length, 1);
   const back = await openSocket(near, b);
   back.send({ type: 'call.resume', callId });
   await reaches(a, 'active');

@@ -1,4 +1,4 @@
-import type { CurrentCall, Phase } from '@goodcheck/client/calls/call-state';
+import { isSteady, type CurrentCall, type Phase } from '@goodcheck/client/calls/call-state';
 import { SECOND } from '@goodcheck/rules/clock';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -34,14 +34,14 @@ const accentOf = ({ phase, outcome }: CurrentCall) =>
 
 function Caption({ call, large }: Props & { large: boolean }) {
   const { status, advice } = wordsFor(call, useNow(SECOND / 2));
-  useAnnouncement(`${call.peer.displayName}: ${call.phase === 'connected' ? 'Connected' : status}`);
+  useAnnouncement(`${call.peer.displayName}: ${isSteady(call) ? 'Connected' : status}`);
   return (
     <View style={styles.caption}>
       <Text role="heading" variant={large ? 'display' : 'heading'} centred numberOfLines={3}>
         {call.peer.displayName}
       </Text>
       <Text
-        role={call.phase === 'connected' ? 'timer' : 'status'}
+        role={isSteady(call) ? 'timer' : 'status'}
         variant={large ? 'lead' : 'strong'}
         colour={accentOf(call) ?? 'quiet'}
         centred

@@ -1,4 +1,9 @@
-import { isMissedBy, type CurrentCall, type Outcome } from '@goodcheck/client/calls/call-state';
+import {
+  isMissedBy,
+  isSteady,
+  type CurrentCall,
+  type Outcome,
+} from '@goodcheck/client/calls/call-state';
 import type { Call } from '@goodcheck/contracts/calls';
 import { MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { stopwatch } from '../../shell/words';
@@ -25,6 +30,7 @@ const outcomes: Record<Outcome, { status: string; advice?: string }> = {
 };
 
 export function wordsFor(call: CurrentCall, now: number): { status: string; advice?: string } {
+  if (isSteady(call)) return { status: stopwatch(now - (call.connectedAt ?? now)) };
   switch (call.phase) {
     case 'incoming':
       return { status: call.kind === 'video' ? 'Incoming video call' : 'Incoming voice call' };
@@ -34,7 +40,6 @@ export function wordsFor(call: CurrentCall, now: number): { status: string; advi
         advice: 'The camera is blocked or in use. You can still talk.',
       };
     case 'connected':
-      return { status: stopwatch(now - (call.connectedAt ?? now)) };
     case 'reconnecting':
       return { status: 'Reconnecting…' };
     case 'over':

@@ -2,4 +2,4 @@
 export const resetAddress = (): void => undefined;
 
 /** A phone's radio runs on when its screens are left. */
-export const askBeforeLeaving = (): (() => void) => () => undefined;
+export const askBeforeLeaving: (onLeave: () => void) => () => void = () => () => undefined;

@@ -4,8 +4,12 @@ export function resetAddress(): void {
 }
 
 /** Has the browser ask before Back, a reload or a close ends the page. Gives the way to stop. */
-export function askBeforeLeaving(): () => void {
+export function askBeforeLeaving(onLeave: () => void): () => void {
   const ask = (event: Event) => event.preventDefault();
   addEventListener('beforeunload', ask);
-  return () => removeEventListener('beforeunload', ask);
+  addEventListener('pagehide', onLeave);
+  return () => {
+    removeEventListener('beforeunload', ask);
+    removeEventListener('pagehide', onLeave);
+  };
 }

@@ -1,16 +1,22 @@
 import { RECOVER_MS, RING_MS } from '@goodcheck/contracts/calls';
 import { dateIn, type Context } from '../../context';
-import { abandon, announceCall } from './changes';
+import { sendToConnection } from '../bus/announce';
+import { abandon, announceCall, stateEvent } from './changes';
 import { readCall } from './records';
 
 export const VOUCH_MS = RECOVER_MS / 4;
 
-/** Says that a socket is still open, or that it has just closed. */
+/** Says that a socket is still open, or that it has just closed, which the other side is told. */
 export async function vouchFor(ctx: Context, connectionId: string, open: boolean): Promise<void> {
-  await ctx.db.rows(
-    'update call_lines set connection_id = $2, seen_at = $3 where connection_id = $1',
+  const [line] = await ctx.db.rows<{ userId: string; callId: string }>(
+    `update call_lines set connection_id = $2, seen_at = $3 where connection_id = $1
+     returning user_id as "userId", call_id as "callId"`,
     [connectionId, open ? connectionId : null, dateIn(ctx)],
   );
+  if (open || !line) return;
+  const call = await readCall(ctx.db, line.userId, line.callId);
+  if (call.state !== 'active') return;
+  for (const id of call.connectionIds) sendToConnection(ctx, id, stateEvent(ctx, call));
 }
 
 /** Ends calls that have rung out or lost an end, whichever server they began on. */
