@@ -107,10 +107,10 @@ test('a 401 ends the stored session and erases its data', async ({ server, open 
       ),
   });
   await expect.poll(() => storedOn(page)).toContain(hub.name);
-  await owner.api.call(signOut);
 
   const refused = page.waitForResponse((response) => response.status() === 401);
-  await page.getByRole('button', { name: 'Switch hub' }).click();
+  await owner.api.call(signOut);
+  await page.reload();
   await refused;
   await expect(button(page, 'Send code')).toBeVisible();
   await expect.poll(() => storedOn(page)).not.toContain(hub.name);
