@@ -2,7 +2,7 @@
 export const demoRoles = ['First AD', 'Key Grip', 'First AC', 'Set Medic'] as const;
 
 /** In no hub, and on the Free plan with the trial unused. */
-export const NEWCOMER = 'Newcomer';
+const NEWCOMER = 'Newcomer';
 
 export const loginRoles = [...demoRoles, NEWCOMER] as const;
 
