@@ -191,6 +191,35 @@ test('frames sent under another’s transmission are not played', async (t) => {
   assert.ok(command.mock.calls.every(({ arguments: [{ frame }] }) => frame?.length !== 345));
 });
 
+test('a peer may hand over a long outbox at once, but a flood loses it the link', async (t) => {
+  const { hub, owner, grip, gaffer, visit, startCold } = await setUp(t);
+  const [first, second] = hub.channels.map(({ id }) => id);
+  const [a, b, noisy] = await Promise.all(
+    [owner, grip, gaffer].map(async (person) => startCold(await visit(person))),
+  );
+  const [toB, fromNoisy] = await Promise.all([peerOn(noisy, grip), peerOn(b, gaffer)]);
+  let taken = 0;
+  b.station.peers.on('photo.gone', () => taken++);
+  const now = b.clock.now();
+  const stillTime = t.mock.method(b.clock, 'now', () => now);
+  function repeat(send, count) {
+    for (let sent = 0; sent < count; sent++) send({ type: 'photo.gone' });
+  }
+
+  repeat(toB.toss, 6000);
+  repeat(toB.send, 3000);
+  await noisy.write(second, 'Still here');
+  await until(() => rowsOn(b, second).length > 0);
+  assert.ok(taken > 7000 && taken <= 8000, `${taken} taken`);
+  assert.ok(peersOf(b).includes(fromNoisy));
+
+  repeat(toB.send, 3000);
+  await until(() => !peersOf(b).includes(fromNoisy));
+  assert.ok(taken <= 10_000, `${taken} taken`);
+  stillTime.mock.restore();
+  await talkAndWrite(a, b, first);
+});
+
 test('a pass that is a week old gets no link, and one that runs out loses its link', async (t) => {
   const { hub, owner, grip, gaffer, visit, startCold } = await setUp(t);
   const setBack = await startCold(await visit(gaffer));

@@ -1,12 +1,13 @@
 import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
+import { createAllowance } from '@goodcheck/rules/allowance';
 import { every, SECOND, type Clock } from '@goodcheck/rules/clock';
 
 const HEARTBEAT_MS = 10 * SECOND;
 const MISSED_HEARTBEATS = 2;
 
-/** A message costs one, and one more for each kilobyte. A talker sends about 105 a second. */
+/** A talker sends about 105 messages a second. */
 const ALLOWANCE = { most: 2000, perSecond: 400 };
 const UNSENT_BYTES = 1024 * 1024;
 
@@ -28,8 +29,7 @@ export function openWire(
   clock: Clock,
   onMessage: (message: Buffer, isBinary: boolean) => void,
 ): Wire {
-  let allowance = ALLOWANCE.most;
-  let spentAt = clock.now();
+  const spend = createAllowance(clock, ALLOWANCE);
   let missedHeartbeats = 0;
   let pingedAt: number | undefined;
   let framesSincePing = 0;
@@ -43,12 +43,8 @@ export function openWire(
   }
 
   function afford(message: Buffer): boolean {
-    const now = clock.now();
-    const earned = (Math.max(0, now - spentAt) * ALLOWANCE.perSecond) / SECOND;
-    allowance = Math.min(ALLOWANCE.most, allowance + earned) - 1 - message.length / 1024;
-    spentAt = now;
     missedHeartbeats = 0;
-    if (allowance < 0) {
+    if (!spend(message.length)) {
       socket.close(CLOSE_MISUSE, 'Too many messages');
       socket.pause();
     }

@@ -1,6 +1,7 @@
 import { parseJson } from '@goodcheck/contracts/json';
 import type { Pass } from '@goodcheck/contracts/passes';
 import { peerEvent } from '@goodcheck/contracts/peers';
+import { createAllowance } from '@goodcheck/rules/allowance';
 import { SECOND } from '@goodcheck/rules/clock';
 import type { ClientPorts } from '../../ports';
 import type { Peer, PeerNews } from '../peers';
@@ -9,6 +10,8 @@ import { openWire, type Lane, type Wire } from './wire';
 export const HANDSHAKE_MS = 10 * SECOND;
 /** Three devices for each member of a full hub. */
 const MOST_LINKS = 60;
+/** For each lane. Photos both ways take 500 messages a second, and a whole outbox comes at once. */
+const ALLOWANCE = { most: 5000, perSecond: 1000 };
 
 export interface PeerLink {
   peer: Peer;
@@ -45,6 +48,10 @@ export function createLinks(
   function attempt(deviceId: string, onOver?: () => void): Attempt {
     attempts.get(deviceId)?.close();
     if (made.size + attempts.size >= MOST_LINKS) throw new Error('Too many links');
+    const spend = {
+      sure: createAllowance(clock, ALLOWANCE),
+      quick: createAllowance(clock, ALLOWANCE),
+    };
     let link: PeerLink | undefined;
 
     function settle() {
@@ -66,6 +73,11 @@ export function createLinks(
         made.set(deviceId, link);
       }
       if (made.get(deviceId) !== link) return;
+      if (!spend[lane](typeof data === 'string' ? data.length : 0)) {
+        // A gap in the sure lane would go unnoticed, whereas a new link is told everything again.
+        if (lane === 'sure') close();
+        return;
+      }
       const news =
         typeof data === 'string'
           ? parseJson(peerEvent, data)
