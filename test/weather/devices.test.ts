@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { isBlocking } from '@goodcheck/client/weather/weather';
+import { createKiosk } from '@goodcheck/contracts/kiosk';
 import { DAY, MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { cancellation, warning } from '../../dev/server/weather/bulletins';
 import { openWeatherService } from '../../dev/server/weather/service';
@@ -21,6 +23,14 @@ const alertsOn = ({ station }) => station.weather.state.getState().alerts;
 const blocking = (device) => alertsOn(device).find(isBlocking);
 const sirens = ({ audio, chimes }) =>
   [...audio.speaker.tones, ...chimes].filter((tone) => tone === 'alert').length;
+
+/** Acknowledges an alert, and waits until the device has saved that. */
+function acknowledge({ station, ports }, alert) {
+  station.weather.acknowledge(alert);
+  const queued = () => JSON.parse(ports.storage.items.get('private/weather')).queued;
+  return until(() => queued().some(({ eventId }) => eventId === alert.eventId));
+}
+const isConfirmed = ({ acked, ackQueued }) => acked && !ackQueued;
 
 async function onSite(t, options = {}) {
   service.active = [];
@@ -103,7 +113,7 @@ test('offline, alerts and acknowledgments outlive a restart, and an alert ends o
   const second = await restarted(device);
   assert.equal(blocking(second).severity, 'Extreme');
   await until(() => sirens(second) === 1);
-  second.station.weather.acknowledge(blocking(second));
+  await acknowledge(second, blocking(second));
 
   const third = await restarted(second);
   t.after(third.close);
@@ -118,4 +128,39 @@ test('offline, alerts and acknowledgments outlive a restart, and an alert ends o
   third.setForeground(true);
   await until(() => !alertsOn(third)[0].ackQueued);
   assert.equal(alertsOn(third)[0].acked, true);
+});
+
+test('two tabs that acknowledge offline and close lose neither acknowledgment', async (t) => {
+  const { device } = await onSite(t);
+  service.active = [warning(clock.now(), { severity: 'Extreme' }), warning(clock.now())];
+  await until(() => alertsOn(device).length === 2);
+  await server.stop();
+  const [first, second] = alertsOn(device);
+  const { storage, secrets } = device.ports;
+  const otherTab = await openDevice(server.url, { storage, secrets });
+  await acknowledge(otherTab, first);
+  otherTab.close();
+  await acknowledge(device, second);
+
+  const reopened = await restarted(device);
+  t.after(reopened.close);
+  await server.start();
+  reopened.setForeground(true);
+  await until(() => alertsOn(reopened).every(({ ackQueued }) => !ackQueued));
+  assert.deepEqual(alertsOn(reopened).map(isConfirmed), [true, true]);
+});
+
+test('a severe alert sounds on a kiosk, which acknowledges it under its own name', async (t) => {
+  const { hub, owner, device } = await onSite(t);
+  const body = { clientId: randomUUID(), name: 'Gate 2' };
+  const session = await owner.api.call(createKiosk, { params: hub, body });
+  await device.client.kiosk.start(session, hub.id, '48151623');
+  const kiosk = { ...device, station: device.client.state.getState().station };
+  assert.equal(kiosk.station.userId, session.user.id);
+
+  service.active = [warning(clock.now())];
+  await until(() => blocking(kiosk) && sirens(kiosk) > 0);
+  kiosk.station.weather.acknowledge(blocking(kiosk));
+  assert.equal(blocking(kiosk), undefined);
+  await until(() => isConfirmed(alertsOn(kiosk)[0]));
 });

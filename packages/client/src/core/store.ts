@@ -31,3 +31,44 @@ export async function openSavedStore<T extends object>(
   );
   return store;
 }
+
+interface SharedStore<T> {
+  state: Store<T>;
+  /** Shows at once, and resolves when it is saved. `edit` runs again on the saved copy. */
+  change: (edit: (state: T) => Partial<T>) => Promise<void>;
+}
+
+/**
+ * Saved state that must not be lost. The saved copy is changed rather than overwritten, since
+ * another tab of the same browser may have put its own entries there.
+ */
+export async function openSharedStore<T extends object>(
+  storage: KeyValueStore,
+  key: string,
+  schema: z.ZodType<T>,
+): Promise<SharedStore<T>> {
+  const read = async () => schema.parse(await readSaved(storage, key));
+  const initial = await read();
+  const state = createStore<T>(() => initial);
+  const unsaved: ((state: T) => Partial<T>)[] = [];
+  let saving = Promise.resolve();
+
+  async function save() {
+    const edits = [...unsaved];
+    if (edits.length === 0) return;
+    const next = edits.reduce<T>((saved, edit) => ({ ...saved, ...edit(saved) }), await read());
+    await storage.setItem(key, JSON.stringify(next));
+    unsaved.splice(0, edits.length);
+  }
+
+  return {
+    state,
+    change(edit) {
+      // Listed first, since a subscriber may answer with a change of its own.
+      unsaved.push(edit);
+      state.setState(edit);
+      // What cannot be saved now is saved with the next change.
+      return (saving = saving.then(save).catch(() => undefined));
+    },
+  };
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { openSavedStore, type Store } from '../core/store';
+import { openSharedStore, type Store } from '../core/store';
 import type { LiveHub } from '../hubs/live-hub';
 import type { Base } from '../station/base';
 
@@ -27,21 +27,22 @@ export interface Drafts {
 }
 
 export async function openDrafts(base: Base, { onLoss }: LiveHub): Promise<Drafts> {
-  const state = await openSavedStore(
+  const { state, change } = await openSharedStore(
     base.storage,
     'drafts',
     z.object({ drafts: z.array(draft).catch([]) }),
   );
   base.onStop(
-    onLoss((isLost) =>
-      state.setState(({ drafts }) => ({ drafts: drafts.filter((each) => !isLost(each)) })),
+    onLoss(
+      (isLost) => void change(({ drafts }) => ({ drafts: drafts.filter((each) => !isLost(each)) })),
     ),
   );
   return {
     state,
-    keep(next) {
-      const others = state.getState().drafts.filter((each) => !isIn(next)(each));
-      state.setState({ drafts: next.text ? [...others, next] : others });
-    },
+    keep: (next) =>
+      void change(({ drafts }) => {
+        const others = drafts.filter((each) => !isIn(next)(each));
+        return { drafts: next.text ? [...others, next] : others };
+      }),
   };
 }

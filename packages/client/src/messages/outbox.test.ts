@@ -127,6 +127,30 @@ test('after 24 hours a message fails, and waits to be retried', async (t) => {
   await bothShow(['Fresh', 'Stale']);
 });
 
+test('two tabs keep each other’s drafts, and bring back none that was cleared', async (t) => {
+  const { proxy, restart, a } = await setUp(t);
+  const { storage, secrets } = a().ports;
+  const { id: hubId, channels, members } = await a().online();
+  const [first, second] = channels.map(({ id }) => id);
+  async function type({ station }, threadId, text) {
+    const before = storage.items.get('private/drafts');
+    station.messages.drafts.keep({ hubId, threadId, text, pickedIds: [] });
+    await until(() => storage.items.get('private/drafts') !== before);
+  }
+  await type(a(), first, 'Cleared');
+  const otherTab = await openDevice(proxy.url, { storage, secrets });
+  t.after(otherTab.close);
+  await type(otherTab, first, '');
+  await type(otherTab, second, 'One');
+  await type(a(), members[1].userId, 'Two');
+  await restart();
+  const { drafts } = a().station.messages.drafts.state.getState();
+  assert.deepEqual(
+    drafts.map(({ text }) => text),
+    ['One', 'Two'],
+  );
+});
+
 test('two tabs that queue offline and close lose nothing', async (t) => {
   const { proxy, send, restart, reconnect, a, bothShow } = await setUp(t);
   proxy.cut();
@@ -136,6 +160,8 @@ test('two tabs that queue offline and close lose nothing', async (t) => {
   otherTab.close();
   await send('Two');
   await restart();
+  // By then the closed tabs' last requests have been cut as well.
+  await until(() => a().station.messages.inbox.state.getState().error);
   reconnect();
   await bothShow(['One', 'Two']);
 });

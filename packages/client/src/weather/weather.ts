@@ -12,7 +12,7 @@ import { createAlarm, HOUR, MINUTE, SECOND } from '@goodcheck/rules/clock';
 import { isAtLeast, worstFirst } from '@goodcheck/rules/weather';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { openSavedStore, type Store } from '../core/store';
+import { openSharedStore, type Store } from '../core/store';
 import type { Link } from '../link/link';
 import type { OnPush } from '../push/push-service';
 import type { Base } from '../station/base';
@@ -59,7 +59,7 @@ const covers = (seen: Sighting, { eventId, severity }: Sighting) =>
 export async function openWeather(base: Base, link: Link, onPush: OnPush): Promise<Weather> {
   const { api, queries } = base;
   const { clock, onForeground } = base.ports;
-  const saved = await openSavedStore(base.storage, 'weather', savedWeather);
+  const { state: saved, change } = await openSharedStore(base.storage, 'weather', savedWeather);
   const state = createStore<WeatherState>(() => ({ alerts: [], hubs: [], unreachable: false }));
   const nextEnd = createAlarm(clock);
   const nextSync = createAlarm(clock);
@@ -101,11 +101,12 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
     if (!answer) return;
     // Or each storm's list of names would stay on an admin's device for good.
     if (answer.items.length === 0) queries.client.removeQueries({ queryKey: [listAcks.path] });
-    saved.setState(({ queued }) => ({
+    const skewMs = Date.parse(answer.now) - clock.now();
+    await change(({ queued }) => ({
       items: answer.items,
       hubs: answer.hubs,
-      queued: queued.filter((seen) => !sent.includes(seen)),
-      skewMs: Date.parse(answer.now) - clock.now(),
+      queued: queued.filter((seen) => !sent.some((each) => covers(each, seen))),
+      skewMs,
     }));
   }
   const sync = () => void exchange();
@@ -118,11 +119,10 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
     () => turns++,
     saved.subscribe(publish),
     onPush('alert.new', (pushed) => {
-      const { items } = saved.getState();
-      if (!items.some((known) => covers(known, pushed)))
-        saved.setState({
+      if (!saved.getState().items.some((known) => covers(known, pushed)))
+        void change(({ items }) => ({
           items: [...items.filter(({ eventId }) => eventId !== pushed.eventId), pushed],
-        });
+        }));
       sync();
     }),
     link.on('alert.acked', ({ userId }) => {
@@ -141,7 +141,7 @@ export async function openWeather(base: Base, link: Link, onPush: OnPush): Promi
   return {
     state,
     acknowledge({ eventId, severity }) {
-      saved.setState(({ queued }) => ({ queued: [...queued, { eventId, severity }] }));
+      void change(({ queued }) => ({ queued: [...queued, { eventId, severity }] }));
       sync();
     },
   };
