@@ -177,6 +177,9 @@ export function unreadOf(known: Thread, userId: string): Unread {
   };
 }
 
+export const isOvergrown = ({ threads }: History): boolean =>
+  Object.values(threads).reduce((held, { messages }) => held + messages.length, 0) > 2 * RECENT;
+
 /** What is worth saving: the hub's recent messages, and each thread's last. */
 export function trimmed(all: History): History {
   const newestOf = (each: Thread, from: number) => messagesIn(each, { from, to: Infinity });

@@ -153,3 +153,21 @@ test('after a long absence a view opens in the past, and pages both ways to the 
   await view.extend('newer');
   assert.deepEqual(ends(), ['Take 1', 'Take 700', 700]);
 });
+
+test('a long history is cut back in memory, but not under someone who is reading it', async (t) => {
+  const { hub, channelId, device, messages, say, unread, whileOffline } = await setUp(t);
+  const shown = () => shownOn(device, channelId).length;
+  await whileOffline(async () => fillThread(server, await say('Take 1'), 1050));
+  await until(() => shown() === 500);
+
+  const release = messages.hold();
+  const view = messages.view({ hubId: hub.id, threadId: channelId });
+  while (shown() < 1050) await view.extend('older');
+  device.setForeground(true);
+  assert.equal(shown(), 1050);
+
+  const before = unread();
+  release();
+  device.setForeground(true);
+  assert.deepEqual([shown(), unread()], [500, before]);
+});

@@ -32,6 +32,8 @@ export interface Messages {
   view: (place: { hubId: string; threadId: string; at?: number }) => ThreadView;
   /** Until cancelled, a thread's newest end is on screen: it is read whenever the app is in front. */
   watch: (threadId: string) => Cancel;
+  /** Until cancelled, older messages stay in memory, since the user may be reading them. */
+  hold: () => Cancel;
   toggleReaction: (message: Message, emoji: string) => Promise<void>;
   /**
    * Each new message from someone else, once: live from any of the user's hubs, and after an outage
@@ -47,7 +49,8 @@ export async function openMessages(
   peers: Peers,
 ): Promise<Messages> {
   const { api, userId } = base;
-  const history = await openSavedHistory(base, liveHub);
+  let holds = 0;
+  const history = await openSavedHistory(base, liveHub, () => holds > 0);
   const take = (message: Message) => history.setState((all) => withMessages(all, [message]));
   const inbox = createInbox(base, link, history);
   const photos = createPhotos(base);
@@ -81,6 +84,10 @@ export async function openMessages(
       watched.add(watcher);
       readWatched();
       return () => watched.delete(watcher);
+    },
+    hold() {
+      holds++;
+      return () => holds--;
     },
     async toggleReaction({ id, reactions }, emoji) {
       const chosen = reactions.some((each) => each.userId === userId && each.emoji === emoji);

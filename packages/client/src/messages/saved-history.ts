@@ -4,7 +4,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { openSavedStore } from '../core/store';
 import type { LiveHub } from '../hubs/live-hub';
 import type { Base } from '../station/base';
-import { emptyHistory, history, trimmed, withoutThreads, type History } from './history';
+import {
+  emptyHistory,
+  history,
+  isOvergrown,
+  trimmed,
+  withoutThreads,
+  type History,
+} from './history';
 
 const SAVED_HUBS = 3;
 const SAVE_EVERY_MS = 2 * SECOND;
@@ -12,8 +19,15 @@ const SAVE_EVERY_MS = 2 * SECOND;
 /** Most recently opened first. */
 const savedHistories = z.object({ hubs: z.array(history).catch([]) });
 
-/** The live hub's history, which is there again after a restart or a visit to another hub. */
-export async function openSavedHistory(base: Base, liveHub: LiveHub): Promise<StoreApi<History>> {
+/**
+ * The live hub's history, which is there again after a restart or a visit to another hub. One that
+ * has grown long is cut back to what is saved, unless it `isHeld`.
+ */
+export async function openSavedHistory(
+  base: Base,
+  liveHub: LiveHub,
+  isHeld: () => boolean,
+): Promise<StoreApi<History>> {
   const saved = await openSavedStore(base.storage, 'messages', savedHistories);
   const restore = (hubId: string | null) =>
     saved.getState().hubs.find((hub) => hub.hubId === hubId) ?? emptyHistory(hubId, base.userId);
@@ -30,6 +44,7 @@ export async function openSavedHistory(base: Base, liveHub: LiveHub): Promise<St
   }
 
   const flush = () => {
+    if (!isHeld() && isOvergrown(live.getState())) live.setState(trimmed);
     alarm.clear();
     if (due) save();
   };

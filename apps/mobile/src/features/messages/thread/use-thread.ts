@@ -26,6 +26,7 @@ export function useThread(threadId: string, seq: number | undefined, away: boole
     [messages, hubId, threadId, at],
   );
   useEffect(() => void view.open(), [view]);
+  useEffect(() => messages.hold(), [messages]);
 
   const { excerpt, opening, error } = useStore(view.state);
   const { from, to } = spanShown(thread, excerpt);
