@@ -2,8 +2,14 @@ import type { DeviceStorage } from '@goodcheck/client/core/storage';
 
 const storage: DeviceStorage = {
   getItem: (key) => Promise.resolve(sessionStorage.getItem(key)),
-  setItem: (key, value) => Promise.resolve(sessionStorage.setItem(key, value)),
-  removeItem: (key) => Promise.resolve(sessionStorage.removeItem(key)),
+  setItem: (key, value) => {
+    sessionStorage.setItem(key, value);
+    return Promise.resolve();
+  },
+  removeItem: (key) => {
+    sessionStorage.removeItem(key);
+    return Promise.resolve();
+  },
   getAllKeys: () => Promise.resolve(Object.keys(sessionStorage)),
 };
 

@@ -103,10 +103,5 @@ const loudest = (page: Page, hz: number, part: 'latest' | 'tape') =>
 /** The amplitude of a pitch in the last 200 ms of the page's output. Use it with `expect.poll`. */
 export const levelNow = (page: Page, hz: number): Promise<number> => loudest(page, hz, 'latest');
 
-/** The greatest amplitude that a pitch has reached since the page loaded, or since `forgetSound`. */
+/** The greatest amplitude that a pitch has reached since the page loaded. */
 export const peakLevel = (page: Page, hz: number): Promise<number> => loudest(page, hz, 'tape');
-
-export const forgetSound = (page: Page): Promise<void> =>
-  page.evaluate(() => {
-    for (const { tape } of wiring.outputs()) tape.length = 0;
-  });

@@ -15,7 +15,7 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
 await buildServiceWorker('dist');
 
 const compress = promisify(brotliCompress);
-const params = { [constants.BROTLI_PARAM_QUALITY]: 8 };
+const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
 const files = await glob('dist/**/*.{js,mjs,css,json,geojson,wasm,ttf}');
 await Promise.all(
   files.map(async (file) =>
