@@ -1,9 +1,15 @@
+import type { Socket } from 'node:net';
 import { API_PREFIX } from '@goodcheck/contracts/endpoint';
 import type { FastifyInstance } from 'fastify';
 import type { Panel } from './dev-page';
 
 export function cloudPanel(app: FastifyInstance): Panel {
   let cut = false;
+  const links = new Set<Socket>();
+  // The push hook's sockets are spared, since they would not come back.
+  app.websocketServer.on('connection', (_, { url, socket }) => {
+    if (url?.startsWith(API_PREFIX)) links.add(socket.once('close', () => links.delete(socket)));
+  });
   app.addHook('onRequest', ({ url, socket }, _reply, done) => {
     if (cut && url.startsWith(API_PREFIX)) socket.destroy();
     else done();
@@ -17,7 +23,7 @@ export function cloudPanel(app: FastifyInstance): Panel {
     buttons: {
       'Cut the cloud'() {
         cut = true;
-        for (const socket of app.websocketServer.clients) socket.terminate();
+        for (const socket of links) socket.destroy();
       },
       'Restore the cloud': () => (cut = false),
     },
