@@ -6,7 +6,9 @@ import { clockTime, dayName } from '../../shell/words';
 function localTime(timestamp: string, now: number) {
   const at = Date.parse(timestamp);
   const day = dayName(at, now);
-  return day === 'Today' ? clockTime(at) : `${day}, ${clockTime(at)}`;
+  if (day === 'Today') return clockTime(at);
+  const midSentence = day === 'Tomorrow' || day === 'Yesterday' ? day.toLowerCase() : day;
+  return `${clockTime(at)} ${midSentence}`;
 }
 
 /** Writes a time in this device's zone, with its day unless that is today. */
