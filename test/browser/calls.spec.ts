@@ -1,4 +1,4 @@
-import { RING_MS } from '@goodcheck/contracts/calls';
+import { listCalls, RING_MS } from '@goodcheck/contracts/calls';
 import { addCrew } from '../support/crew';
 import { startProxy } from '../support/proxy';
 import { expect, test } from './fixtures';
@@ -102,10 +102,11 @@ test('Live-Sight carries sound and picture both ways, through a mute, a flip and
     await button(b, 'Accept').click();
     await expect(a.getByRole('timer')).toBeVisible();
     b.once('dialog', (question) => question.accept());
-    await Promise.all([
-      b.reload(),
-      a.waitForFunction(() => document.body.innerText.includes('Call ended')),
-    ]);
+    await b.reload();
+    await expect
+      .poll(async () => (await owner.api.call(listCalls)).items[0])
+      .toMatchObject({ kind: 'voice', state: 'ended', reason: null });
+    await expect(button(a, 'Hang up')).toBeHidden();
   });
   await proxy.close();
 });
