@@ -1,8 +1,11 @@
 import { signOut } from '@goodcheck/contracts/accounts';
 import { addReaction } from '@goodcheck/contracts/messages';
+import { seedDemoHub } from '../../dev/server/demo-hub';
+import { logIn } from '../../dev/server/test-logins';
 import { addCrew, addPerson } from '../support/crew';
 import { post } from '../support/messages';
 import { expect, test } from './fixtures';
+import { radioReady } from './radio-controls';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const storedOn = (page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -156,4 +159,17 @@ test('check 12: after Delete account and typing DELETE, sign-in fails and old me
   await expect(page.getByText('There is no account for')).toBeVisible();
   await expect(thread).toContainText(/Deleted user.*Track is down/);
   await expect(thread).not.toContainText(/Key Grip|👍/);
+});
+
+test.describe('in development', () => {
+  test.use({ entry: 'dev' });
+
+  test('a test login lands on the demo hub’s Radio', async ({ server, open }) => {
+    await seedDemoHub(server.ctx);
+    const json = await logIn(server.ctx, 'Key Grip');
+    const page = await open();
+    await page.route('**/dev/login/*', (route) => route.fulfill({ json }));
+    await button(page, 'Key Grip').click();
+    await radioReady(page);
+  });
 });
