@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dateIn, type Caller, type Context } from '@goodcheck/api/context';
 import { addHub } from '@goodcheck/api/lib/hubs/add-hub';
 import { editHub } from '@goodcheck/api/lib/hubs/manage-hub';
+import { setGrant } from '@goodcheck/api/lib/plans/grants';
 import { DAY } from '@goodcheck/rules/clock';
 import { demoRoles } from '../logins';
 import { seedConversations } from './demo-conversations';
@@ -9,12 +10,14 @@ import { seedConversations } from './demo-conversations';
 /** The crew member who answers a radio check. */
 export const RESPONDER = 'Base Camp';
 
+const addressOf = (role: string) => `${role.toLowerCase().replace(' ', '.')}@example.com`;
+
 /** The account of a role, made if it is missing or was deleted. */
 export async function accountOf(ctx: Context, role: string): Promise<Caller> {
   const { id } = await ctx.db.one<{ id: string }>(
     `insert into users (email, display_name, created_at) values ($1, $2, $3)
      on conflict (email) do update set email = $1 returning id`,
-    [`${role.toLowerCase().replace(' ', '.')}@example.com`, role, dateIn(ctx)],
+    [addressOf(role), role, dateIn(ctx)],
   );
   return { userId: id, sessionId: randomUUID(), shared: false };
 }
@@ -26,10 +29,7 @@ export async function seedDemoHub(ctx: Context): Promise<void> {
 
   const [ownerRole, ...roles] = demoRoles;
   const owner = await accountOf(ctx, ownerRole);
-  await ctx.db.rows('update users set pro_until = $2 where id = $1', [
-    owner.userId,
-    dateIn(ctx, 3650 * DAY),
-  ]);
+  await setGrant(ctx.db, addressOf(ownerRole), dateIn(ctx, 3650 * DAY));
   const hubId = await addHub(ctx, owner, {
     clientId: randomUUID(),
     name: 'Harbor Lights',
