@@ -38,6 +38,17 @@ create index on messages (image_key) where image_key is not null;
 -- With a pending list, one send in some thousands would stall to merge it.
 create index on messages using gin (tokens) with (fastupdate = off);
 
+-- Messages go only with their channel or hub, and take their photos along.
+create function erase_photos_of_gone_messages() returns trigger language plpgsql as $$
+begin
+  delete from photos where key in (select image_key from gone)
+    and not exists (select from messages where image_key = key)
+    and not exists (select from users where avatar_key = key);
+  return null;
+end $$;
+create trigger erase_photos after delete on messages
+  referencing old table as gone execute function erase_photos_of_gone_messages();
+
 create table reactions (
   message_id uuid not null references messages on delete cascade,
   user_id uuid not null references users,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { deleteMe } from '@goodcheck/contracts/accounts';
-import { updateChannel } from '@goodcheck/contracts/channels';
+import { deleteChannel, updateChannel } from '@goodcheck/contracts/channels';
 import { MAX_PHOTO_BYTES, setAvatar } from '@goodcheck/contracts/media';
 import { DAY } from '@goodcheck/rules/clock';
 import { addCrew, addPerson } from '@goodcheck/test/support/crew';
@@ -116,6 +116,17 @@ test('the photos of a hub that goes with an account go at once', async () => {
   await post(owner, hub.id, { channelId: hub.channels[0].id, imageKey });
   await owner.api.call(deleteMe);
   assert.deepEqual(await server.ctx.db.rows('select from photos where key = $1', [imageKey]), []);
+});
+
+test('a deleted channel takes its photos along, unless they are used elsewhere', async () => {
+  const { hub, owner } = await addCrew(server);
+  const [kept, doomed] = hub.channels;
+  const [alone, twice] = await Promise.all([upload(owner, small), upload(owner, small)]);
+  await post(owner, hub.id, { channelId: kept.id, imageKey: twice });
+  for (const imageKey of [alone, twice])
+    await post(owner, hub.id, { channelId: doomed.id, imageKey });
+  await owner.api.call(deleteChannel, { params: doomed });
+  assert.deepEqual([await sees(owner, alone), await sees(owner, twice)], [false, true]);
 });
 
 test('uploads have a daily quota, and unused ones are cleared away', async () => {

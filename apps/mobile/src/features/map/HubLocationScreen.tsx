@@ -39,7 +39,7 @@ function doubtAbout(place: Place): string | undefined {
   if (radarRegionOf(place)) return undefined;
   return radarRegionOf({ ...place, lon: -place.lon })
     ? 'This is outside the United States. Is the longitude’s minus sign missing?'
-    : 'Alerts cover only the United States and its territories.';
+    : 'There is no radar here. Alerts cover only the United States and its territories.';
 }
 
 export function HubLocationScreen({ navigation }: RouteProps<'HubLocation'>) {

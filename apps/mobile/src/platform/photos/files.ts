@@ -21,7 +21,8 @@ export const photoFiles: PhotoFiles = {
   uri: (name) => Promise.resolve(existing(name)?.uri),
   remove: (name) => Promise.resolve(existing(name)?.delete()),
   async erase() {
-    if (folder().exists) folder().delete();
+    const redrawn = new Directory(Paths.cache, 'ImageManipulator');
+    for (const held of [folder(), redrawn]) if (held.exists) held.delete();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

@@ -13,5 +13,7 @@ export async function redraw(source: string): Promise<PickedPhoto> {
   });
   upright.release();
   fitted.release();
+  // The picker's own copy, which still has its location in it.
+  new File(source).delete();
   return { uri, width, height, jpeg: await new File(uri).arrayBuffer() };
 }
