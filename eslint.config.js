@@ -30,7 +30,7 @@ export default defineConfig(
     languageOptions: {
       globals: globals.node,
       parserOptions: {
-        project: ['tsconfig.node.json', 'tsconfig.app.json'],
+        project: ['tsconfig.json', 'tsconfig.app.json'],
         tsconfigRootDir: import.meta.dirname,
       },
     },
