@@ -9,7 +9,7 @@ import { sendToUsers } from '../bus/announce';
 import type { Sql } from '../db/database';
 import { readRoster } from '../hubs/roster';
 import { requireOwnPhoto } from '../media/photos';
-import { toTsvector } from '../search/text-search';
+import { shelfOf, toTsvector } from '../search/text-search';
 import { takeCursor } from './cursor';
 import { readMessageAs } from './readable';
 import { readMessage } from './select';
@@ -75,7 +75,7 @@ export async function postMessage(
         text,
         imageKey,
         [...new Set(mentions)].filter((mentioned) => readers.includes(mentioned)),
-        toTsvector(hubId, text ?? ''),
+        toTsvector(shelfOf(hubId, seq), text ?? ''),
         dateIn(ctx),
       ],
     );

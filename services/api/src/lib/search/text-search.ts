@@ -1,32 +1,38 @@
 import type { Phrase, Query, Term } from '@goodcheck/rules/search';
 import { indexText } from '@goodcheck/rules/search-tokens';
 
+/**
+ * Each word is indexed under its shelf: one hub, and this many steps of its cursor. So no look-up
+ * meets more messages than that, however common the word or long the history.
+ */
+export const SHELF_STEPS = 4096;
+
+/** Two hubs may share a shelf's name, which costs only time. */
+export const shelfOf = (hubId: string, seq: number): string =>
+  `${hubId.slice(0, 5)}${Math.floor(seq / SHELF_STEPS)}`;
+
 // These write PostgreSQL's own notation, to be cast. Its parsers would split the tokens again.
 
-const lexeme = (text: string) => `'${text.replace(/['\\]/g, '$&$&')}'`;
+const lexeme = (shelf: string, text: string) => `'${shelf}/${text.replace(/['\\]/g, '$&$&')}'`;
 
-/** In each of a hub's messages, so that the one index also narrows a search to its hub. */
-const hubLexeme = (hubId: string) => lexeme(`#${hubId}`);
-
-export function toTsvector(hubId: string, text: string): string {
-  const entries = indexText(text).flatMap(({ forms }, at) =>
-    forms.map((form) => `${lexeme(form)}:${at + 1}`),
-  );
-  return [hubLexeme(hubId), ...entries].join(' ');
-}
+export const toTsvector = (shelf: string, text: string): string =>
+  indexText(text)
+    .flatMap(({ forms }, at) => forms.map((form) => `${lexeme(shelf, form)}:${at + 1}`))
+    .join(' ');
 
 const anyOf = (options: string[]) => `(${options.join(' | ')})`;
 
-const termQuery = ({ forms, prefix }: Term) =>
-  anyOf(forms.map((form) => lexeme(form) + (form === prefix ? ':*' : '')));
+export function toTsquery(shelf: string, query: Query): string {
+  const termQuery = ({ forms, prefix }: Term) =>
+    anyOf(forms.map((form) => lexeme(shelf, form) + (form === prefix ? ':*' : '')));
 
-const phraseQuery = (phrase: Phrase) =>
-  phrase
-    .map((term, at) => {
-      const before = phrase[at - 1];
-      return (before ? `<${term.offset - before.offset}> ` : '') + termQuery(term);
-    })
-    .join(' ');
+  const phraseQuery = (phrase: Phrase) =>
+    phrase
+      .map((term, at) => {
+        const before = phrase[at - 1];
+        return (before ? `<${term.offset - before.offset}> ` : '') + termQuery(term);
+      })
+      .join(' ');
 
-export const toTsquery = (hubId: string, query: Query): string =>
-  [...query.map((clause) => anyOf(clause.map(phraseQuery))), hubLexeme(hubId)].join(' & ');
+  return query.map((clause) => anyOf(clause.map(phraseQuery))).join(' & ');
+}
