@@ -36,13 +36,15 @@ function createPump(step: () => boolean): () => void {
   let timer: NodeJS.Timeout | undefined;
   return () => {
     let due = performance.now() + BLOCK_MS;
-    timer ??= setInterval(() => {
+    function catchUp() {
       for (; timer && due <= performance.now(); due += BLOCK_MS) {
         if (step()) continue;
         clearInterval(timer);
         timer = undefined;
       }
-    }, BLOCK_MS).unref();
+    }
+    // After a pause of this process, frames that came in time are read before their blocks are due.
+    timer ??= setInterval(() => setImmediate(catchUp), BLOCK_MS).unref();
   };
 }
 
