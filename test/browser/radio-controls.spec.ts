@@ -175,8 +175,8 @@ test('the radio says why it cannot talk, and leads to the remedy', async ({ serv
   await expect(async () => {
     await page.evaluate('speaker.suspend()');
     await expect(talkButton(page)).toContainText('Tap to turn the radio on', { timeout: 1000 });
+    await page.getByText('Tap to turn the radio on').click({ timeout: 2000 });
   }).toPass();
-  await page.getByText('Tap to turn the radio on').click();
   await radioReady(page);
 
   await server.stop();
