@@ -4,6 +4,8 @@ import { levelNow, SPOKEN } from './sound';
 
 export const talkButton = (page: Page): Locator =>
   page.getByRole('button', { name: 'Push to talk' });
+/** What shows through the talk button. */
+export const talkFace = (page: Page): Locator => talkButton(page).locator('..');
 export const radioStatus = (page: Page): Locator => page.getByRole('status', { name: 'Radio' });
 export const dial = (page: Page): Locator => page.getByRole('slider', { name: 'Channel' });
 

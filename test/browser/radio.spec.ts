@@ -2,7 +2,15 @@ import { MONITOR_VOLUME } from '@goodcheck/client/radio/tuner';
 import { TONES } from '@goodcheck/client/voice/tones';
 import { addCrew } from '../support/crew';
 import { expect, sizes, test } from './fixtures';
-import { dial, hold, playsAt, radioReady, radioStatus, talkButton } from './radio-controls';
+import {
+  dial,
+  hold,
+  playsAt,
+  radioReady,
+  radioStatus,
+  talkButton,
+  talkFace,
+} from './radio-controls';
 import { AUDIBLE, hum, peakLevel, wireSound } from './sound';
 import { storedIn } from './storage';
 
@@ -36,7 +44,7 @@ test('check 3: B hears A and sees their name, and B’s press is refused with a 
   await playsAt(b, A_HZ, 1);
   await expect(radioStatus(b)).toHaveText('First AD');
   await expect(radioStatus(a)).toContainText('Reaching 1 of 1');
-  await expect(talkButton(a)).toContainText(/0:\d\d left/);
+  await expect(talkFace(a)).toContainText(/0:\d\d left/);
 
   await hold(talkButton(b));
   await expect(radioStatus(b)).toHaveText('Channel busy: First AD');
@@ -44,7 +52,7 @@ test('check 3: B hears A and sees their name, and B’s press is refused with a 
 
   await a.mouse.up();
   await playsAt(b, A_HZ, 0);
-  await expect(talkButton(b)).toContainText('Push to talk');
+  await expect(talkFace(b)).toContainText('Push to talk');
   expect(await peakLevel(a, B_HZ)).toBeLessThan(AUDIBLE);
 
   for (const page of [a, b]) {
