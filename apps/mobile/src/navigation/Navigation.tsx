@@ -12,6 +12,7 @@ import { RadioAnnouncer } from '../features/radio/RadioAnnouncer';
 import { RadioScreen } from '../features/radio/RadioScreen';
 import { HubContext, usePlatform, useStation } from '../shell/context';
 import { useMe } from '../shell/use-endpoint';
+import { LastingSheet } from './LastingSheet';
 import { screenPaths, tabPaths } from './paths';
 import { navigationRef, type Routes } from './routes';
 import { screens, type StackScreen } from './screens';
@@ -101,6 +102,7 @@ export function Navigation() {
       </NavigationContainer>
       <OnAirFrame />
       {inHub && <RadioAnnouncer />}
+      {inHub && <LastingSheet key={hub.id} />}
     </HubContext>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '../design-system';
 import { TalkBar } from '../features/radio/TalkBar';
 import { tabs, type Tab } from './tabs';
+import { useReturnToRadio } from './use-return-to-radio';
 
 function TabButton({ tab, active, onPress }: { tab: Tab; active: boolean; onPress: () => void }) {
   const { colours, compact } = useTheme();
@@ -43,6 +44,7 @@ function TabButton({ tab, active, onPress }: { tab: Tab; active: boolean; onPres
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useReturnToRadio({ state, navigation });
   const { colours, compact, wide } = useTheme();
   const margin = compact ? space.xs : space.sm + space.xs;
   const shown = tabs.filter(({ name }) => state.routeNames.includes(name));

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Icon, radius, space, Text, useTheme } from '../../design-system';
+import { showLastingSheet } from '../../navigation/LastingSheet';
 import { modeLooks } from './looks';
 import { NetworkSheet } from './NetworkSheet';
 import { useNetwork } from './use-network';
@@ -8,30 +8,26 @@ import { useNetwork } from './use-network';
 export function NetworkBadge() {
   const { colours, compact } = useTheme();
   const { mode, inReach, alone } = useNetwork();
-  const [open, setOpen] = useState(false);
   const { label, icon, colour } = modeLooks[mode];
   const reach = mode === 'local' ? `, ${inReach.length} in reach` : '';
   return (
-    <>
-      <Chip
-        aria-label={`Network: ${label}${reach}`}
-        aria-live="polite"
-        onPress={() => setOpen(true)}
-      >
-        {!(compact && mode === 'local') && <Icon name={icon} colour={colour} size={18} />}
-        <Text variant="smallStrong" colour={colour}>
-          {label}
-        </Text>
-        {mode === 'local' && (
-          <View style={[styles.count, { backgroundColor: colours[alone ? 'warning' : colour] }]}>
-            <Text variant="smallStrong" colour="onAccent">
-              {inReach.length}
-            </Text>
-          </View>
-        )}
-      </Chip>
-      {open && <NetworkSheet onClose={() => setOpen(false)} />}
-    </>
+    <Chip
+      aria-label={`Network: ${label}${reach}`}
+      aria-live="polite"
+      onPress={() => showLastingSheet(NetworkSheet)}
+    >
+      {!(compact && mode === 'local') && <Icon name={icon} colour={colour} size={18} />}
+      <Text variant="smallStrong" colour={colour}>
+        {label}
+      </Text>
+      {mode === 'local' && (
+        <View style={[styles.count, { backgroundColor: colours[alone ? 'warning' : colour] }]}>
+          <Text variant="smallStrong" colour="onAccent">
+            {inReach.length}
+          </Text>
+        </View>
+      )}
+    </Chip>
   );
 }
 

@@ -1,9 +1,9 @@
 import { sideChannels } from '@goodcheck/client/radio/listening';
 import type { Channel } from '@goodcheck/contracts/channels';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Disc, Icon, radius, space, Tap, target, Text, useTheme } from '../../design-system';
+import { showLastingSheet } from '../../navigation/LastingSheet';
 import { useHub, useStation } from '../../shell/context';
 import { channelTitle } from '../../shell/words';
 import { InviteNudge } from './InviteNudge';
@@ -59,7 +59,6 @@ export function MonitorChips() {
   const { colours } = useTheme();
   const { channels } = useHub();
   const sides = sideChannels(useStore(useStation().radio.state));
-  const [choosing, setChoosing] = useState(false);
   return (
     <View style={[styles.chips, { gap: sides.length > 2 ? space.xs : space.sm }]}>
       {sides.map(({ channel }) => (
@@ -68,7 +67,7 @@ export function MonitorChips() {
       {channels.length > 1 && (
         <Tap
           aria-label="Monitor channels"
-          onPress={() => setChoosing(true)}
+          onPress={() => showLastingSheet(MonitorSheet)}
           style={[styles.chip, styles.line, styles.add, { borderColor: colours.divider }]}
         >
           <Icon name="ear-outline" colour="quiet" size={20} />
@@ -80,7 +79,6 @@ export function MonitorChips() {
         </Tap>
       )}
       {sides.length === 0 && <InviteNudge />}
-      {choosing && <MonitorSheet onClose={() => setChoosing(false)} />}
     </View>
   );
 }
