@@ -32,6 +32,7 @@ export default function BrowserCanvas({
   frame,
   interactive = false,
   placing,
+  onLoaded,
 }: CanvasProps) {
   const { colours } = useTheme();
   const container = useRef<HTMLDivElement>(null);
@@ -40,6 +41,7 @@ export default function BrowserCanvas({
   const pin = placing?.pin;
 
   const place = useEffectEvent(({ lat, lng }: LngLat) => placing?.onPlace({ lat, lon: lng }));
+  const loaded = useEffectEvent(onLoaded);
   const open = useEffectEvent(
     (element: HTMLElement) =>
       new Map({
@@ -62,6 +64,7 @@ export default function BrowserCanvas({
     opened.touchZoomRotate.disableRotation();
     opened.keyboard.disableRotation();
     opened.on('click', ({ lngLat }) => place(lngLat.wrap()));
+    opened.on('load', () => loaded());
     opened.on('style.load', () => {
       opened.addSource('marks', { type: 'geojson', data: marksOf() });
       for (const layer of markLayers(colours)) opened.addLayer(layer);

@@ -32,7 +32,7 @@ function addressOf({ time, bounds, png }: RadarFrame): string {
 }
 
 export function Canvas(props: CanvasProps) {
-  const { label, viewpoint, marks, frame, interactive = false, placing } = props;
+  const { label, viewpoint, marks, frame, interactive = false, placing, onLoaded } = props;
   const { colours } = useTheme();
   const camera = useRef<CameraRef>(null);
   const [first] = useState(viewpoint);
@@ -62,6 +62,8 @@ export function Canvas(props: CanvasProps) {
         attribution={false}
         logo={false}
         onPress={place}
+        onDidFinishLoadingMap={onLoaded}
+        onDidFailLoadingMap={onLoaded}
       >
         <Camera
           ref={camera}

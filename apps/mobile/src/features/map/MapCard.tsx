@@ -1,15 +1,18 @@
-import { Suspense, type PropsWithChildren } from 'react';
+import { Suspense, useState, type PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, Text, useTheme } from '../../design-system';
+import { Loading, radius, space, Text, useTheme } from '../../design-system';
 import { Canvas } from './Canvas';
 import type { CanvasProps } from './canvas-props';
 
 export const MAP_CREDIT = 'US Census · Natural Earth · © GeoNames, CC BY';
 
+type Props = PropsWithChildren<Omit<CanvasProps, 'onLoaded'>>;
+
 /** A map that fills its parent, with its children laid over it. Its failure takes nothing else down. */
-export function MapCard({ children, ...canvas }: PropsWithChildren<CanvasProps>) {
+export function MapCard({ children, ...canvas }: Props) {
   const { colours, dark } = useTheme();
+  const [loaded, setLoaded] = useState(false);
   const failure = (
     <Text variant="small" colour="quiet" centred>
       The map can’t be drawn on this device.
@@ -19,9 +22,15 @@ export function MapCard({ children, ...canvas }: PropsWithChildren<CanvasProps>)
     <View style={[styles.card, { backgroundColor: colours.card }]}>
       <ErrorBoundary fallback={failure}>
         <Suspense>
-          <Canvas key={String(dark)} {...canvas} />
-          <View style={styles.chips}>{children}</View>
+          <Canvas key={String(dark)} {...canvas} onLoaded={() => setLoaded(true)} />
         </Suspense>
+        {/* Until its land has loaded, a map is all sea. */}
+        {!loaded && (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: colours.card }]}>
+            <Loading label="Loading the map…" />
+          </View>
+        )}
+        <View style={styles.chips}>{children}</View>
       </ErrorBoundary>
     </View>
   );

@@ -18,4 +18,6 @@ export interface CanvasProps {
   interactive?: boolean;
   /** A pin that a drag or a tap moves. */
   placing?: { pin?: Place; onPlace: (place: Place) => void };
+  /** The land has been drawn, or never will be. */
+  onLoaded: () => void;
 }
