@@ -136,6 +136,8 @@ test('a photo is made upright, small and untagged on the device, and outlives a 
   await expect(picture).toHaveJSProperty('naturalWidth', 2048);
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await picture.boundingBox()).width).toBe(2 * 390);
+  await page.keyboard.press('ArrowRight');
+  await expect.poll(async () => (await picture.boundingBox()).x).toBeLessThan(-390 / 2);
 });
 
 test('a profile picture is set and removed in Settings', async ({ server, open }) => {

@@ -24,7 +24,7 @@ export function DevicePhoto({ id, file, fit }: Props) {
   return (
     <Image
       key={uri}
-      alt=""
+      accessibilityLabel=""
       source={uri}
       contentFit={fit}
       pointerEvents="none"

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fixed, IconButton, Modal, space } from '../../design-system';
+import { useStore } from 'zustand';
+import { Banner, fixed, IconButton, Modal, space } from '../../design-system';
+import { useStation } from '../../shell/context';
 import { DevicePhoto } from './DevicePhoto';
 import { StoredPhoto } from './StoredPhoto';
 import { useZoom } from './use-zoom';
@@ -15,10 +18,29 @@ interface Props {
   onClose: () => void;
 }
 
+function Waiting() {
+  const { mode } = useStore(useStation().link.state);
+  return (
+    <View style={styles.waiting}>
+      {mode === 'cloud' ? (
+        <Banner tone="info" icon="image-outline" text="Loading the photo…" />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          text="This photo will load once you are back online."
+        />
+      )}
+    </View>
+  );
+}
+
 /** A photo over the whole screen. Its thumbnail stands in until the full one has loaded. */
 export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const { gesture, style, zoomBy } = useZoom();
+  const [loaded, setLoaded] = useState(false);
+  const stored = { imageKey, fit: 'contain', onLoad: () => setLoaded(true) } as const;
   return (
     <Modal aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
@@ -29,13 +51,14 @@ export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
                 <DevicePhoto id={imageKey} file={imageKey} fit="contain" />
               ) : (
                 <>
-                  <StoredPhoto imageKey={imageKey} fit="contain" />
-                  <StoredPhoto imageKey={imageKey} fit="contain" size="full" />
+                  <StoredPhoto {...stored} />
+                  <StoredPhoto {...stored} size="full" />
                 </>
               )}
             </Animated.View>
           </View>
         </GestureDetector>
+        {!loaded && !onDevice && <Waiting />}
         <View style={[styles.buttons, { top: insets.top + space.md }]}>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
@@ -51,5 +74,13 @@ export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, overflow: 'hidden', backgroundColor: fixed.black },
   fill: { flex: 1 },
+  waiting: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 256,
+    alignSelf: 'center',
+    justifyContent: 'center',
+  },
   buttons: { position: 'absolute', right: space.md, flexDirection: 'row', gap: space.sm },
 });

@@ -10,6 +10,7 @@ interface Props {
   imageKey: string;
   size?: PhotoSize;
   fit?: 'cover' | 'contain';
+  onLoad?: () => void;
 }
 
 /** A photo from the server, drawn over its parent's content once it has loaded. */
@@ -17,6 +18,7 @@ export const StoredPhoto = memo(function StoredPhoto({
   imageKey,
   size = 'thumbnail',
   fit = 'cover',
+  onLoad,
 }: Props) {
   const { mode } = useStore(useStation().link.state);
   const [failedIn, setFailedIn] = useState<string>();
@@ -27,11 +29,14 @@ export const StoredPhoto = memo(function StoredPhoto({
   return (
     <Image
       key={imageKey}
-      alt=""
+      accessibilityLabel=""
       source={source}
       contentFit={fit}
       onError={() => setFailedIn(attempt)}
-      onLoad={() => setFailedIn(undefined)}
+      onLoad={() => {
+        setFailedIn(undefined);
+        onLoad?.();
+      }}
       pointerEvents="none"
       style={StyleSheet.absoluteFill}
     />

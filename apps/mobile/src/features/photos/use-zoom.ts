@@ -1,11 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useArrowKeys } from './use-arrow-keys';
 
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 3;
+const ARROW_STEP = 64;
 
-/** Pinch, drag and double tap for something that fills the window. */
+/** Pinch, drag, double tap and arrow keys for something that fills the window. */
 export function useZoom() {
   const { width, height } = useWindowDimensions();
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -29,13 +31,17 @@ export function useZoom() {
     return within(next, x + (x + width / 2 - atX) * growth, y + (y + height / 2 - atY) * growth);
   }
 
+  function moveBy(changeX: number, changeY: number) {
+    'worklet';
+    const { scale, x, y } = view.get();
+    view.set(within(scale, x + changeX, y + changeY));
+  }
+
+  useArrowKeys((across, down) => moveBy(-across * ARROW_STEP, -down * ARROW_STEP));
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
     view.set(zoomed(scaleChange, focalX, focalY)),
   );
-  const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
-    const { scale, x, y } = view.get();
-    view.set(within(scale, x + changeX, y + changeY));
-  });
+  const drag = Gesture.Pan().onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) =>

@@ -6,7 +6,7 @@ export function Attachment({ uri, onRemove }: { uri: string; onRemove: () => voi
   return (
     <Card rows>
       <Row
-        leading={<Image alt="" source={uri} style={styles.preview} />}
+        leading={<Image accessibilityLabel="" source={uri} style={styles.preview} />}
         title="Photo attached"
         trailing={<IconButton look="raised" icon="close" label="Remove photo" onPress={onRemove} />}
       />
