@@ -25,7 +25,7 @@ export function Choice<T>({ label, options, value, onChange }: Props<T>) {
             fill={chosen ? 'text' : 'card'}
             style={styles.chip}
           >
-            <Text variant="smallStrong" colour={chosen ? 'page' : 'text'}>
+            <Text variant="smallStrong" colour={chosen ? 'page' : 'text'} numberOfLines={1}>
               {option.label}
             </Text>
           </Chip>

@@ -49,6 +49,12 @@ export function CallKey({ label, icon, accent, on, ...tap }: Props) {
 }
 
 const styles = StyleSheet.create({
-  key: { flex: 1, alignItems: 'center', gap: space.xs + 2, borderRadius: radius.field },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
   hungUp: { transform: [{ rotate: '135deg' }] },
 });
