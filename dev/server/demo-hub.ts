@@ -19,7 +19,7 @@ export async function accountOf(ctx: Context, role: string): Promise<Caller> {
      on conflict (email) do update set email = $1 returning id`,
     [addressOf(role), role, dateIn(ctx)],
   );
-  return { userId: id, sessionId: randomUUID(), shared: false };
+  return { userId: id, sessionId: randomUUID(), sessionNumber: 1, shared: false };
 }
 
 /** Fills an empty database with one Pro hub and its crew. */

@@ -31,6 +31,12 @@ export async function addPerson(
   return { ...session, id, email, api: createApi(url, session) };
 }
 
+/** The same person, signed in on another device. */
+export async function addSession({ ctx, url }: Host, person: Person): Promise<Person> {
+  const session = await startSession(ctx, ctx.db, person.id, 'Another test device');
+  return { ...person, ...session, api: createApi(url, session) };
+}
+
 export async function join(admin: Person, hubId: string, ...people: Person[]): Promise<void> {
   const { code } = await admin.api.call(createInvite, {
     params: { id: hubId },

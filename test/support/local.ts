@@ -1,11 +1,15 @@
+import { keyedHash } from '@goodcheck/api/lib/accounts/keyed-hash';
 import { isIn } from '@goodcheck/client/messages/drafts';
 import { rowsOf, type Row } from '@goodcheck/client/messages/rows';
 import type { ClientPorts } from '@goodcheck/client/ports';
 import type { Session } from '@goodcheck/contracts/accounts';
+import type { Papers } from '@goodcheck/contracts/passes';
+import { createSigner } from '@goodcheck/rules/passes';
 import { RTCPeerConnection as NodePeerConnection } from 'node-datachannel/polyfill';
 import { createMemoryStorage } from '../fakes/storage';
 import { openDevice, type Device } from './device';
 import { shownOn } from './messages';
+import type { TestServer } from './server';
 import { until } from './until';
 
 /** Real WebRTC, from this one address. */
@@ -27,6 +31,19 @@ export async function visitHub(serverUrl: string, as: Session, hubId: string) {
   );
   device.close();
   return { storage, secrets };
+}
+
+/** Turns a device's stored papers into those of release 0.1.0, which say nothing of sessions. */
+export function stripSessions({ ctx }: TestServer, items: Map<string, string>, hubId: string) {
+  const { sign } = createSigner(keyedHash(ctx, 'passes').toString('hex'));
+  const saved = JSON.parse(items.get('private/papers') ?? '') as { byHub: Record<string, Papers> };
+  const papers = saved.byHub[hubId];
+  if (!papers) throw new Error('The device has no papers for that hub');
+  for (const kind of ['pass', 'roster'] as const) {
+    const content = JSON.parse(papers[kind].text) as object;
+    papers[kind] = sign({ ...content, sessionNumber: undefined, sessions: undefined });
+  }
+  items.set('private/papers', JSON.stringify(saved));
 }
 
 export const modeOf = ({ station }: Device) => station.link.state.getState().mode;

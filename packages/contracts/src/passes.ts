@@ -18,6 +18,8 @@ export const pass = z.object({
   hubId: id,
   userId: id,
   deviceKey: publicKey,
+  /** The pass ends with this session of the user. One that a device has stored may name none. */
+  sessionNumber: z.int().optional(),
   /** The user was a member in this version. */
   rosterVersion: z.int(),
   expiresAt: z.number(),

@@ -1,6 +1,6 @@
 import type { Channel } from '@goodcheck/contracts/channels';
 import type { Pass, Signed, VeiledRoster } from '@goodcheck/contracts/passes';
-import type { Roster } from '@goodcheck/contracts/roster';
+import type { Roster, SessionNumbers } from '@goodcheck/contracts/roster';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
@@ -28,14 +28,21 @@ export const isSignedBy = (publicKey: string, { text, signature }: Signed): bool
     zip215: false,
   });
 
-/** A roster that is as new as the pass overrides it. An older one has yet to hear of the member. */
+/** A pass that names no session could be that of any which has ended. */
+const hasEnded = ({ begun, live }: SessionNumbers, number: number | undefined) =>
+  number === undefined ? live.length < begun : number <= begun && !live.includes(number);
+
+const NO_SESSIONS: SessionNumbers = { begun: 0, live: [] };
+
+/** A roster overrides a pass, unless it has yet to hear of that member or that session. */
 export const admits = (
-  roster: Pick<Roster, 'hubId' | 'version' | 'members'>,
+  roster: Pick<Roster, 'hubId' | 'version' | 'members' | 'sessions'>,
   pass: Pass,
   now: number,
 ): boolean =>
   pass.hubId === roster.hubId &&
   pass.expiresAt > now &&
+  !hasEnded(roster.sessions?.[pass.userId] ?? NO_SESSIONS, pass.sessionNumber) &&
   (pass.rosterVersion > roster.version || findMember(roster, pass.userId) !== undefined);
 
 /** Stands for some ids, to someone who already knows them all. */

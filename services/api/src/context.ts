@@ -28,6 +28,8 @@ export interface Context extends Services {
 export interface Caller {
   userId: string;
   sessionId: string;
+  /** Counts the user's sessions from 1. */
+  sessionNumber: number;
   /** A kiosk rather than a person. */
   shared: boolean;
 }

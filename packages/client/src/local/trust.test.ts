@@ -1,19 +1,22 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { listSessions, removeSession, signOut } from '@goodcheck/contracts/accounts';
 import { updateChannel } from '@goodcheck/contracts/channels';
 import { writeFrame } from '@goodcheck/contracts/frame';
+import { createKiosk, endKiosk } from '@goodcheck/contracts/kiosk';
 import { removeMember } from '@goodcheck/contracts/members';
 import { DAY, systemClock } from '@goodcheck/rules/clock';
 import { createJumpingClock } from '@goodcheck/test/fakes/clock';
 import { createFakeWifi } from '@goodcheck/test/fakes/wifi';
-import { addCrew, addPerson, join } from '@goodcheck/test/support/crew';
+import { addCrew, addPerson, addSession, join } from '@goodcheck/test/support/crew';
 import { openDevice } from '@goodcheck/test/support/device';
-import { modeOf, peersOf, rowsOn, visitHub } from '@goodcheck/test/support/local';
+import { modeOf, peersOf, rowsOn, stripSessions, visitHub } from '@goodcheck/test/support/local';
 import { post } from '@goodcheck/test/support/messages';
 import { startProxy } from '@goodcheck/test/support/proxy';
 import { startServer } from '@goodcheck/test/support/server';
 import { until } from '@goodcheck/test/support/until';
+import { createApi } from '../core/api';
 
 const server = await startServer();
 const noUplink = await startProxy(server.port);
@@ -74,6 +77,78 @@ test('a removed member is cut off as soon as any peer brings the newer roster', 
   await talkAndWrite(newcomer, stale, hub.channels[0].id);
   assert.equal(rowsOn(stale, hub.channels[0].id)[0].message.senderName, 'Runner');
   assert.deepEqual([peersOf(removed), removed.host.received], [[], []]);
+});
+
+/** Each gives a session, and the way to end it. */
+const endings = {
+  async 'a phone that is signed out from afar'({ gaffer }) {
+    const session = await addSession(server, gaffer);
+    const [, { id }] = (await gaffer.api.call(listSessions)).items;
+    return [session, () => gaffer.api.call(removeSession, { params: { id } })];
+  },
+  async 'a copy of a device that has signed out'({ gaffer }) {
+    const session = await addSession(server, gaffer);
+    return [session, () => session.api.call(signOut)];
+  },
+  async 'a copy of a kiosk that has ended'({ hub, owner }) {
+    const body = { clientId: randomUUID(), name: 'Gate' };
+    const session = await owner.api.call(createKiosk, { params: { id: hub.id }, body });
+    return [session, () => createApi(server.url, session).call(endKiosk)];
+  },
+  async 'a kiosk whose session was replaced'({ hub, owner }) {
+    const body = { clientId: randomUUID(), name: 'Gate' };
+    const create = () => owner.api.call(createKiosk, { params: { id: hub.id }, body });
+    return [await create(), create];
+  },
+};
+
+for (const [what, begin] of Object.entries(endings)) {
+  test(`${what} is cut off by the newer roster, and no other device is`, async (t) => {
+    const scene = await setUp(t);
+    const { hub, owner, grip, gaffer, visit, startCold } = scene;
+    const [session, end] = await begin(scene);
+    const [stale, kept, ended] = await Promise.all(
+      [grip, gaffer, session].map(async (person) => startCold(await visit(person))),
+    );
+    await end();
+    await until(() => [stale, kept, ended].every((device) => peersOf(device).length === 2));
+
+    const bringer = await startCold(await visit(owner));
+    await until(() => peersOf(ended).length === 0 && peersOf(bringer).length === 2);
+    ended.host.received.length = 0;
+    ended.clock.advance(60_000);
+    await talkAndWrite(stale, kept, hub.channels[0].id);
+    assert.deepEqual([peersOf(ended), ended.host.received], [[], []]);
+  });
+}
+
+test('a device that signed in after a peer’s roster was made is let in', async (t) => {
+  const { hub, grip, gaffer, visit, startCold } = await setUp(t);
+  await gaffer.api.call(signOut);
+  const stale = await startCold(await visit(grip));
+  const replacement = await startCold(await visit(await addSession(server, gaffer)));
+  await peerOn(replacement, grip);
+  await talkAndWrite(replacement, stale, hub.channels[0].id);
+  assert.deepEqual(usersOf(stale), [gaffer.id]);
+});
+
+test('stored papers that name no session hold until their member signs any device out', async (t) => {
+  const { hub, owner, grip, gaffer, visit, startCold } = await setUp(t);
+  const [kept, lost] = await Promise.all(
+    [grip, gaffer].map(async (person) => {
+      const stored = await visit(person);
+      stripSessions(server, stored.storage.items, hub.id);
+      return startCold(stored);
+    }),
+  );
+  await peerOn(kept, gaffer);
+  await talkAndWrite(kept, lost, hub.channels[0].id);
+
+  await gaffer.api.call(signOut);
+  await startCold(await visit(owner));
+  await peerOn(kept, owner);
+  await until(() => peersOf(lost).length === 0);
+  assert.deepEqual(usersOf(kept), [owner.id]);
 });
 
 test('a member outside a restricted channel is sent nothing of it, and cannot speak or write on it', async (t) => {

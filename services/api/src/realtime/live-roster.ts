@@ -4,7 +4,7 @@ import type { Roster } from '@goodcheck/contracts/roster';
 import type { Cancel } from '@goodcheck/rules/clock';
 import type { Context } from '../context';
 import { topics } from '../lib/bus/announce';
-import { readRoster } from '../lib/hubs/roster';
+import { readRosterWithSessions } from '../lib/hubs/roster';
 import { createRefresher } from './refresher';
 
 const SETTLE_MS = 250;
@@ -20,7 +20,7 @@ export interface LiveRoster {
 
 /** A hub that is gone reads as one in which nobody may do anything. */
 export const readRosterOrEmpty = (ctx: Context, hubId: string): Promise<Roster> =>
-  readRoster(ctx.db, hubId).catch((error: unknown) => {
+  readRosterWithSessions(ctx.db, hubId).catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     const entitlement = { trialEndsAt: null, proUntil: null };
     return { hubId, version: GONE_VERSION, entitlement, members: [], channels: [] };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { updateMe } from '@goodcheck/contracts/accounts';
 import { updateChannel } from '@goodcheck/contracts/channels';
 import { getHub } from '@goodcheck/contracts/hubs';
 import { removeMember } from '@goodcheck/contracts/members';
@@ -8,8 +9,10 @@ import { channelAccess } from '@goodcheck/rules/access';
 import { DAY } from '@goodcheck/rules/clock';
 import { admits, createSigner, isSignedBy, unveil } from '@goodcheck/rules/passes';
 import { startCluster } from '@goodcheck/test/support/cluster';
-import { addCrew } from '@goodcheck/test/support/crew';
+import { addCrew, addSession } from '@goodcheck/test/support/crew';
+import { addFullHubs } from '@goodcheck/test/support/crowd';
 import { openSocket } from '@goodcheck/test/support/socket';
+import { MAX_SESSIONS } from '../lib/accounts/sessions';
 
 const { near, far, clock, close } = await startCluster({ TRUST_PROXY: 'loopback' });
 after(close);
@@ -35,6 +38,31 @@ test('every server signs with one key, and a pass lasts a week or until its memb
   assert.equal(admits(roster, pass, clock.now() + 7 * DAY), false);
 
   await owner.api.call(removeMember, { params: { id: hub.id, userId: pass.userId } });
+  const { roster: newer } = await a.next('peer.roster');
+  assert.equal(admits(JSON.parse(newer.text), pass, clock.now()), false);
+});
+
+test('the largest roster fits its limit, and ends the pass of a session that made room', async () => {
+  const [{ hub, owner, members }] = await addFullHubs(near, 1);
+  const memberIds = members.map(({ id }) => id);
+  const displayName = `"${'\u0301'.repeat(15)}`.repeat(40);
+  for (const { api } of [owner, ...members]) await api.call(updateMe, { body: { displayName } });
+  for (const { id } of hub.channels)
+    await owner.api.call(updateChannel, { params: { id }, body: { restricted: true, memberIds } });
+  const { db } = near.ctx;
+  const userIds = [owner.id, ...memberIds];
+  await db.rows('update users set sessions_begun = 1000000 where id = any($1)', [userIds]);
+  await db.rows(
+    `insert into sessions (user_id, token_hash, device_name, created_at)
+     select id, uuid_send(gen_random_uuid()), 'Spare', now()
+     from unnest($1::uuid[]) id, generate_series(2, $2)`,
+    [userIds, MAX_SESSIONS],
+  );
+  const a = await joinFrom('203.0.113.1', near, owner, hub);
+  const pass = JSON.parse((await joinFrom('203.0.113.1', far, members[0], hub)).pass.text);
+  assert.equal(admits(JSON.parse(a.roster.text), pass, clock.now()), true);
+
+  await addSession(near, members[0]);
   const { roster: newer } = await a.next('peer.roster');
   assert.equal(admits(JSON.parse(newer.text), pass, clock.now()), false);
 });

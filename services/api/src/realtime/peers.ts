@@ -73,6 +73,7 @@ export function peersFeature(ctx: Context): Feature {
           hubId: roster.hubId,
           userId: connection.caller.userId,
           deviceKey,
+          sessionNumber: connection.caller.sessionNumber,
           rosterVersion: roster.version,
           expiresAt: ctx.clock.now() + PASS_DAYS * DAY,
         };

@@ -96,8 +96,13 @@ export async function redeemPasskey(
   ctx: Context,
   { credential, deviceName }: Parsed<typeof verifyPasskey>['body'],
 ): Promise<Session> {
-  const [key] = await ctx.db.rows<{ publicKey: Buffer<ArrayBuffer>; counter: number }>(
-    'select public_key as "publicKey", counter::float8 from passkeys where credential_id = $1',
+  const [key] = await ctx.db.rows<{
+    userId: string;
+    publicKey: Buffer<ArrayBuffer>;
+    counter: number;
+  }>(
+    `select user_id as "userId", public_key as "publicKey", counter::float8
+     from passkeys where credential_id = $1`,
     [credential.id],
   );
   if (!key) throw new Refusal('passkey_refused');
@@ -109,13 +114,14 @@ export async function redeemPasskey(
   if (!result?.verified) throw new Refusal('passkey_refused');
 
   return ctx.db.transaction(async (tx) => {
-    const [used] = await tx.rows<{ userId: string }>(
+    await lockUser(tx, key.userId);
+    const [used] = await tx.rows(
       `update passkeys set counter = greatest(counter, $2), last_used_at = $3
-       where credential_id = $1 returning user_id as "userId"`,
+       where credential_id = $1 returning 1`,
       [credential.id, result.authenticationInfo.newCounter, dateIn(ctx)],
     );
     if (!used) throw new Refusal('passkey_refused');
-    return startSession(ctx, tx, used.userId, deviceName);
+    return startSession(ctx, tx, key.userId, deviceName);
   });
 }
 

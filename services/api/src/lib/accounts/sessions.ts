@@ -4,36 +4,65 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Caller, type Context } from '../../context';
 import { announceEndedSessions } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { readUser } from './users';
+import { touchHubs } from '../hubs/change-hub';
+import { hubIdsOf } from '../hubs/read-hubs';
+import { lockUser, readUser } from './users';
 
 export const MAX_SESSIONS = 100;
 
 const hashToken = (token: string) => createHash('sha256').update(token).digest();
 
-/** Past the limit, the user's oldest session makes room for the new one. */
+/**
+ * Ends the sessions of user `$1` that the condition `which` picks by `$2`. Each of the user's hubs
+ * gets a new roster, which ends their passes. Gives the way to tell open sockets.
+ */
+async function dropSessions(
+  ctx: Context,
+  tx: Sql,
+  which: string,
+  [userId, value]: [string, unknown],
+): Promise<() => void> {
+  await lockUser(tx, userId);
+  const ended = await tx.rows<{ id: string }>(
+    `delete from sessions where user_id = $1 and ${which} returning id`,
+    [userId, value],
+  );
+  if (ended.length === 0) return () => undefined;
+  const sessionIds = ended.map(({ id }) => id);
+  const announceRosters = await touchHubs(ctx, tx, await hubIdsOf(tx, userId));
+  return () => {
+    announceEndedSessions(ctx, userId, sessionIds);
+    announceRosters();
+  };
+}
+
+/** A kiosk has one session. Past the limit, the user's oldest session makes room for the new one. */
 export async function startSession(
   ctx: Context,
   tx: Sql,
   userId: string,
   deviceName = 'Unnamed device',
 ): Promise<Session> {
-  const ended = await tx.rows<{ id: string }>(
-    `delete from sessions where id in (
-       select id from sessions where user_id = $1 order by created_at desc offset $2) returning id`,
-    [userId, MAX_SESSIONS - 1],
+  const user = await readUser(tx, userId);
+  const announce = await dropSessions(
+    ctx,
+    tx,
+    'id in (select id from sessions where user_id = $1 order by number desc offset $2)',
+    [userId, user.shared ? 0 : MAX_SESSIONS - 1],
   );
-  for (const { id } of ended) announceEndedSessions(ctx, userId, [id]);
+  // A room that reads its roster before the commit finds the new version on its next round.
+  announce();
   const token = randomBytes(32).toString('base64url');
   await tx.rows(
     'insert into sessions (user_id, token_hash, device_name, created_at) values ($1, $2, $3, $4)',
     [userId, hashToken(token), deviceName, dateIn(ctx)],
   );
-  return { token, user: await readUser(tx, userId) };
+  return { token, user };
 }
 
 export async function identify({ db }: Context, token: string): Promise<Caller> {
   const [caller] = await db.rows<Caller>(
-    `select s.id as "sessionId", u.id as "userId", u.shared
+    `select s.id as "sessionId", s.number as "sessionNumber", u.id as "userId", u.shared
      from sessions s join users u on u.id = s.user_id
      where s.token_hash = $1 and u.deleted_at is null`,
     [hashToken(token)],
@@ -50,6 +79,8 @@ export const readSessions = ({ db }: Context, caller: Caller): Promise<SignedInD
   );
 
 export async function endSession(ctx: Context, userId: string, sessionId: string): Promise<void> {
-  await ctx.db.rows('delete from sessions where id = $1 and user_id = $2', [sessionId, userId]);
-  announceEndedSessions(ctx, userId, [sessionId]);
+  const announce = await ctx.db.transaction((tx) =>
+    dropSessions(ctx, tx, 'id = $2', [userId, sessionId]),
+  );
+  announce();
 }

@@ -65,11 +65,6 @@ export async function redeemCode(
   const guess = keyedHash(ctx, email, code);
   await checkCode(ctx, email, guess);
   return ctx.db.transaction(async (tx) => {
-    const [unused] = await tx.rows(
-      'delete from sign_in_codes where email = $1 and code_hash = $2 returning 1',
-      [email, guess],
-    );
-    if (!unused) throw new Refusal('code_expired', undefined, 'code');
     if (displayName !== undefined) {
       await tx.rows(
         `insert into users (email, display_name, created_at) values ($1, $2, $3)
@@ -77,7 +72,16 @@ export async function redeemCode(
         [email, displayName, dateIn(ctx)],
       );
     }
-    const [user] = await tx.rows<{ id: string }>('select id from users where email = $1', [email]);
+    // The user is locked before the code, as in deleting an account.
+    const [user] = await tx.rows<{ id: string }>(
+      'select id from users where email = $1 for no key update',
+      [email],
+    );
+    const [unused] = await tx.rows(
+      'delete from sign_in_codes where email = $1 and code_hash = $2 returning 1',
+      [email, guess],
+    );
+    if (!unused) throw new Refusal('code_expired', undefined, 'code');
     // The rollback keeps the code usable for the step that creates the account.
     if (!user) throw new Refusal('no_account');
     return startSession(ctx, tx, user.id, deviceName);

@@ -23,10 +23,7 @@ export async function addKiosk(
   });
   // A repeat is for a lost answer. From any other session it would open the kiosk's private messages.
   if (made.bySessionId !== caller.sessionId) throw new Refusal('forbidden');
-  return ctx.db.transaction(async (tx) => {
-    await tx.rows('delete from sessions where user_id = $1', [made.userId]);
-    return startSession(ctx, tx, made.userId, deviceName);
-  });
+  return ctx.db.transaction((tx) => startSession(ctx, tx, made.userId, deviceName));
 }
 
 /** The user's row stays, so that the kiosk's messages keep its name. */
