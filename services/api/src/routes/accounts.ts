@@ -17,7 +17,7 @@ import type { Router } from '../plugins/router';
 
 export function accountRoutes({ serve, ctx }: Router): void {
   serve(requestCode, ({ body, ip }) => sendCode(ctx, body.email, ip));
-  serve(verifyCode, ({ body }) => redeemCode(ctx, body));
+  serve(verifyCode, ({ body, ip }) => redeemCode(ctx, body, ip));
   serve(signOut, ({ caller }) => endSession(ctx, caller.userId, caller.sessionId));
   serve(getMe, ({ caller }) => readUser(ctx.db, caller.userId));
   serve(updateMe, ({ caller, body }) => renameUser(ctx, requirePerson(caller), body.displayName));

@@ -1,6 +1,7 @@
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { MINUTE } from '@goodcheck/rules/clock';
 import { dateIn, type Context } from '../../context';
+import type { Sql } from '../db/database';
 import { keyedHash } from './keyed-hash';
 
 export interface AttemptLimit {
@@ -10,8 +11,13 @@ export interface AttemptLimit {
 }
 
 /** Counts one attempt by `who`, across all servers, and refuses it past the limit. */
-export async function spendAttempt(ctx: Context, limit: AttemptLimit, who: string): Promise<void> {
-  const { count, resetsAt } = await ctx.db.one<{ count: number; resetsAt: string }>(
+export async function spendAttempt(
+  ctx: Context,
+  limit: AttemptLimit,
+  who: string,
+  sql: Sql = ctx.db,
+): Promise<void> {
+  const { count, resetsAt } = await sql.one<{ count: number; resetsAt: string }>(
     `insert into attempts as a (key, count, resets_at) values ($1, 1, $3)
      on conflict (key) do update set
        count = case when a.resets_at <= $2 then 1 else a.count + 1 end,
@@ -25,8 +31,13 @@ export async function spendAttempt(ctx: Context, limit: AttemptLimit, who: strin
 }
 
 /** Takes back an attempt that proved right, so that only wrong guesses add up. */
-export async function refundAttempt(ctx: Context, limit: AttemptLimit, who: string): Promise<void> {
-  await ctx.db.rows('update attempts set count = count - 1 where key = $1', [
+export async function refundAttempt(
+  ctx: Context,
+  limit: AttemptLimit,
+  who: string,
+  sql: Sql = ctx.db,
+): Promise<void> {
+  await sql.rows('update attempts set count = count - 1 where key = $1', [
     keyedHash(ctx, limit.name, who),
   ]);
 }

@@ -1,4 +1,4 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import {
   CODE_DIGITS,
   CODE_MINUTES,
@@ -7,27 +7,29 @@ import {
 } from '@goodcheck/contracts/accounts';
 import type { Parsed } from '@goodcheck/contracts/endpoint';
 import { Refusal } from '@goodcheck/contracts/refusals';
-import { DAY, MINUTE } from '@goodcheck/rules/clock';
+import { MINUTE } from '@goodcheck/rules/clock';
 import { createTransport } from 'nodemailer';
 import { dateIn, type Context } from '../../context';
 import { refundAttempt, spendAttempt } from './attempts';
+import { claimantOf, sharesOf } from './claimant';
+import { checkGuess } from './code-guesses';
 import { keyedHash } from './keyed-hash';
 import { startSession } from './sessions';
 
-const GUESSES_PER_CODE = 5;
-const guessesPerAddress = { name: 'code guess', max: 30, windowMs: DAY };
-const sendsPerAddress = { name: 'code send', max: 5, windowMs: 10 * MINUTE };
+const sends = { name: 'code send', max: 5, windowMs: 10 * MINUTE };
 /** Room for a whole venue behind one IP address, and too little to mail strangers in bulk. */
 const sendsPerNetwork = { name: 'code send by network', max: 1000, windowMs: 10 * MINUTE };
 
 export async function sendCode(ctx: Context, email: string, ip: string): Promise<void> {
   await spendAttempt(ctx, sendsPerNetwork, ip);
-  await spendAttempt(ctx, sendsPerAddress, email);
+  const claimant = claimantOf(ctx, email, ip);
+  for (const [limit, who] of sharesOf(sends, claimant)) await spendAttempt(ctx, limit, who);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   await ctx.db.rows(
-    `insert into sign_in_codes (email, code_hash, expires_at) values ($1, $2, $3)
-     on conflict (email) do update set code_hash = $2, expires_at = $3, guesses = 0`,
-    [email, keyedHash(ctx, email, code), dateIn(ctx, CODE_MINUTES * MINUTE)],
+    `insert into sign_in_codes (email, network, code_hash, expires_at) values ($1, $2, $3, $4)
+     on conflict (email, network) do update
+       set code_hash = $3, expires_at = $4, guesses = 0, outside_guesses = 0`,
+    [email, claimant.network, keyedHash(ctx, email, code), dateIn(ctx, CODE_MINUTES * MINUTE)],
   );
   try {
     await createTransport(ctx.settings.SMTP_URL).sendMail({
@@ -40,30 +42,18 @@ export async function sendCode(ctx: Context, email: string, ip: string): Promise
     // A mail server's own words may quote the address, so only its codes are logged.
     const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
     ctx.log.error({ reason, responseCode }, 'A sign-in code could not be mailed');
-    await refundAttempt(ctx, sendsPerAddress, email);
+    for (const [limit, who] of sharesOf(sends, claimant)) await refundAttempt(ctx, limit, who);
     throw new Refusal('mail_failed', undefined, 'email');
   }
-}
-
-async function checkCode(ctx: Context, email: string, guess: Buffer): Promise<void> {
-  const [pending] = await ctx.db.rows<{ hash: Buffer }>(
-    `update sign_in_codes set guesses = guesses + (code_hash <> $2)::int
-     where email = $1 and expires_at > $3 and guesses < $4
-     returning code_hash as hash`,
-    [email, guess, dateIn(ctx), GUESSES_PER_CODE],
-  );
-  if (!pending) throw new Refusal('code_expired', undefined, 'code');
-  await spendAttempt(ctx, guessesPerAddress, email);
-  if (!timingSafeEqual(pending.hash, guess)) throw new Refusal('wrong_code', undefined, 'code');
-  await refundAttempt(ctx, guessesPerAddress, email);
 }
 
 export async function redeemCode(
   ctx: Context,
   { email, code, displayName, deviceName }: Parsed<typeof verifyCode>['body'],
+  ip: string,
 ): Promise<Session> {
   const guess = keyedHash(ctx, email, code);
-  await checkCode(ctx, email, guess);
+  await checkGuess(ctx, claimantOf(ctx, email, ip), guess);
   return ctx.db.transaction(async (tx) => {
     if (displayName !== undefined) {
       await tx.rows(
