@@ -227,6 +227,15 @@ test('a deleted account leaves its messages with no name, and no reactions', asy
   assert.deepEqual(deletedUserIds, [grip.id]);
 });
 
+test('what others wrote to a deleted account stays as they wrote it', async () => {
+  const { hub, owner, grip, params, channelId } = await setUp();
+  const text = '@Key Grip flag the window';
+  const sent = await post(owner, hub.id, { channelId, text, mentions: [grip.id] });
+  await grip.api.call(deleteMe);
+  const { items } = await owner.api.call(searchMessages, { params, query: { q: 'key grip' } });
+  assert.deepEqual(items, [sent]);
+});
+
 test('a message sent again shows nothing more to a sender who can no longer read it', async () => {
   const { hub, owner, grip, channelId } = await setUp();
   const body = { clientId: randomUUID(), channelId, text: 'Flying in' };
