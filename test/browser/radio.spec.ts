@@ -1,5 +1,6 @@
 import { MONITOR_VOLUME } from '@goodcheck/client/radio/tuner';
 import { TONES } from '@goodcheck/client/voice/tones';
+import { ENCODED_BYTES } from '../support/audio-traces';
 import { addCrew } from '../support/crew';
 import { expect, sizes, test } from './fixtures';
 import {
@@ -15,8 +16,6 @@ import { AUDIBLE, hum, peakLevel, wireSound } from './sound';
 import { storedIn } from './storage';
 
 const [A_HZ, B_HZ] = [700, 1000];
-/** Bytes written as text: a list of numbers, or more base64 than a signed roster of two takes. */
-const ENCODED_BYTES = /(\d+[,":]+){50}|[\w+/-]{2000}/;
 
 /** The owner's and the members' radios, each with its own options. */
 async function openRadios({ server, open }, devices, plan = {}) {
