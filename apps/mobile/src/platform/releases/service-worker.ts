@@ -25,7 +25,9 @@ const worker = self as unknown as {
 const serverPaths = /^\/(v1|health|\.well-known)\//;
 
 async function install() {
-  await (await caches.open(RELEASE.name)).addAll(RELEASE.files);
+  const cache = await caches.open(RELEASE.name);
+  // One at a time, since the radio is on and shares the link and the browser's network thread.
+  for (const file of RELEASE.files) await cache.add(file);
   await worker.skipWaiting();
 }
 
