@@ -37,10 +37,11 @@ export function writeFrame(frame: Frame): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-// The relay calls the next three for every frame, so they allocate nothing.
+// The relay calls the next four for every frame, so they allocate nothing.
 export const isFrame = (bytes: Uint8Array): boolean =>
   bytes.length > HEADER_BYTES && bytes.length <= MAX_FRAME_BYTES && bytes[0] === VERSION;
 export const transmissionOf = (frame: Uint8Array): number => numberAt(frame, 2, 4);
+export const sequenceOf = (frame: Uint8Array): number => numberAt(frame, 6, 2);
 export const captureMsOf = (frame: Uint8Array): number => numberAt(frame, 8, 4);
 
 function numberAt(bytes: Uint8Array, start: number, length: number): number {
@@ -54,7 +55,7 @@ export function readFrame(bytes: Uint8Array): Frame | undefined {
   if (!isFrame(bytes)) return undefined;
   return {
     transmission: transmissionOf(bytes),
-    sequence: numberAt(bytes, 6, 2),
+    sequence: sequenceOf(bytes),
     captureMs: captureMsOf(bytes),
     last: (numberAt(bytes, 1, 1) & LAST_FLAG) !== 0,
     packet: bytes.subarray(HEADER_BYTES),

@@ -11,7 +11,13 @@ export const MAX_SOCKETS = 100;
 
 export const linkClientEvents = [
   /** Without a hub, or with one that the user is not in, the socket carries no radio. */
-  z.object({ type: z.literal('hello'), token: z.string().max(200), hubId: id.nullish() }),
+  z.object({
+    type: z.literal('hello'),
+    token: z.string().max(200),
+    hubId: id.nullish(),
+    /** The `connectionId` of this device's main socket, whose frames this one may send again. */
+    spareOf: id.optional(),
+  }),
   z.object({ type: z.literal('ping') }),
 ] as const;
 

@@ -19,12 +19,15 @@ export function createCloudLink(base: Base, chosen: Store<{ hubId: string | null
   const setMode = (mode: NetworkMode) => {
     if (state.getState().mode !== mode) state.setState({ mode });
   };
-  const connect = () =>
+  function connect() {
+    const { hubId } = chosen.getState();
     transceiver.command({
       type: 'connect',
-      url: serverUrl.replace(/^http/, 'ws') + REALTIME_PATH,
-      hello: { type: 'hello', token: base.token, hubId: chosen.getState().hubId },
+      // The server ignores the query. By it, a proxy can keep a hub's devices on one server.
+      url: `${serverUrl.replace(/^http/, 'ws')}${REALTIME_PATH}${hubId ? `?hub=${hubId}` : ''}`,
+      hello: { type: 'hello', token: base.token, hubId },
     });
+  }
 
   const onReport = byType(transceiver.onReport);
   base.onStart(connect);

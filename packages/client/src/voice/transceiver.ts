@@ -1,5 +1,6 @@
 import type { PacketMs } from '@goodcheck/contracts/floor';
-import { createSocketKeeper, type SocketKeeperOptions } from '../link/socket-keeper';
+import type { SocketKeeperOptions } from '../link/socket-keeper';
+import { createSocketPair } from '../link/socket-pair';
 import type { Codec } from './codec';
 import { createFrameGate } from './frame-gate';
 import { createMeter } from './meter';
@@ -49,7 +50,7 @@ export function createTransceiver(options: TransceiverOptions): TransceiverCore 
 
   const meter = createMeter((level) => report({ type: 'level', source: 'microphone', level }));
   const gate = createFrameGate(clock, play);
-  const socket = createSocketKeeper({
+  const socket = createSocketPair({
     clock,
     openSocket,
     report: onSocket,

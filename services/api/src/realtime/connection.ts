@@ -13,6 +13,8 @@ import type { Wire } from './wire';
 /** One signed-in device on this server. */
 export interface Connection {
   id: string;
+  /** Whose speech it carries: its own id, or that of the socket for which it is the spare. */
+  deviceId: string;
   caller: Caller;
   ip: string;
   wire: Wire;
@@ -36,7 +38,7 @@ export async function connect(
   rooms: Rooms,
   wire: Wire,
   ip: string,
-  { token, hubId }: ClientEvent<'hello'>,
+  { token, hubId, spareOf }: ClientEvent<'hello'>,
   undo: Cancel[],
 ): Promise<Connection> {
   const caller = await identify(ctx, token);
@@ -51,6 +53,7 @@ export async function connect(
   };
   const connection: Connection = {
     id,
+    deviceId: spareOf ?? id,
     caller,
     ip,
     wire,

@@ -18,8 +18,8 @@ const BEHIND = { ms: 400, frames: 20 };
 /** One client's socket, kept from costing the others anything if it is dead, slow or flooding. */
 export interface Wire {
   sendText: (text: string | Buffer) => void;
-  /** False if the listener is behind, and so goes without. */
-  sendFrame: (frame: Buffer, now: number) => boolean;
+  /** In one write. False if the listener is behind, and so goes without. */
+  sendFrames: (frames: Buffer[], now: number) => boolean;
   close: (code: number, reason: string) => void;
 }
 
@@ -34,7 +34,6 @@ export function openWire(
   let pingedAt: number | undefined;
   let framesSincePing = 0;
   let bestRoundTripMs: number | undefined;
-  const uncork = () => tcp.uncork();
 
   function ping() {
     pingedAt = clock.now();
@@ -74,14 +73,14 @@ export function openWire(
     },
     // The kernel would queue minutes of speech before `bufferedAmount` showed any. A ping waits in
     // that same queue, so its answer tells how far the listener has really got.
-    sendFrame(frame, now) {
+    sendFrames(frames, now) {
       const overdueMs = now - (pingedAt ?? now) - (bestRoundTripMs ?? 0);
       if (overdueMs > BEHIND.ms && framesSincePing >= BEHIND.frames) return false;
-      // Frames that came in together leave in one write, which is how a loaded server catches up.
       tcp.cork();
-      socket.send(frame);
-      process.nextTick(uncork);
-      if (++framesSincePing >= FRAMES_BETWEEN_PINGS && pingedAt === undefined) ping();
+      for (const frame of frames) socket.send(frame);
+      tcp.uncork();
+      framesSincePing += frames.length;
+      if (framesSincePing >= FRAMES_BETWEEN_PINGS && pingedAt === undefined) ping();
       return true;
     },
     close: (code, reason) => socket.close(code, reason),

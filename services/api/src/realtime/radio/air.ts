@@ -1,10 +1,3 @@
-import {
-  captureMsOf,
-  createLateCheck,
-  isFrame,
-  transmissionOf,
-  type IsLate,
-} from '@goodcheck/contracts/frame';
 import type { ClientEvent } from '@goodcheck/contracts/realtime';
 import { every, type Cancel } from '@goodcheck/rules/clock';
 import {
@@ -22,15 +15,16 @@ import { shareValue } from '../../lib/bus/shared-value';
 import type { Connection } from '../connection';
 import type { RoomState } from '../room';
 import { brief } from './briefing';
+import { openRelay } from './relay';
 
 const REVIEW_MS = 200;
 
-/** A hub's floors, which all servers share, and the relay of its frames to the devices here. */
+/** A hub's floors, which all servers share, and what the devices here are told of them. */
 export interface Air {
   /** Resolves once the press is decided, so that the frames behind it can go. */
   request: (press: Press) => Promise<void>;
   release: (deviceId: string, only?: ClientEvent<'floor.release'>) => Promise<void>;
-  transmit: (deviceId: string, frame: Buffer, arrivedAt: number) => void;
+  transmit: (from: Connection, frame: Buffer, arrivedAt: number) => void;
   acknowledge: (listener: Connection, transmission: number) => void;
   brief: (connection: Connection) => void;
   /** Applies a new roster or plan. */
@@ -43,7 +37,6 @@ export interface Air {
 interface Talk {
   connection: Connection;
   transmission: number;
-  isLate: IsLate;
   heardBy: Set<string>;
 }
 
@@ -53,8 +46,9 @@ const numbersOf = (holds: Hold[]) => holds.map(({ transmission }) => transmissio
 
 /** What must be undone to close it goes on `undo`, even if this fails. */
 export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Promise<Air> {
-  const { bus, clock, metrics } = ctx;
-  const voiceTopic = `voice:${room.hubId}`;
+  const { bus, clock } = ctx;
+  const relay = await openRelay(ctx, room);
+  undo.push(relay.close);
   const receiptTopic = `receipts:${room.hubId}`;
   const talks = new Map<string, Talk>();
   const spokeSinceReview = new Set<string>();
@@ -70,6 +64,7 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
     holds = ruling.holds;
     if (!changed) return;
 
+    relay.follow(holds);
     for (const { deviceId, event } of ruling.verdicts) {
       const { type, transmission } = event;
       const talk = talks.get(deviceId);
@@ -77,12 +72,7 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
         talk?.connection ?? [...room.connections].find(({ id }) => id === deviceId);
       connection?.send(event);
       if (connection && type === 'floor.granted' && talk?.transmission !== transmission)
-        talks.set(deviceId, {
-          connection,
-          transmission,
-          isLate: createLateCheck(),
-          heardBy: new Set(),
-        });
+        talks.set(deviceId, { connection, transmission, heardBy: new Set() });
     }
     for (const [deviceId, { transmission }] of talks)
       if (holdOf(transmission)?.deviceId !== deviceId) talks.delete(deviceId);
@@ -106,19 +96,6 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
         .catch((err: unknown) => ctx.log.debug({ err }, 'Floors could not be reviewed'));
   }
 
-  function deliver(frame: Buffer) {
-    const hold = holdOf(transmissionOf(frame));
-    if (!hold) return;
-    const now = clock.now();
-    let sent = 0;
-    for (const { id, hears, wire } of room.connections) {
-      if (id === hold.deviceId || !isHeardOn(hold, hears)) continue;
-      if (wire.sendFrame(frame, now)) sent++;
-      else metrics.framesSkipped.inc();
-    }
-    metrics.framesSent.inc(sent);
-  }
-
   function countReceipt(message: Buffer) {
     const [transmission, userId] = JSON.parse(message.toString()) as Receipt;
     const talk = talks.get(holdOf(transmission)?.deviceId ?? '');
@@ -134,7 +111,6 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
     apply,
   );
   undo.push(floors.close, () => stopReviews?.());
-  undo.push(await bus.subscribe(voiceTopic, deliver));
   undo.push(await bus.subscribe(receiptTopic, countReceipt));
   // Learns of whoever is already talking on another server.
   await floors.update((latest) => ({ ...latest, verdicts: [] }));
@@ -149,12 +125,8 @@ export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Pr
           verdicts: [],
         }));
     },
-    transmit(deviceId, frame, arrivedAt) {
-      const talk = talks.get(deviceId);
-      if (!isFrame(frame) || transmissionOf(frame) !== talk?.transmission) return;
-      spokeSinceReview.add(deviceId);
-      if (talk.isLate(captureMsOf(frame), arrivedAt)) metrics.framesLate.inc();
-      else bus.publish(voiceTopic, frame);
+    transmit(from, frame, arrivedAt) {
+      if (relay.transmit(from, frame, arrivedAt)) spokeSinceReview.add(from.deviceId);
     },
     acknowledge({ caller, hears }, transmission) {
       const hold = holdOf(transmission);

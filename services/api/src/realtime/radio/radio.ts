@@ -22,7 +22,7 @@ export const radioFeature = (): Feature => ({
     'floor.heard': (connection, { transmission }) =>
       connection.room?.air.acknowledge(connection, transmission),
   },
-  frame: ({ id, room }, frame, arrivedAt) => room?.air.transmit(id, frame, arrivedAt),
+  frame: (from, frame, arrivedAt) => from.room?.air.transmit(from, frame, arrivedAt),
   left: ({ id, room }) => room?.air.release(id),
   roomChanged: ({ connections, air }) => connections.forEach(air.brief),
 });

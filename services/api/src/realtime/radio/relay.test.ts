@@ -106,3 +106,46 @@ test('a stalled listener gets no backlog, is live again afterwards, and costs ot
     [],
   );
 });
+
+async function openSpare({ token }, hub, { ready }) {
+  const spare = await dialSocket(far);
+  spare.send({ type: 'hello', token, hubId: hub.id, spareOf: ready.connectionId });
+  await spare.tune(hub.channels[0].id);
+  return spare;
+}
+
+const numbered = ({ transmission }, sequence) =>
+  writeFrame({ transmission, sequence, captureMs: sequence * 20_000, packet: Uint8Array.of(9) });
+
+test('a talker’s spare socket stands in for its main one, and each frame is heard once', async (t) => {
+  const { hub, a, b, channels } = await tuneIn(t);
+  const spare = await openSpare(a, hub, a);
+  const press = a.press(channels[0]);
+  await spare.next('floor.state', ({ talkerId }) => talkerId);
+
+  for (const sequence of [0, 1]) spare.ws.send(numbered(press, sequence));
+  await until(() => b.frames.length === 2);
+  for (const sequence of [0, 1, 2]) a.ws.send(numbered(press, sequence));
+  await until(() => sequences(b).includes(2));
+  await Promise.all([a.flush(), spare.flush()]);
+  await spare.close();
+  a.ws.send(numbered(press, 3));
+  press.release();
+
+  await until(() => sequences(b).includes(3));
+  assert.deepEqual(sequences(b), [0, 1, 2, 3]);
+  assert.deepEqual([a.frames, spare.frames], [[], []]);
+});
+
+test('nobody can be the spare of another member’s socket', async (t) => {
+  const { hub, a, b, c, channels } = await tuneIn(t);
+  const spare = await openSpare(c, hub, a);
+  const press = a.press(channels[0]);
+  await spare.next('floor.state', ({ talkerId }) => talkerId);
+  spare.ws.send(numbered(press, 7));
+  await spare.flush();
+  press.burst(1);
+  press.release();
+  await freed(b);
+  assert.deepEqual(sequences(b), [0]);
+});

@@ -1,0 +1,79 @@
+import { captureMsOf, transmissionOf } from '@goodcheck/contracts/frame';
+import { MINUTE, SECOND } from '@goodcheck/rules/clock';
+import { createRecentPeak, type RecentPeak } from '../voice/recent-peak';
+
+/** About as long as a player can wait for a frame. */
+const HELD_MS = 100;
+const RECENT_FRAMES = 400;
+/** A channel, four monitored ones and an All Call. */
+const STREAMS = 6;
+/** One hold-up is an accident. Two this close are the link. */
+const REPEAT_MS = 20 * SECOND;
+const KEEP_MS = 2 * MINUTE;
+/** A spare that has failed this many more frames than it has saved is only costing data. */
+const PATIENCE = 100;
+const REST_MS = 2 * MINUTE;
+
+export type Path = 'main' | 'spare';
+
+export interface SpareNeed {
+  hear: (frame: Uint8Array, path: Path, now: number) => void;
+  /** The time until which a spare socket is worth having. */
+  until: () => number;
+}
+
+interface Stream {
+  transmission: number;
+  /** Capture time less arrival time, which is greatest for the quickest frame. */
+  lead: RecentPeak;
+  newestMs: number;
+  mainHeld: boolean;
+}
+
+/** Judges, by when frames arrive, whether a second copy of each would come in time when they don't. */
+export function createSpareNeed(): SpareNeed {
+  const streams: Stream[] = [];
+  let heldUpAt = -Infinity;
+  let restUntil = -Infinity;
+  let until = -Infinity;
+  let failures = 0;
+
+  function streamOf(transmission: number): Stream {
+    const known = streams.find((stream) => stream.transmission === transmission);
+    if (known) return known;
+    const lead = createRecentPeak(RECENT_FRAMES);
+    const stream = { transmission, lead, newestMs: -1, mainHeld: false };
+    if (streams.push(stream) > STREAMS) streams.shift();
+    return stream;
+  }
+
+  function noteHoldUp(now: number) {
+    const repeated = now < until || now - heldUpAt < REPEAT_MS;
+    heldUpAt = now;
+    if (now >= until) failures = 0;
+    if (repeated && now >= restUntil) until = now + KEEP_MS;
+  }
+
+  return {
+    hear(frame, path, now) {
+      const stream = streamOf(transmissionOf(frame));
+      const captureMs = captureMsOf(frame);
+      stream.lead.add(captureMs - now);
+      const held = now - captureMs + stream.lead.value() > HELD_MS;
+      const first = captureMs > stream.newestMs;
+      if (first) stream.newestMs = captureMs;
+      if (path === 'main') {
+        if (held && !stream.mainHeld) noteHoldUp(now);
+        stream.mainHeld = held;
+      }
+      if (!held || now >= until) return;
+
+      // In all, a frame that both sockets held adds one, and one that the spare saved takes one off.
+      failures = Math.max(0, failures + (first ? 2 : 0) - (path === 'main' ? 1 : 0));
+      if (failures <= PATIENCE) return;
+      until = now;
+      restUntil = now + REST_MS;
+    },
+    until: () => until,
+  };
+}

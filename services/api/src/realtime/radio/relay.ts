@@ -1,0 +1,78 @@
+import {
+  captureMsOf,
+  createLateCheck,
+  isFrame,
+  sequenceOf,
+  transmissionOf,
+  type IsLate,
+} from '@goodcheck/contracts/frame';
+import type { Cancel } from '@goodcheck/rules/clock';
+import { isHeardOn, type Hold } from '@goodcheck/rules/floor';
+import type { Context } from '../../context';
+import type { Connection } from '../connection';
+import type { RoomState } from '../room';
+
+/** Carries the frames of a hub's floor holders, by way of all servers, to the devices here. */
+export interface Relay {
+  follow: (holds: Hold[]) => void;
+  /** False if it is not a frame of a floor that this device holds. */
+  transmit: (from: Connection, frame: Buffer, arrivedAt: number) => boolean;
+  close: Cancel;
+}
+
+interface Stream {
+  hold: Hold;
+  isLate: IsLate;
+  /** The sequence of the last frame passed on. A talker with a spare socket sends each twice. */
+  reached: number;
+  /** Frames that came in together leave in one write, which is how a loaded server catches up. */
+  waiting: Buffer[];
+}
+
+export async function openRelay({ bus, clock, metrics }: Context, room: RoomState): Promise<Relay> {
+  const topic = `voice:${room.hubId}`;
+  let streams: Stream[] = [];
+
+  const streamOf = (transmission: number) =>
+    streams.find(({ hold }) => hold.transmission === transmission);
+
+  function flush({ hold, waiting }: Stream) {
+    if (waiting.length === 0) return;
+    const frames = waiting.splice(0);
+    const now = clock.now();
+    let sent = 0;
+    for (const { deviceId, hears, wire } of room.connections) {
+      if (deviceId === hold.deviceId || !isHeardOn(hold, hears)) continue;
+      if (wire.sendFrames(frames, now)) sent += frames.length;
+      else metrics.framesSkipped.inc(frames.length);
+    }
+    metrics.framesSent.inc(sent);
+  }
+
+  function deliver(frame: Buffer) {
+    const stream = streamOf(transmissionOf(frame));
+    if (!stream || sequenceOf(frame) <= stream.reached) return;
+    stream.reached = sequenceOf(frame);
+    if (stream.waiting.push(frame) === 1) process.nextTick(flush, stream);
+  }
+
+  return {
+    follow(holds) {
+      streams.forEach(flush);
+      streams = holds.map((hold) => {
+        const known = streamOf(hold.transmission);
+        return known?.hold.deviceId === hold.deviceId
+          ? { ...known, hold }
+          : { hold, isLate: createLateCheck(), reached: -1, waiting: [] };
+      });
+    },
+    transmit({ deviceId, caller }, frame, arrivedAt) {
+      const stream = isFrame(frame) ? streamOf(transmissionOf(frame)) : undefined;
+      if (stream?.hold.deviceId !== deviceId || stream.hold.userId !== caller.userId) return false;
+      if (stream.isLate(captureMsOf(frame), arrivedAt)) metrics.framesLate.inc();
+      else bus.publish(topic, frame);
+      return true;
+    },
+    close: await bus.subscribe(topic, deliver),
+  };
+}
