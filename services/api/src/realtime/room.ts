@@ -6,18 +6,14 @@ import type { Context } from '../context';
 import type { Connection } from './connection';
 import { followRoster, readRosterOrEmpty } from './live-roster';
 import { openAir, type Air } from './radio/air';
-import { SEATS_REPORT_MS, shareSeats, type Seat } from './seats';
+import { SEATS_REPORT_MS, shareSeats, type Seating } from './seats';
 
-export interface RoomState {
+export interface RoomState extends Seating {
   hubId: string;
   /** Kept current, so that it can be used with no database. */
   roster: Roster;
   /** The hub's devices on this server. */
   connections: Set<Connection>;
-  /** The hub's devices on all servers. */
-  seats: Seat[];
-  /** Whether any of those servers is busy. */
-  busy: boolean;
 }
 
 /** A hub as this server sees it, for as long as one of its devices is connected here. */
@@ -53,13 +49,15 @@ export async function openRoom(
     connections,
     seats: [],
     busy: false,
+    spread: false,
   };
+  let known: Promise<void> | undefined;
 
   const air = await openAir(ctx, state, undo);
-  const seats = await shareSeats(ctx, hubId, connections, host.isBusy, (all, busy) => {
-    if (busy === state.busy && isDeepStrictEqual(all, state.seats)) return;
-    Object.assign(state, { seats: all, busy });
-    announce();
+  const seats = await shareSeats(ctx, hubId, connections, host.isBusy, (seating) => {
+    const same = seating.busy === state.busy && isDeepStrictEqual(seating.seats, state.seats);
+    Object.assign(state, seating);
+    if (!same) announce();
   });
   undo.push(seats.close);
   const roster = await followRoster(ctx, hubId, (read) => {
@@ -104,6 +102,9 @@ export async function openRoom(
       connection.room = room;
       connections.add(connection);
       seats.report();
+      // Servers pass a hub's speech to each other only once they know of each other's devices.
+      if (connections.size === 1) known = seats.reported();
+      await known;
     },
     tune(connection: Connection, tuning: Connection['tuning']) {
       connection.tuning = tuning;

@@ -22,6 +22,15 @@ export interface Seat {
   hears: string[];
 }
 
+export interface Seating {
+  /** The hub's devices on all servers. */
+  seats: Seat[];
+  /** Whether any of those servers is busy. */
+  busy: boolean;
+  /** Whether any of them is another than this one. */
+  spread: boolean;
+}
+
 interface Report {
   serverId: string;
   at: number;
@@ -40,25 +49,28 @@ export async function shareSeats(
   hubId: string,
   here: Set<Connection>,
   isBusy: () => boolean,
-  onChange: (seats: Seat[], anyBusy: boolean) => void,
-): Promise<{ report: () => void; close: Cancel }> {
+  onChange: (seating: Seating) => void,
+): Promise<{ report: () => void; reported: () => Promise<void> | undefined; close: Cancel }> {
   const serverId = randomUUID();
   const { update, close } = await shareValue<Report[]>(bus, `seats:${hubId}`, [], (reports) =>
-    onChange(
-      reports.flatMap(({ seats }) => seats),
-      reports.some(({ busy }) => busy),
-    ),
+    onChange({
+      seats: reports.flatMap(({ seats }) => seats),
+      busy: reports.some(({ busy }) => busy),
+      spread: reports.some((report) => report.serverId !== serverId),
+    }),
   );
 
-  const { refresh } = createRefresher(async () => {
+  let gathering: Promise<void> | undefined;
+  const { refresh, underWay } = createRefresher(async () => {
+    await gathering;
     await update((reports) => {
       const at = clock.now();
       const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
       if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy: isBusy() });
       return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
     }).catch((err: unknown) => log.debug({ err }, 'Seats could not be reported'));
-    await sleep(GATHER_MS);
+    gathering = sleep(GATHER_MS);
   });
 
-  return { close, report: () => void refresh() };
+  return { close, report: () => void refresh(), reported: underWay };
 }

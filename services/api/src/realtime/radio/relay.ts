@@ -12,7 +12,10 @@ import type { Context } from '../../context';
 import type { Connection } from '../connection';
 import type { RoomState } from '../room';
 
-/** Carries the frames of a hub's floor holders, by way of all servers, to the devices here. */
+/** A copy that is this many frames behind the first is dropped as late. */
+const REMEMBERED = 256;
+
+/** Carries the frames of a hub's floor holders to the devices here, and to and from other servers. */
 export interface Relay {
   follow: (holds: Hold[]) => void;
   /** False if it is not a frame of a floor that this device holds. */
@@ -23,8 +26,8 @@ export interface Relay {
 interface Stream {
   hold: Hold;
   isLate: IsLate;
-  /** The sequence of the last frame passed on. A talker with a spare socket sends each twice. */
-  reached: number;
+  /** The sequences lately passed on. A spare socket brings them again, and so does the bus. */
+  passed: number[];
   /** Frames that came in together leave in one write, which is how a loaded server catches up. */
   waiting: Buffer[];
 }
@@ -51,8 +54,9 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
 
   function deliver(frame: Buffer) {
     const stream = streamOf(transmissionOf(frame));
-    if (!stream || sequenceOf(frame) <= stream.reached) return;
-    stream.reached = sequenceOf(frame);
+    const sequence = sequenceOf(frame);
+    if (!stream || stream.passed[sequence % REMEMBERED] === sequence) return;
+    stream.passed[sequence % REMEMBERED] = sequence;
     if (stream.waiting.push(frame) === 1) process.nextTick(flush, stream);
   }
 
@@ -63,14 +67,18 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
         const known = streamOf(hold.transmission);
         return known?.hold.deviceId === hold.deviceId
           ? { ...known, hold }
-          : { hold, isLate: createLateCheck(), reached: -1, waiting: [] };
+          : { hold, isLate: createLateCheck(), passed: [], waiting: [] };
       });
     },
     transmit({ deviceId, caller }, frame, arrivedAt) {
       const stream = isFrame(frame) ? streamOf(transmissionOf(frame)) : undefined;
       if (stream?.hold.deviceId !== deviceId || stream.hold.userId !== caller.userId) return false;
-      if (stream.isLate(captureMsOf(frame), arrivedAt)) metrics.framesLate.inc();
-      else bus.publish(topic, frame);
+      if (stream.isLate(captureMsOf(frame), arrivedAt)) {
+        metrics.framesLate.inc();
+      } else {
+        if (room.spread) bus.publish(topic, frame);
+        deliver(frame);
+      }
       return true;
     },
     close: await bus.subscribe(topic, deliver),
