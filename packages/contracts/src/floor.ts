@@ -66,4 +66,6 @@ export const floorServerEvents = [
   z.object({ type: z.literal('channel.listeners'), channelId: id, listening: z.int() }),
   /** The packet length to send from now on. It is 10 ms until a busy server asks for 20. */
   z.object({ type: z.literal('relay.pace'), packetMs }),
+  /** This device's frames are being held up: send each on a spare socket too, for this long. */
+  z.object({ type: z.literal('relay.spare'), forMs: z.number() }),
 ] as const;

@@ -112,19 +112,21 @@ test('the spare follows the dial and repeats frames, but carries no other event'
   );
 });
 
-test('the spare goes once the link is good, but not during a transmission', () => {
-  const { hear, wait, live, setOnAir } = openPair();
+test('the spare goes once the link is good', () => {
+  const { hear, wait, live } = openPair();
   hear(3 * SECOND, lossy);
   hear(MINUTE, clean);
   assert.equal(live().length, 2);
   wait(MINUTE);
   assert.equal(live().length, 1);
+});
 
-  hear(3 * SECOND, lossy);
-  setOnAir(true);
-  wait(5 * MINUTE);
+test('a talker keeps a spare for as long as the server asks', () => {
+  const { wait, live } = openPair();
+  live()[0].deliver({ type: 'relay.spare', forMs: MINUTE });
+  wait(MINUTE - SECOND);
   assert.equal(live().length, 2);
-  setOnAir(false);
+  wait(SECOND);
   assert.equal(live().length, 1);
 });
 

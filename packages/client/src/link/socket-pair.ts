@@ -1,28 +1,25 @@
 import type { ClientEvent } from '@goodcheck/contracts/realtime';
 import { createAlarm } from '@goodcheck/rules/clock';
+import { createSpareNeed, type Path } from '@goodcheck/rules/spare-need';
 import type { SocketCommand, SocketReport } from '../voice/ports';
 import { createSocketKeeper, type SocketKeeper, type SocketKeeperOptions } from './socket-keeper';
-import { createSpareNeed, type Path } from './spare-need';
 
-/**
- * TCP holds everything behind a lost packet for a round trip. On a link that loses them, a spare
- * socket carries each frame again, both ways, since two are seldom held at once. It carries no news.
- */
+/** The main socket and, while the link loses packets, a spare that carries each frame again. */
 export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
   const { clock } = options;
   const need = createSpareNeed();
   const expiry = createAlarm(clock);
+  /** Each direction is judged by the end that receives it. */
+  const neededUntil = { listening: 0, talking: 0 };
   let target: Extract<SocketCommand, { type: 'connect' }> | undefined;
   /** The main socket, while it is up. */
   let seat: { id: string; busy: boolean; tune?: ClientEvent<'tune'> } | undefined;
   let doubled = false;
-  let onAir = false;
 
   function review() {
-    const leftMs = need.until() - clock.now();
-    // A talker cannot tell how its frames arrive, so it keeps the spare that it has.
-    const wanted = seat?.busy === false && (leftMs > 0 || (doubled && onAir));
-    if (wanted && leftMs > 0) expiry.set(leftMs, review);
+    const leftMs = Math.max(neededUntil.listening, neededUntil.talking) - clock.now();
+    const wanted = seat?.busy === false && leftMs > 0;
+    if (wanted) expiry.set(leftMs, review);
     else expiry.clear();
     if (wanted === doubled || !target) return;
     doubled = wanted;
@@ -38,6 +35,8 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
     if (news.type === 'down') seat = undefined;
     else if (news.event.type === 'ready') seat = { id: news.event.connectionId, busy: false };
     else if (news.event.type === 'relay.pace' && seat) seat.busy = news.event.packetMs > 10;
+    else if (news.event.type === 'relay.spare')
+      neededUntil.talking = clock.now() + news.event.forMs;
     review();
     options.report(news);
   }
@@ -48,9 +47,10 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
 
   const hearBy = (path: Path) => (frame: Uint8Array) => {
     options.onFrame(frame);
-    const before = need.until();
-    need.hear(frame, path, clock.now());
-    if (need.until() !== before) review();
+    const forMs = need(frame, path, clock.now());
+    if (forMs === undefined) return;
+    neededUntil.listening = clock.now() + forMs;
+    review();
   };
 
   const main = createSocketKeeper({ ...options, report: onMain, onFrame: hearBy('main') });
@@ -68,10 +68,6 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
       main.sendFrame(frame);
       spare.sendFrame(frame);
     },
-    setOnAir(keyed) {
-      onAir = keyed;
-      main.setOnAir(keyed);
-      review();
-    },
+    setOnAir: main.setOnAir,
   };
 }

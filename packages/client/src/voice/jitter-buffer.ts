@@ -1,6 +1,6 @@
 import { LATE_MS, type Frame } from '@goodcheck/contracts/frame';
+import { createRecentPeak, type RecentPeak } from '@goodcheck/rules/recent-peak';
 import { SAMPLES_PER_MS, type Decoder } from './codec';
-import { createRecentPeak, type RecentPeak } from './recent-peak';
 import { createRetimer, RETIME_SAMPLES, TOLERANCE_MS } from './retime';
 
 /** Kept in hand beyond the worst recent jitter. */

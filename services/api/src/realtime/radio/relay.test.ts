@@ -149,3 +149,16 @@ test('nobody can be the spare of another member’s socket', async (t) => {
   await freed(b);
   assert.deepEqual(sequences(b), [0]);
 });
+
+test('a talker whose frames are held up twice is asked for a spare socket', async (t) => {
+  const { a, channels } = await tuneIn(t);
+  const press = a.press(channels[0]);
+  await press.verdict();
+  const holdUp = async (ms) => {
+    for (const captureMs of [ms, ms - 150]) press.speak(undefined, captureMs);
+    await a.flush();
+    return a.all('relay.spare').map(({ forMs }) => forMs);
+  };
+  assert.deepEqual(await holdUp(20_000), []);
+  assert.deepEqual(await holdUp(40_000), [120_000]);
+});

@@ -11,6 +11,7 @@ import { isHeardOn, type Hold } from '@goodcheck/rules/floor';
 import type { Context } from '../../context';
 import type { Connection } from '../connection';
 import type { RoomState } from '../room';
+import { watchUplink } from './uplink';
 
 /** A copy that is this many frames behind the first is dropped as late. */
 const REMEMBERED = 256;
@@ -25,6 +26,8 @@ export interface Relay {
 
 interface Stream {
   hold: Hold;
+  /** The holder's main socket, if it is on this server. */
+  talker: Connection | undefined;
   isLate: IsLate;
   /** The sequences lately passed on. A spare socket brings them again, and so does the bus. */
   passed: number[];
@@ -52,12 +55,23 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
     metrics.framesSent.inc(sent);
   }
 
-  function deliver(frame: Buffer) {
-    const stream = streamOf(transmissionOf(frame));
+  function take(stream: Stream, frame: Buffer, now: number, from?: Connection) {
+    const { talker, passed, waiting } = stream;
+    if (talker) watchUplink(talker, frame, from === talker ? 'main' : 'spare', now);
     const sequence = sequenceOf(frame);
-    if (!stream || stream.passed[sequence % REMEMBERED] === sequence) return;
-    stream.passed[sequence % REMEMBERED] = sequence;
-    if (stream.waiting.push(frame) === 1) process.nextTick(flush, stream);
+    if (passed[sequence % REMEMBERED] === sequence) return;
+    if (from && stream.isLate(captureMsOf(frame), now)) {
+      metrics.framesLate.inc();
+      return;
+    }
+    passed[sequence % REMEMBERED] = sequence;
+    if (from && room.spread) bus.publish(topic, frame);
+    if (waiting.push(frame) === 1) process.nextTick(flush, stream);
+  }
+
+  function openStream(hold: Hold): Stream {
+    const talker = [...room.connections].find(({ id }) => id === hold.deviceId);
+    return { hold, talker, isLate: createLateCheck(), passed: [], waiting: [] };
   }
 
   return {
@@ -65,22 +79,19 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
       streams.forEach(flush);
       streams = holds.map((hold) => {
         const known = streamOf(hold.transmission);
-        return known?.hold.deviceId === hold.deviceId
-          ? { ...known, hold }
-          : { hold, isLate: createLateCheck(), passed: [], waiting: [] };
+        return known?.hold.deviceId === hold.deviceId ? { ...known, hold } : openStream(hold);
       });
     },
-    transmit({ deviceId, caller }, frame, arrivedAt) {
+    transmit(from, frame, arrivedAt) {
       const stream = isFrame(frame) ? streamOf(transmissionOf(frame)) : undefined;
+      const { deviceId, caller } = from;
       if (stream?.hold.deviceId !== deviceId || stream.hold.userId !== caller.userId) return false;
-      if (stream.isLate(captureMsOf(frame), arrivedAt)) {
-        metrics.framesLate.inc();
-      } else {
-        if (room.spread) bus.publish(topic, frame);
-        deliver(frame);
-      }
+      take(stream, frame, arrivedAt, from);
       return true;
     },
-    close: await bus.subscribe(topic, deliver),
+    close: await bus.subscribe(topic, (frame) => {
+      const stream = streamOf(transmissionOf(frame));
+      if (stream) take(stream, frame, clock.now());
+    }),
   };
 }

@@ -1,6 +1,6 @@
 import { captureMsOf, transmissionOf } from '@goodcheck/contracts/frame';
-import { MINUTE, SECOND } from '@goodcheck/rules/clock';
-import { createRecentPeak, type RecentPeak } from '../voice/recent-peak';
+import { MINUTE, SECOND } from './clock';
+import { createRecentPeak, type RecentPeak } from './recent-peak';
 
 /** About as long as a player can wait for a frame. */
 const HELD_MS = 100;
@@ -16,11 +16,8 @@ const REST_MS = 2 * MINUTE;
 
 export type Path = 'main' | 'spare';
 
-export interface SpareNeed {
-  hear: (frame: Uint8Array, path: Path, now: number) => void;
-  /** The time until which a spare socket is worth having. */
-  until: () => number;
-}
+/** When its verdict changes, it gives how long from now a spare is worth having. That may be 0. */
+export type SpareNeed = (frame: Uint8Array, path: Path, now: number) => number | undefined;
 
 interface Stream {
   transmission: number;
@@ -30,7 +27,10 @@ interface Stream {
   mainHeld: boolean;
 }
 
-/** Judges, by when frames arrive, whether a second copy of each would come in time when they don't. */
+/**
+ * TCP holds everything behind a lost packet for a round trip, but seldom on two sockets at once.
+ * This judges, by when frames arrive, whether sending each again on a spare socket would save any.
+ */
 export function createSpareNeed(): SpareNeed {
   const streams: Stream[] = [];
   let heldUpAt = -Infinity;
@@ -54,26 +54,26 @@ export function createSpareNeed(): SpareNeed {
     if (repeated && now >= restUntil) until = now + KEEP_MS;
   }
 
-  return {
-    hear(frame, path, now) {
-      const stream = streamOf(transmissionOf(frame));
-      const captureMs = captureMsOf(frame);
-      stream.lead.add(captureMs - now);
-      const held = now - captureMs + stream.lead.value() > HELD_MS;
-      const first = captureMs > stream.newestMs;
-      if (first) stream.newestMs = captureMs;
-      if (path === 'main') {
-        if (held && !stream.mainHeld) noteHoldUp(now);
-        stream.mainHeld = held;
-      }
-      if (!held || now >= until) return;
+  /** In all, a frame that both sockets held adds one, and one that the spare saved takes one off. */
+  function noteHeld(path: Path, first: boolean, now: number) {
+    failures = Math.max(0, failures + (first ? 2 : 0) - (path === 'main' ? 1 : 0));
+    if (failures <= PATIENCE) return;
+    until = now;
+    restUntil = now + REST_MS;
+  }
 
-      // In all, a frame that both sockets held adds one, and one that the spare saved takes one off.
-      failures = Math.max(0, failures + (first ? 2 : 0) - (path === 'main' ? 1 : 0));
-      if (failures <= PATIENCE) return;
-      until = now;
-      restUntil = now + REST_MS;
-    },
-    until: () => until,
+  return (frame, path, now) => {
+    const before = until;
+    const stream = streamOf(transmissionOf(frame));
+    const captureMs = captureMsOf(frame);
+    stream.lead.add(captureMs - now);
+    const held = now - captureMs + stream.lead.value() > HELD_MS;
+    if (path === 'main') {
+      if (held && !stream.mainHeld) noteHoldUp(now);
+      stream.mainHeld = held;
+    }
+    if (held && now < until) noteHeld(path, captureMs > stream.newestMs, now);
+    stream.newestMs = Math.max(stream.newestMs, captureMs);
+    return until === before ? undefined : until - now;
   };
 }
