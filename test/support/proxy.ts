@@ -29,6 +29,8 @@ export interface Proxy {
   /** Closes every connection, and each new one. */
   cut: () => void;
   restore: () => void;
+  /** Sends new connections to another port, as a balancer does when a server has gone. */
+  failOver: (port: number) => void;
   /** How many bytes have been passed on, in both directions together. */
   bytesCarried: () => number;
   close: () => Promise<void>;
@@ -121,6 +123,7 @@ export async function startProxy(target: number | string, host = '127.0.0.1'): P
     blackHole: () => set({ state: 'blackHole' }),
     cut,
     restore: () => set(clean),
+    failOver: (next) => void (target = next),
     bytesCarried: () => bytesCarried,
     async close() {
       cut();

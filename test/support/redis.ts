@@ -32,5 +32,6 @@ export async function startRedis() {
     await rm(folder, { recursive: true });
   }
 
-  return { url: `redis://127.0.0.1:${port}`, port, folder, command, close };
+  const signal = (name: NodeJS.Signals) => child.kill(name);
+  return { url: `redis://127.0.0.1:${port}`, port, folder, command, signal, close };
 }

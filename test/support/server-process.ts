@@ -34,7 +34,7 @@ export async function startServerProcess(
   beside: TestServer,
   env: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const [port, metricsPort] = await Promise.all([freePort(), freePort()]);
+  const [port, metricsPort] = [Number(env.PORT ?? (await freePort())), await freePort()];
   const url = `http://127.0.0.1:${port}`;
   const folder = await mkdtemp(join(tmpdir(), 'goodcheck-server-'));
   const child = spawn(
@@ -49,7 +49,9 @@ export async function startServerProcess(
       },
     },
   );
-  const exited = once(child, 'exit');
+  const kill = () => child.kill('SIGKILL');
+  process.on('exit', kill);
+  const exited = once(child, 'exit').then(() => process.off('exit', kill));
   const printed: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk: Buffer) => printed.push(chunk));

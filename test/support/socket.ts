@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+import type { Socket } from 'node:net';
 import { readFrame, writeFrame, type Frame } from '@goodcheck/contracts/frame';
 import { REALTIME_PATH } from '@goodcheck/contracts/link';
 import { serverEvent, type ClientEvent, type ServerEvent } from '@goodcheck/contracts/realtime';
@@ -27,6 +29,7 @@ export interface TestPress {
 /** A raw client of the socket, with none of the app's logic. It checks events against the contracts. */
 export interface TestSocket {
   ws: WebSocket;
+  tcp: Socket;
   /** Everything received so far. */
   events: ServerEvent[];
   frames: Frame[];
@@ -51,6 +54,15 @@ export interface TestSocket {
 interface Target {
   url: string;
   headers?: Record<string, string>;
+}
+
+/** Waits for a WebSocket to open, and gives the connection under it. */
+export async function opened(ws: WebSocket): Promise<Socket> {
+  const [[answer]] = await Promise.all([
+    once(ws, 'upgrade') as Promise<[IncomingMessage]>,
+    once(ws, 'open'),
+  ]);
+  return answer.socket;
 }
 
 /** A socket that has not said hello. It closes with its server. */
@@ -125,9 +137,9 @@ export async function dialSocket({ url, headers }: Target): Promise<TestSocket> 
     };
   }
 
-  await once(ws, 'open');
   return {
     ws,
+    tcp: await opened(ws),
     events,
     frames,
     send,
