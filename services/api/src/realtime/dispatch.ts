@@ -30,6 +30,7 @@ export function createDispatcher(
   connection: Connection,
 ): Dispatcher {
   const lanes = features.map((feature) => ({ feature, inTurn: pLimit(1) }));
+  const frameLanes = lanes.filter(({ feature }) => feature.frame);
 
   function refuse(err: unknown, input?: unknown) {
     if (!(err instanceof Refusal)) ctx.log.error({ err }, 'A socket event failed');
@@ -58,11 +59,10 @@ export function createDispatcher(
 
   function receiveFrame(frame: Buffer) {
     const arrivedAt = ctx.clock.now();
-    for (const lane of lanes) {
-      const handle = lane.feature.frame;
-      if (!handle) continue;
-      if (lane.inTurn.activeCount === 0) handle(connection, frame, arrivedAt);
-      else void run(lane, () => handle(connection, frame, arrivedAt));
+    for (const lane of frameLanes) {
+      const handle = () => lane.feature.frame?.(connection, frame, arrivedAt);
+      if (lane.inTurn.activeCount === 0) handle();
+      else void run(lane, handle);
     }
   }
 

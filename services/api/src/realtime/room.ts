@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Roster } from '@goodcheck/contracts/roster';
 import { channelAccess, findMember } from '@goodcheck/rules/access';
-import { every, type Cancel } from '@goodcheck/rules/clock';
+import type { Cancel } from '@goodcheck/rules/clock';
 import type { Context } from '../context';
 import type { Connection } from './connection';
 import { followRoster, readRosterOrEmpty } from './live-roster';
 import { openAir, type Air } from './radio/air';
-import { SEATS_REPORT_MS, shareSeats, type Seating } from './seats';
+import { shareSeats, type Seating } from './seats';
 
 export interface RoomState extends Seating {
   hubId: string;
@@ -64,7 +64,7 @@ export async function openRoom(
     state.roster = read;
     enforce();
   });
-  undo.push(roster.close, every(clock, SEATS_REPORT_MS, seats.report));
+  undo.push(roster.close);
 
   function announce() {
     if (connections.size > 0) host.onChange(room);

@@ -1,14 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND, type Cancel } from '@goodcheck/rules/clock';
+import { every, SECOND, type Cancel } from '@goodcheck/rules/clock';
 import type { Context } from '../context';
 import { shareValue } from '../lib/bus/shared-value';
 import type { Connection } from './connection';
 import { createRefresher } from './refresher';
 
-export const SEATS_REPORT_MS = 3 * SECOND;
+/** Each hub picks its own, so that hubs which came together do not hold up the relay together. */
+const REPORT_MS = [2 * SECOND, 3 * SECOND] as const;
 /** A server that misses three reports is taken for dead, and its devices for gone. */
-const STALE_MS = 3 * SEATS_REPORT_MS;
+const STALE_MS = 3 * REPORT_MS[1];
 /** Changes that follow a report this closely, as when a dial spins, go out together in the next. */
 const GATHER_MS = 25;
 
@@ -72,5 +73,15 @@ export async function shareSeats(
     gathering = sleep(GATHER_MS);
   });
 
-  return { close, report: () => void refresh(), reported: underWay };
+  const report = () => void refresh();
+  const stopReporting = every(clock, randomInt(...REPORT_MS), report);
+
+  return {
+    report,
+    reported: underWay,
+    close() {
+      stopReporting();
+      close();
+    },
+  };
 }

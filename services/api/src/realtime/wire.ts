@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
@@ -11,7 +12,8 @@ const MISSED_HEARTBEATS = 2;
 const ALLOWANCE = { most: 2000, perSecond: 400 };
 const UNSENT_BYTES = 1024 * 1024;
 
-const FRAMES_BETWEEN_PINGS = 50;
+/** Each socket picks its own, so that a crowd's answers do not all come at once. */
+const FRAMES_BETWEEN_PINGS = [50, 100] as const;
 /** A listener is behind once a ping is this overdue, with this many frames queued after it. */
 const BEHIND = { ms: 400, frames: 20 };
 
@@ -30,6 +32,7 @@ export function openWire(
   onMessage: (message: Buffer, isBinary: boolean) => void,
 ): Wire {
   const spend = createAllowance(clock, ALLOWANCE);
+  const framesBetweenPings = randomInt(...FRAMES_BETWEEN_PINGS);
   let missedHeartbeats = 0;
   let pingedAt: number | undefined;
   let framesSincePing = 0;
@@ -78,9 +81,9 @@ export function openWire(
       if (overdueMs > BEHIND.ms && framesSincePing >= BEHIND.frames) return false;
       tcp.cork();
       for (const frame of frames) socket.send(frame);
-      tcp.uncork();
       framesSincePing += frames.length;
-      if (framesSincePing >= FRAMES_BETWEEN_PINGS && pingedAt === undefined) ping();
+      if (framesSincePing >= framesBetweenPings && pingedAt === undefined) ping();
+      tcp.uncork();
       return true;
     },
     close: (code, reason) => socket.close(code, reason),
