@@ -17,6 +17,7 @@ const COLLECT_ON_SIGNAL = [
 export interface ServerProcess {
   url: string;
   port: number;
+  pid: number | undefined;
   /** Its working, home and temporary folder. */
   folder: string;
   /** All that it has printed. */
@@ -59,6 +60,7 @@ export async function startServerProcess(
   const server: ServerProcess = {
     url,
     port,
+    pid: child.pid,
     folder,
     logs: () => Buffer.concat(printed),
     isReady: () =>
