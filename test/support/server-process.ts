@@ -3,11 +3,13 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import project from '../../package.json';
 import { fromRoot } from './paths';
 import { freePort } from './ports';
 import { sharedSettings, type TestServer } from './server';
 import { until } from './until';
 
+const START_FLAGS = project.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const COLLECT_ON_SIGNAL = [
   '--expose-gc',
   '--import',
@@ -30,7 +32,7 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-/** The built server in a process of its own, on the database of `beside`. */
+/** The built server as `npm start` runs it, on the database of `beside`. */
 export async function startServerProcess(
   beside: TestServer,
   env: Record<string, string> = {},
@@ -40,7 +42,7 @@ export async function startServerProcess(
   const folder = await mkdtemp(join(tmpdir(), 'goodcheck-server-'));
   const child = spawn(
     process.execPath,
-    [...COLLECT_ON_SIGNAL, fromRoot('services/api/dist/server.js')],
+    [...START_FLAGS, ...COLLECT_ON_SIGNAL, fromRoot('services/api/dist/server.js')],
     {
       cwd: folder,
       env: {
