@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Session, SignedInDevice } from '@goodcheck/contracts/accounts';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Caller, type Context } from '../../context';
-import { announceEndedSessions } from '../bus/announce';
+import { announceEndedSessions, announceHubChange } from '../bus/announce';
 import type { Sql } from '../db/database';
 import { touchHubs } from '../hubs/change-hub';
 import { hubIdsOf } from '../hubs/read-hubs';
@@ -24,15 +24,19 @@ async function dropSessions(
 ): Promise<() => void> {
   await lockUser(tx, userId);
   const ended = await tx.rows<{ id: string }>(
-    `delete from sessions where user_id = $1 and ${which} returning id`,
+    `select id from sessions where user_id = $1 and ${which}`,
     [userId, value],
   );
   if (ended.length === 0) return () => undefined;
   const sessionIds = ended.map(({ id }) => id);
-  const announceRosters = await touchHubs(ctx, tx, await hubIdsOf(tx, userId));
+  const hubIds = await hubIdsOf(tx, userId);
+  // Hubs are locked before the calls that go with a session, as in deleting a hub.
+  await touchHubs(ctx, tx, hubIds);
+  await tx.rows('delete from sessions where id = any($1)', [sessionIds]);
   return () => {
     announceEndedSessions(ctx, userId, sessionIds);
-    announceRosters();
+    // Members have nothing to read again.
+    for (const hubId of hubIds) announceHubChange(ctx, hubId, []);
   };
 }
 
