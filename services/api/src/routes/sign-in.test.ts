@@ -115,13 +115,16 @@ test('a code allows five wrong guesses, however fast they come', async () => {
 
 test('new codes do not buy endless guesses', async () => {
   const email = newAddress();
-  for (let round = 0; round < 2; round++) {
+  for (let round = 0; round < 4; round++) {
     const wrong = otherThan(await mailCode(email));
     for (let guess = 0; guess < 5; guess++)
       await assert.rejects(verify(email, wrong), { code: 'wrong_code' });
     clock.advance(10 * MINUTE);
   }
-  await assert.rejects(verify(email, await mailCode(email)), { code: 'rate_limited' });
+  await assert.rejects(verify(email, await mailCode(email)), {
+    code: 'rate_limited',
+    message: /in 24 hours/,
+  });
   clock.advance(DAY);
   await verify(email, await mailCode(email));
 });
@@ -150,7 +153,7 @@ for (const [where, ips] of Object.entries({
     const email = newAddress();
     const user = visitor(email, '2001:db8:2::1');
     const code = await user.ask();
-    assert.ok((await pester(visitor(email, ips[0]))) <= 10);
+    assert.ok((await pester(visitor(email, ips[0]))) <= 20);
     assert.equal(await pester(visitor(email, ips[1])), 0);
     await user.enter(code);
 
@@ -175,7 +178,7 @@ test('a stranger’s email in between misleads nobody, nor does a change of netw
   }
 });
 
-test('all networks together get 100 tries a day at one address, and 50 emails in ten minutes', async () => {
+test('all networks together get 100 tries a day at one address, and 25 emails in ten minutes', async () => {
   const email = newAddress();
   const networks = Array.from({ length: 12 }, (_, at) => visitor(email, `203.0.113.${at + 1}`));
   let judged = 0;
@@ -191,15 +194,17 @@ test('all networks together get 100 tries a day at one address, and 50 emails in
   await fresh.enter(await fresh.ask());
   clock.advance(10 * MINUTE);
   const asked = networks.flatMap(({ ask }) => Array.from({ length: 5 }, ask));
-  assert.deepEqual(await race(asked), { done: 50, rate_limited: 10 });
+  assert.deepEqual(await race(asked), { done: 25, rate_limited: 35 });
 });
 
 test('a guess that could match two codes counts as two tries', async () => {
   const email = newAddress();
   const [first, second] = [visitor(email, '203.0.113.1'), visitor(email, '203.0.113.2')];
-  await Promise.all([first.ask(), second.ask()]);
-  const guesses = Array.from({ length: 5 }, () => first.enter(neverMailed()));
-  assert.deepEqual(await race(guesses), { wrong_code: 5 });
+  for (let round = 0; round < 2; round++) {
+    await Promise.all([first.ask(), second.ask()]);
+    const guesses = Array.from({ length: 5 }, () => first.enter(neverMailed()));
+    assert.deepEqual(await race(guesses), { wrong_code: 5 });
+  }
   await assert.rejects(first.enter(await first.ask()), { code: 'rate_limited' });
 });
 

@@ -27,7 +27,8 @@ export async function spendAttempt(
   );
   if (count <= limit.max) return;
   const minutes = Math.ceil((Date.parse(resetsAt) - ctx.clock.now()) / MINUTE);
-  throw new Refusal('rate_limited', `Too many tries. Try again in ${minutes} min.`);
+  const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+  throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}.`);
 }
 
 /** Takes back an attempt that proved right, so that only wrong guesses add up. */

@@ -4,7 +4,7 @@ import type { AttemptLimit } from './attempts';
 import { keyedHash } from './keyed-hash';
 
 /** How many networks it takes to use up one of an address's limits. */
-const SHARES = 10;
+const SHARES = 5;
 
 /** Whoever, on one network, says that an email address is theirs. */
 export interface Claimant {

@@ -9,7 +9,7 @@ const GUESSES_PER_CODE = 5;
 /** Someone who is mailed a stranger's code just after their own cannot tell which is which. */
 const CODES_PER_GUESS = 2;
 /** One try is one guess at one code, and so has a chance of one in a million. */
-const wrongTries = { name: 'code guess', max: 10, windowMs: DAY };
+const wrongTries = { name: 'code guess', max: 20, windowMs: DAY };
 
 /** Refuses unless the guess is the hash of the claimant's own code, or of the newest besides. */
 export async function checkGuess(ctx: Context, claimant: Claimant, guess: Buffer): Promise<void> {
