@@ -9,6 +9,8 @@ const RECENT_FRAMES = 400;
 const STREAMS = 6;
 /** One hold-up is an accident. Two this close are the link. */
 const REPEAT_MS = 20 * SECOND;
+/** A spare is on trial until it has saved a frame, since the fault may be on the other's link. */
+const TRIAL_MS = 20 * SECOND;
 const KEEP_MS = 2 * MINUTE;
 /** A spare that has failed this many more frames than it has saved is only costing data. */
 const PATIENCE = 100;
@@ -47,11 +49,13 @@ export function createSpareNeed(): SpareNeed {
     return stream;
   }
 
-  function noteHoldUp(now: number) {
-    const repeated = now < until || now - heldUpAt < REPEAT_MS;
+  function noteHoldUp(first: boolean, now: number) {
+    const open = now < until;
+    const wanted = open || (now - heldUpAt < REPEAT_MS && now >= restUntil);
+    const saved = open && !first && failures === 0;
     heldUpAt = now;
-    if (now >= until) failures = 0;
-    if (repeated && now >= restUntil) until = now + KEEP_MS;
+    if (!open) failures = 0;
+    if (wanted) until = Math.max(until, now + (saved ? KEEP_MS : TRIAL_MS));
   }
 
   /** In all, a frame that both sockets held adds one, and one that the spare saved takes one off. */
@@ -68,11 +72,12 @@ export function createSpareNeed(): SpareNeed {
     const captureMs = captureMsOf(frame);
     stream.lead.add(captureMs - now);
     const held = now - captureMs + stream.lead.value() > HELD_MS;
+    const first = captureMs > stream.newestMs;
     if (path === 'main') {
-      if (held && !stream.mainHeld) noteHoldUp(now);
+      if (held && !stream.mainHeld) noteHoldUp(first, now);
       stream.mainHeld = held;
     }
-    if (held && now < until) noteHeld(path, captureMs > stream.newestMs, now);
+    if (held && now < until) noteHeld(path, first, now);
     stream.newestMs = Math.max(stream.newestMs, captureMs);
     return until === before ? undefined : until - now;
   };

@@ -114,11 +114,25 @@ test('the spare follows the dial and repeats frames, but carries no other event'
 
 test('the spare goes once the link is good', () => {
   const { hear, wait, live } = openPair();
-  hear(3 * SECOND, lossy);
+  hear(5 * SECOND, lossy);
   hear(MINUTE, clean);
   assert.equal(live().length, 2);
   wait(MINUTE);
   assert.equal(live().length, 1);
+});
+
+test('a spare that has saved nothing goes after 20 s', () => {
+  const { hear, live } = openPair();
+  hear(2 * SECOND, lossy);
+  assert.equal(live().length, 2);
+  hear(20 * SECOND, clean);
+  assert.equal(live().length, 1);
+});
+
+test('a device is never played its own speech', () => {
+  const { hear, sendFrame } = openPair();
+  sendFrame(frameOf(1, 0));
+  assert.deepEqual(hear(SECOND, clean), []);
 });
 
 test('a talker keeps a spare for as long as the server asks', () => {
@@ -136,13 +150,17 @@ test('a spare that is held up whenever the main socket is, is given up', () => {
   assert.deepEqual([opened.length, live().length], [2, 1]);
 });
 
-test('a busy server is given no spare, and none outlives its main socket', () => {
-  const { hear, live, command } = openPair();
+test('a server that is or was just busy is given no spare, and none outlives its main socket', () => {
+  const { hear, wait, live, command } = openPair();
   hear(3 * SECOND, lossy);
   live()[0].deliver({ type: 'relay.pace', packetMs: 20 });
   hear(3 * SECOND, lossy);
   assert.equal(live().length, 1);
   live()[0].deliver({ type: 'relay.pace', packetMs: 10 });
+  hear(3 * SECOND, lossy);
+  assert.equal(live().length, 1);
+  wait(4 * MINUTE);
+  hear(3 * SECOND, lossy);
   assert.equal(live().length, 2);
   command({ type: 'disconnect' });
   assert.equal(live().length, 0);

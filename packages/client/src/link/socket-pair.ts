@@ -1,8 +1,12 @@
+import { transmissionOf } from '@goodcheck/contracts/frame';
 import type { ClientEvent } from '@goodcheck/contracts/realtime';
-import { createAlarm } from '@goodcheck/rules/clock';
+import { createAlarm, MINUTE } from '@goodcheck/rules/clock';
 import { createSpareNeed, type Path } from '@goodcheck/rules/spare-need';
 import type { SocketCommand, SocketReport } from '../voice/ports';
 import { createSocketKeeper, type SocketKeeper, type SocketKeeperOptions } from './socket-keeper';
+
+/** Spares may be what made a server busy, so they return slowly: after this, and up to as long again. */
+const AFTER_BUSY_MS = 2 * MINUTE;
 
 /** The main socket and, while the link loses packets, a spare that carries each frame again. */
 export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
@@ -13,12 +17,13 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
   const neededUntil = { listening: 0, talking: 0 };
   let target: Extract<SocketCommand, { type: 'connect' }> | undefined;
   /** The main socket, while it is up. */
-  let seat: { id: string; busy: boolean; tune?: ClientEvent<'tune'> } | undefined;
+  let seat: { id: string; spareFrom: number; tune?: ClientEvent<'tune'> } | undefined;
   let doubled = false;
+  let ownTransmission: number | undefined;
 
   function review() {
     const leftMs = Math.max(neededUntil.listening, neededUntil.talking) - clock.now();
-    const wanted = seat?.busy === false && leftMs > 0;
+    const wanted = leftMs > 0 && clock.now() >= (seat?.spareFrom ?? Infinity);
     if (wanted) expiry.set(leftMs, review);
     else expiry.clear();
     if (wanted === doubled || !target) return;
@@ -33,8 +38,10 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
 
   function onMain(news: SocketReport) {
     if (news.type === 'down') seat = undefined;
-    else if (news.event.type === 'ready') seat = { id: news.event.connectionId, busy: false };
-    else if (news.event.type === 'relay.pace' && seat) seat.busy = news.event.packetMs > 10;
+    else if (news.event.type === 'ready') seat = { id: news.event.connectionId, spareFrom: 0 };
+    else if (news.event.type === 'relay.pace' && seat)
+      seat.spareFrom =
+        news.event.packetMs > 10 ? Infinity : clock.now() + AFTER_BUSY_MS * (1 + Math.random());
     else if (news.event.type === 'relay.spare')
       neededUntil.talking = clock.now() + news.event.forMs;
     review();
@@ -46,6 +53,7 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
   }
 
   const hearBy = (path: Path) => (frame: Uint8Array) => {
+    if (transmissionOf(frame) === ownTransmission) return;
     options.onFrame(frame);
     const forMs = need(frame, path, clock.now());
     if (forMs === undefined) return;
@@ -65,6 +73,7 @@ export function createSocketPair(options: SocketKeeperOptions): SocketKeeper {
       tuneSpare();
     },
     sendFrame(frame) {
+      ownTransmission = transmissionOf(frame);
       main.sendFrame(frame);
       spare.sendFrame(frame);
     },

@@ -46,10 +46,11 @@ export async function connect(
   const id = randomUUID();
 
   // `ready` is the first thing that a client hears, and nothing after the subscriptions is lost.
+  // A spare socket is there for speech, and is told nothing more.
   let early: (string | Buffer)[] | undefined = [];
   const sendText = (text: string | Buffer) => {
     if (early) early.push(text);
-    else wire.sendText(text);
+    else if (!spareOf) wire.sendText(text);
   };
   const connection: Connection = {
     id,
@@ -75,12 +76,13 @@ export async function connect(
 
   const held = early;
   early = undefined;
-  connection.send({
+  const ready: ServerEvent = {
     type: 'ready',
     connectionId: id,
     userId,
     hubId: connection.room?.hubId ?? null,
-  });
+  };
+  wire.sendText(JSON.stringify(ready));
   held.forEach(sendText);
   return connection;
 }

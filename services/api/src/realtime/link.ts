@@ -1,8 +1,11 @@
 import { CLOSE_MISUSE } from '@goodcheck/contracts/close-codes';
 import { MAX_SOCKETS } from '@goodcheck/contracts/link';
+import type { ServerEvent } from '@goodcheck/contracts/realtime';
 import { Refusal } from '@goodcheck/contracts/refusals';
 import type { Connection } from './connection';
 import type { Feature } from './feature';
+
+const PONG = JSON.stringify({ type: 'pong' } satisfies ServerEvent);
 
 export function linkFeature(): Feature {
   const socketsByUser = new Map<string, number>();
@@ -16,7 +19,7 @@ export function linkFeature(): Feature {
 
   return {
     events: {
-      ping: (connection) => connection.send({ type: 'pong' }),
+      ping: ({ wire }) => wire.sendText(PONG),
       hello() {
         throw new Refusal('invalid', 'This socket has already said hello. Open another.');
       },

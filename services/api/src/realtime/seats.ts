@@ -67,7 +67,8 @@ export async function shareSeats(
     await update((reports) => {
       const at = clock.now();
       const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
-      if (here.size > 0) kept.push({ serverId, at, seats: [...here].map(seatOf), busy: isBusy() });
+      const seats = [...here].filter(({ id, deviceId }) => id === deviceId).map(seatOf);
+      if (here.size > 0) kept.push({ serverId, at, seats, busy: isBusy() });
       return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
     }).catch((err: unknown) => log.debug({ err }, 'Seats could not be reported'));
     gathering = sleep(GATHER_MS);

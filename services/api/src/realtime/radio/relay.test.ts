@@ -107,10 +107,11 @@ test('a stalled listener gets no backlog, is live again afterwards, and costs ot
   );
 });
 
-async function openSpare({ token }, hub, { ready }) {
-  const spare = await dialSocket(far);
+async function openSpare(server, { token }, hub, { ready }) {
+  const spare = await dialSocket(server);
   spare.send({ type: 'hello', token, hubId: hub.id, spareOf: ready.connectionId });
-  await spare.tune(hub.channels[0].id);
+  spare.send({ type: 'tune', channelId: hub.channels[0].id, monitored: [] });
+  await spare.flush();
   return spare;
 }
 
@@ -118,35 +119,45 @@ const numbered = ({ transmission }, sequence) =>
   writeFrame({ transmission, sequence, captureMs: sequence * 20_000, packet: Uint8Array.of(9) });
 
 test('a talker’s spare socket stands in for its main one, and each frame is heard once', async (t) => {
-  const { hub, a, b, channels } = await tuneIn(t);
-  const spare = await openSpare(a, hub, a);
+  const { hub, a, b, c, channels } = await tuneIn(t);
+  const spare = await openSpare(far, a, hub, a);
   const press = a.press(channels[0]);
-  await spare.next('floor.state', ({ talkerId }) => talkerId);
+  const sendOn = async ({ ws }, ...numbers) => {
+    for (const sequence of numbers) ws.send(numbered(press, sequence));
+    await until(() => [b, c].every((listener) => sequences(listener).includes(numbers.at(-1))));
+  };
 
-  for (const sequence of [0, 1]) spare.ws.send(numbered(press, sequence));
-  await until(() => b.frames.length === 2);
-  for (const sequence of [0, 1, 2]) a.ws.send(numbered(press, sequence));
-  await until(() => sequences(b).includes(2));
+  await sendOn(a, 0);
+  await sendOn(spare, 0, 1, 2);
+  await sendOn(a, 1, 2, 3);
   await Promise.all([a.flush(), spare.flush()]);
   await spare.close();
-  a.ws.send(numbered(press, 3));
-  press.release();
+  await sendOn(a, 4);
 
-  await until(() => sequences(b).includes(3));
-  assert.deepEqual(sequences(b), [0, 1, 2, 3]);
+  for (const listener of [b, c]) assert.deepEqual(sequences(listener), [0, 1, 2, 3, 4]);
   assert.deepEqual([a.frames, spare.frames], [[], []]);
+});
+
+test('a listener’s spare socket is sent speech, and no news', async (t) => {
+  const { hub, a, b, channels } = await tuneIn(t);
+  const spare = await openSpare(near, b, hub, b);
+  a.press(channels[0]).keepSpeaking();
+  await until(() => spare.frames.length > 0 && b.frames.length > 0);
+  assert.deepEqual(
+    spare.events.map(({ type }) => type),
+    ['ready', 'pong'],
+  );
 });
 
 test('nobody can be the spare of another member’s socket', async (t) => {
   const { hub, a, b, c, channels } = await tuneIn(t);
-  const spare = await openSpare(c, hub, a);
+  const spare = await openSpare(far, c, hub, a);
   const press = a.press(channels[0]);
-  await spare.next('floor.state', ({ talkerId }) => talkerId);
+  press.burst(1);
+  await until(() => b.frames.length);
   spare.ws.send(numbered(press, 7));
   await spare.flush();
-  press.burst(1);
-  press.release();
-  await freed(b);
+  await b.flush();
   assert.deepEqual(sequences(b), [0]);
 });
 
@@ -160,5 +171,5 @@ test('a talker whose frames are held up twice is asked for a spare socket', asyn
     return a.all('relay.spare').map(({ forMs }) => forMs);
   };
   assert.deepEqual(await holdUp(20_000), []);
-  assert.deepEqual(await holdUp(40_000), [120_000]);
+  assert.deepEqual(await holdUp(40_000), [20_000]);
 });

@@ -13,7 +13,7 @@ import type { Connection } from '../connection';
 import type { RoomState } from '../room';
 import { watchUplink } from './uplink';
 
-/** A copy that is this many frames behind the first is dropped as late. */
+/** Frames may come out of order by up to this many. */
 const REMEMBERED = 256;
 
 /** Carries the frames of a hub's floor holders to the devices here, and to and from other servers. */
@@ -59,7 +59,7 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
     const { talker, passed, waiting } = stream;
     if (talker) watchUplink(talker, frame, from === talker ? 'main' : 'spare', now);
     const sequence = sequenceOf(frame);
-    if (passed[sequence % REMEMBERED] === sequence) return;
+    if (sequence <= (passed[sequence % REMEMBERED] ?? -1)) return;
     if (from && stream.isLate(captureMsOf(frame), now)) {
       metrics.framesLate.inc();
       return;
@@ -84,9 +84,10 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
     },
     transmit(from, frame, arrivedAt) {
       const stream = isFrame(frame) ? streamOf(transmissionOf(frame)) : undefined;
-      const { deviceId, caller } = from;
+      const { id, deviceId, caller } = from;
       if (stream?.hold.deviceId !== deviceId || stream.hold.userId !== caller.userId) return false;
-      take(stream, frame, arrivedAt, from);
+      // A spare that overtook the frames which waited for the floor would make them look late.
+      if (id === deviceId || stream.passed.length > 0) take(stream, frame, arrivedAt, from);
       return true;
     },
     close: await bus.subscribe(topic, (frame) => {
