@@ -2,7 +2,7 @@ import { updateChannel } from '@goodcheck/contracts/channels';
 import { listChannelMessages } from '@goodcheck/contracts/messages';
 import { addCrew } from '../support/crew';
 import { fillThread, post } from '../support/messages';
-import { cameraPhoto, describePhoto, download } from '../support/photos';
+import { cameraPhoto, describePhoto, download, upload } from '../support/photos';
 import { startProxy } from '../support/proxy';
 import { keepApart } from './apart';
 import { expect, test } from './fixtures';
@@ -138,6 +138,26 @@ test('a photo is made upright, small and untagged on the device, and outlives a 
   await expect.poll(async () => (await picture.boundingBox()).width).toBe(2 * 390);
   await page.keyboard.press('ArrowRight');
   await expect.poll(async () => (await picture.boundingBox()).x).toBeLessThan(-390 / 2);
+});
+
+test('a photo that fails to load says so, and can be tried again', async ({ server, open }) => {
+  const { hubId, owner, grip, channelId, inThread } = await setUp(server);
+  const page = await open({ as: grip, ...inThread });
+  await page.route('**/v1/media/**', (route) => route.abort());
+  await post(owner, hubId, {
+    channelId,
+    imageKey: await upload(owner, await cameraPhoto(800, 600)),
+  });
+  await button(page, 'Photo').click();
+  const retry = page.getByRole('dialog').getByRole('button', { name: 'Try again' });
+  await expect(retry).toContainText('The photo didn’t load.');
+  await page.unrouteAll();
+  await retry.click();
+  await expect(page.getByRole('dialog').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
+  await expect(retry).toBeHidden();
 });
 
 test('a profile picture is set and removed in Settings', async ({ server, open }) => {

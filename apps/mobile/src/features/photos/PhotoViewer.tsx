@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -18,21 +18,25 @@ interface Props {
   onClose: () => void;
 }
 
-function Waiting() {
+function Waiting({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
   const { mode } = useStore(useStation().link.state);
-  return (
-    <View style={styles.waiting}>
-      {mode === 'cloud' ? (
-        <Banner tone="info" icon="image-outline" text="Loading the photo…" />
-      ) : (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          text="This photo will load once you are back online."
-        />
-      )}
-    </View>
-  );
+  if (mode !== 'cloud')
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        text="This photo will load once you are back online."
+      />
+    );
+  if (failed)
+    return (
+      <Banner
+        tone="danger"
+        text="The photo didn’t load."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
+  return <Banner tone="info" icon="image-outline" text="Loading the photo…" />;
 }
 
 /** A photo over the whole screen. Its thumbnail stands in until the full one has loaded. */
@@ -40,6 +44,8 @@ export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const { gesture, style, zoomBy } = useZoom();
   const [loaded, setLoaded] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const stored = { imageKey, fit: 'contain', onLoad: () => setLoaded(true) } as const;
   return (
     <Modal aria-label={label} onRequestClose={onClose}>
@@ -50,15 +56,19 @@ export function PhotoViewer({ imageKey, onDevice, label, onClose }: Props) {
               {onDevice ? (
                 <DevicePhoto id={imageKey} file={imageKey} fit="contain" />
               ) : (
-                <>
+                <Fragment key={attempt}>
                   <StoredPhoto {...stored} />
-                  <StoredPhoto {...stored} size="full" />
-                </>
+                  <StoredPhoto {...stored} size="full" onFailed={setFailed} />
+                </Fragment>
               )}
             </Animated.View>
           </View>
         </GestureDetector>
-        {!loaded && !onDevice && <Waiting />}
+        {!loaded && !onDevice && (
+          <View style={styles.waiting}>
+            <Waiting failed={failed} onRetry={() => setAttempt(attempt + 1)} />
+          </View>
+        )}
         <View style={[styles.buttons, { top: insets.top + space.md }]}>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>

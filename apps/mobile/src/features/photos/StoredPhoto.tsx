@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@goodcheck/contracts/media';
 import { Image } from 'expo-image';
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useStation } from '../../shell/context';
@@ -11,6 +11,7 @@ interface Props {
   size?: PhotoSize;
   fit?: 'cover' | 'contain';
   onLoad?: () => void;
+  onFailed?: (failed: boolean) => void;
 }
 
 /** A photo from the server, drawn over its parent's content once it has loaded. */
@@ -19,13 +20,16 @@ export const StoredPhoto = memo(function StoredPhoto({
   size = 'thumbnail',
   fit = 'cover',
   onLoad,
+  onFailed,
 }: Props) {
   const { mode } = useStore(useStation().link.state);
   const [failedIn, setFailedIn] = useState<string>();
-  const source = usePhotoSource(imageKey, size);
+  const { source, failed: unfetched = false } = usePhotoSource(imageKey, size);
   // One that failed is fetched again when the network changes.
   const attempt = `${imageKey} ${mode}`;
-  if (failedIn === attempt) return null;
+  const failed = unfetched || failedIn === attempt;
+  useEffect(() => onFailed?.(failed), [onFailed, failed]);
+  if (failed) return null;
   return (
     <Image
       key={imageKey}

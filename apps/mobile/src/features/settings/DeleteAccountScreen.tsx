@@ -103,7 +103,7 @@ export function DeleteAccountScreen() {
           <Row
             icon="chatbubbles-outline"
             title="Your messages stay"
-            detail={`Your crew sees them as from “${DELETED_USER}”.`}
+            detail={`Your crew sees them as from “${DELETED_USER}”. Where someone wrote your name, it stays.`}
           />
           <Row
             icon="card-outline"
