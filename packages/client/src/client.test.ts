@@ -129,6 +129,7 @@ test('signing out in mid-transmission leaves no timer, listener or open micropho
   });
   await open(t, { ...wifi.addHost().ports, as: owner, hubId: hub.id });
   await until(() => station.peers.state.getState().inReach.length === 1);
+  await until(() => station.radio.state.getState().obstacle === null);
   station.radio.arm('latch');
   station.radio.press('key');
   await until(() => audio.speaker.tones.includes('latched'));
