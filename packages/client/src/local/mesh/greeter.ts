@@ -6,7 +6,7 @@ import {
   type Greeting,
   type Pass,
 } from '@goodcheck/contracts/passes';
-import type { Clock } from '@goodcheck/rules/clock';
+import { createAlarm, type Cancel, type Clock } from '@goodcheck/rules/clock';
 import { admits, isSignedBy, type Signer } from '@goodcheck/rules/passes';
 import type { Credentials } from './wallet';
 
@@ -27,11 +27,14 @@ export interface Greeter {
     type: Description['type'],
     greeting: Greeting,
   ) => Promise<Description & { pass: Pass }>;
+  stop: Cancel;
 }
 
 export function createGreeter(clock: Clock, signer: Signer, deviceId: string): Greeter {
+  const resting = createAlarm(clock);
   let rested: Promise<unknown> = Promise.resolve();
   let waiting = 0;
+  let stopped = false;
 
   function inTurn<T>(work: () => T): Promise<T> {
     if (waiting >= MOST_WAITING) return Promise.reject(new Error('Too many greetings at once'));
@@ -45,8 +48,8 @@ export function createGreeter(clock: Clock, signer: Signer, deviceId: string): G
       return value;
     });
     async function rest() {
-      if (tookMs >= NOTICEABLE_MS)
-        await new Promise<void>((resolve) => clock.after(tookMs * REST_PER_WORK, resolve));
+      if (tookMs >= NOTICEABLE_MS && !stopped)
+        await new Promise<void>((resolve) => resting.set(tookMs * REST_PER_WORK, resolve));
     }
     rested = result.then(rest, rest);
     return result;
@@ -70,6 +73,10 @@ export function createGreeter(clock: Clock, signer: Signer, deviceId: string): G
         (await inTurn(() => isSignedBy(shown.deviceKey, greeting.description)));
       if (!isValid) throw new Error('Not a member’s greeting');
       return { ...said, pass: shown };
+    },
+    stop() {
+      stopped = true;
+      resting.clear();
     },
   };
 }

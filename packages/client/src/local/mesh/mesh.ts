@@ -88,6 +88,7 @@ export async function openMesh(base: Base, cloud: Link, liveHub: LiveHub): Promi
   );
 
   const greeter = createGreeter(clock, wallet.signer, deviceId);
+  base.onStop(greeter.stop);
   const handshake = createHandshake({ deviceId, links, greeter, credentials, onVouched: update });
   meetThroughServer(base, cloud, { handshake, state, deviceKey: wallet.signer.publicKey });
   if (lan) meetOnLan(base, lan, handshake, state);
