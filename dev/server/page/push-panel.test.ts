@@ -23,11 +23,21 @@ async function callWithPushesHeld(t) {
   const { hub, owner, members } = await addCrew(server, ['Key Grip']);
   await until(() => panel.status().includes('0 open'));
   panel.buttons['Hold pushes']();
-  const push = createFakePush(hookUrl, WebSocket);
+  let toldToHold = false;
+  class HookSocket extends WebSocket {
+    constructor(url) {
+      super(url);
+      this.once('message', () => (toldToHold = true));
+    }
+  }
+  const push = createFakePush(hookUrl, HookSocket);
   const a = await openDevice(server.url, { as: owner, hubId: hub.id });
   const b = await openDevice(server.url, { as: members[0], hubId: hub.id, push });
   t.after(() => [a, b].forEach(({ close }) => close()));
-  await Promise.all([a.online(), b.online(), until(() => panel.status().includes('1 open'))]);
+  await Promise.all([a.online(), b.online(), until(() => toldToHold)]);
+  // On connecting, a device asks whether a call is ringing. This is answered behind that.
+  b.station.link.send({ type: 'call.end', callId: hub.id });
+  await new Promise((resolve) => b.station.link.on('error', resolve));
   b.setForeground(false);
   dial(a, b);
   return { a, b, id: await until(() => callOn(a).id) };
