@@ -4,7 +4,7 @@ import { Refusal } from '@goodcheck/contracts/refusals';
 import { dateIn, type Caller, type Context } from '../../context';
 import { announceEndedSessions, announceHubChange } from '../bus/announce';
 import type { Sql } from '../db/database';
-import { touchHubs } from '../hubs/change-hub';
+import { lockHubsAsChanged } from '../hubs/change-hub';
 import { hubIdsOf } from '../hubs/read-hubs';
 import { lockUser, readUser } from './users';
 
@@ -31,7 +31,7 @@ async function dropSessions(
   const sessionIds = ended.map(({ id }) => id);
   const hubIds = await hubIdsOf(tx, userId);
   // Hubs are locked before the calls that go with a session, as in deleting a hub.
-  await touchHubs(ctx, tx, hubIds);
+  await lockHubsAsChanged(tx, hubIds);
   await tx.rows('delete from sessions where id = any($1)', [sessionIds]);
   return () => {
     announceEndedSessions(ctx, userId, sessionIds);

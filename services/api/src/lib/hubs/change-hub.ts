@@ -41,14 +41,18 @@ export async function changeHub<T>(
   return result;
 }
 
-/** Locks several hubs as changed. Gives the way to tell open sockets, for after the commit. */
-export async function touchHubs(ctx: Context, tx: Sql, hubIds: string[]): Promise<() => void> {
+export async function lockHubsAsChanged(tx: Sql, hubIds: string[]): Promise<void> {
   // In order of id, so that two people who share several hubs cannot deadlock.
   await tx.rows(
     `update hubs set version = version + 1
      where id in (select id from hubs where id = any($1) order by id for no key update)`,
     [hubIds],
   );
+}
+
+/** Locks several hubs as changed. Gives the way to tell their members, for after the commit. */
+export async function touchHubs(ctx: Context, tx: Sql, hubIds: string[]): Promise<() => void> {
+  await lockHubsAsChanged(tx, hubIds);
   const hubs = await tx.rows<{ id: string; memberIds: string[] }>(
     `select hub_id as id, array_agg(user_id) as "memberIds" from memberships
      where hub_id = any($1) group by hub_id`,
