@@ -13,6 +13,8 @@ import type { Wire } from './wire';
 /** One signed-in device on this server. */
 export interface Connection {
   id: string;
+  /** A device's second socket. It is there for speech, and is told nothing more. */
+  isSpare: boolean;
   /** Whose speech it carries: its own id, or that of the socket for which it is the spare. */
   deviceId: string;
   caller: Caller;
@@ -44,16 +46,17 @@ export async function connect(
   const caller = await identify(ctx, token);
   const { userId, sessionId } = caller;
   const id = randomUUID();
+  const isSpare = spareOf !== undefined;
 
   // `ready` is the first thing that a client hears, and nothing after the subscriptions is lost.
-  // A spare socket is there for speech, and is told nothing more.
   let early: (string | Buffer)[] | undefined = [];
   const sendText = (text: string | Buffer) => {
     if (early) early.push(text);
-    else if (!spareOf) wire.sendText(text);
+    else if (!isSpare) wire.sendText(text);
   };
   const connection: Connection = {
     id,
+    isSpare,
     deviceId: spareOf ?? id,
     caller,
     ip,

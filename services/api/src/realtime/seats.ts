@@ -67,7 +67,7 @@ export async function shareSeats(
     await update((reports) => {
       const at = clock.now();
       const kept = reports.filter((old) => old.serverId !== serverId && at - old.at < STALE_MS);
-      const seats = [...here].filter(({ id, deviceId }) => id === deviceId).map(seatOf);
+      const seats = [...here].filter(({ isSpare }) => !isSpare).map(seatOf);
       if (here.size > 0) kept.push({ serverId, at, seats, busy: isBusy() });
       return kept.sort((a, b) => a.serverId.localeCompare(b.serverId));
     }).catch((err: unknown) => log.debug({ err }, 'Seats could not be reported'));

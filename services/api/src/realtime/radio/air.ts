@@ -47,10 +47,10 @@ const numbersOf = (holds: Hold[]) => holds.map(({ transmission }) => transmissio
 /** What must be undone to close it goes on `undo`, even if this fails. */
 export async function openAir(ctx: Context, room: RoomState, undo: Cancel[]): Promise<Air> {
   const { bus, clock } = ctx;
-  const relay = await openRelay(ctx, room);
+  const talks = new Map<string, Talk>();
+  const relay = await openRelay(ctx, room, ({ deviceId }) => talks.get(deviceId)?.connection);
   undo.push(relay.close);
   const receiptTopic = `receipts:${room.hubId}`;
-  const talks = new Map<string, Talk>();
   const spokeSinceReview = new Set<string>();
   let holds: Hold[] = [];
   let stopReviews: Cancel | undefined;

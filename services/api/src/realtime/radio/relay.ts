@@ -26,8 +26,6 @@ export interface Relay {
 
 interface Stream {
   hold: Hold;
-  /** The holder's main socket, if it is on this server. */
-  talker: Connection | undefined;
   isLate: IsLate;
   /** The sequences lately passed on. A spare socket brings them again, and so does the bus. */
   passed: number[];
@@ -35,7 +33,12 @@ interface Stream {
   waiting: Buffer[];
 }
 
-export async function openRelay({ bus, clock, metrics }: Context, room: RoomState): Promise<Relay> {
+/** `talkerOf` gives a holder's main socket, if it is on this server. */
+export async function openRelay(
+  { bus, clock, metrics }: Context,
+  room: RoomState,
+  talkerOf: (hold: Hold) => Connection | undefined,
+): Promise<Relay> {
   const topic = `voice:${room.hubId}`;
   let streams: Stream[] = [];
 
@@ -56,7 +59,8 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
   }
 
   function take(stream: Stream, frame: Buffer, now: number, from?: Connection) {
-    const { talker, passed, waiting } = stream;
+    const { hold, passed, waiting } = stream;
+    const talker = talkerOf(hold);
     if (talker) watchUplink(talker, frame, from === talker ? 'main' : 'spare', now);
     const sequence = sequenceOf(frame);
     if (sequence <= (passed[sequence % REMEMBERED] ?? -1)) return;
@@ -69,25 +73,22 @@ export async function openRelay({ bus, clock, metrics }: Context, room: RoomStat
     if (waiting.push(frame) === 1) process.nextTick(flush, stream);
   }
 
-  function openStream(hold: Hold): Stream {
-    const talker = [...room.connections].find(({ id }) => id === hold.deviceId);
-    return { hold, talker, isLate: createLateCheck(), passed: [], waiting: [] };
-  }
-
   return {
     follow(holds) {
       streams.forEach(flush);
       streams = holds.map((hold) => {
         const known = streamOf(hold.transmission);
-        return known?.hold.deviceId === hold.deviceId ? { ...known, hold } : openStream(hold);
+        return known?.hold.deviceId === hold.deviceId
+          ? { ...known, hold }
+          : { hold, isLate: createLateCheck(), passed: [], waiting: [] };
       });
     },
     transmit(from, frame, arrivedAt) {
       const stream = isFrame(frame) ? streamOf(transmissionOf(frame)) : undefined;
-      const { id, deviceId, caller } = from;
+      const { isSpare, deviceId, caller } = from;
       if (stream?.hold.deviceId !== deviceId || stream.hold.userId !== caller.userId) return false;
       // A spare that overtook the frames which waited for the floor would make them look late.
-      if (id === deviceId || stream.passed.length > 0) take(stream, frame, arrivedAt, from);
+      if (!isSpare || stream.passed.length > 0) take(stream, frame, arrivedAt, from);
       return true;
     },
     close: await bus.subscribe(topic, (frame) => {
