@@ -28,11 +28,16 @@ export const isSignedBy = (publicKey: string, { text, signature }: Signed): bool
     zip215: false,
   });
 
-/** A pass that names no session could be that of any which has ended. */
-const hasEnded = ({ begun, live }: SessionNumbers, number: number | undefined) =>
-  number === undefined ? live.length < begun : number <= begun && !live.includes(number);
-
 const NO_SESSIONS: SessionNumbers = { begun: 0, live: [] };
+
+/** A pass that names no session could be that of any which has ended. */
+export function sessionHasEnded(
+  { sessions }: Pick<Roster, 'sessions'>,
+  { userId, sessionNumber: number }: Pick<Pass, 'userId' | 'sessionNumber'>,
+): boolean {
+  const { begun, live } = sessions?.[userId] ?? NO_SESSIONS;
+  return number === undefined ? live.length < begun : number <= begun && !live.includes(number);
+}
 
 /** A roster overrides a pass, unless it has yet to hear of that member or that session. */
 export const admits = (
@@ -42,7 +47,7 @@ export const admits = (
 ): boolean =>
   pass.hubId === roster.hubId &&
   pass.expiresAt > now &&
-  !hasEnded(roster.sessions?.[pass.userId] ?? NO_SESSIONS, pass.sessionNumber) &&
+  !sessionHasEnded(roster, pass) &&
   (pass.rosterVersion > roster.version || findMember(roster, pass.userId) !== undefined);
 
 /** Stands for some ids, to someone who already knows them all. */

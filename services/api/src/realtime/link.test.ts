@@ -47,6 +47,20 @@ test('signing out closes that session’s socket, and no other', async (t) => {
   await other.flush();
 });
 
+test('a sign-out whose announcement is lost still takes that device off the air, and no other', async (t) => {
+  const { hub, a, b, channels } = await tuneIn(t);
+  const other = await openSocket(far, await startSession(near.ctx, near.ctx.db, b.id), hub.id);
+  t.after(other.close);
+  b.press(channels[0]).keepSpeaking();
+  await a.next('floor.state', ({ talkerId }) => talkerId === b.id);
+
+  t.mock.method(near.ctx.bus, 'publish', () => undefined);
+  await b.api.call(signOut, {});
+  await a.next('floor.state', ({ talkerId }) => talkerId === null);
+  assert.equal(await b.closed, CLOSE_SIGNED_OUT);
+  await other.flush();
+});
+
 test('a user’s sockets are limited, and one that closes makes room', async () => {
   const person = await addPerson(near, 'Boom Operator');
   const sockets = [];

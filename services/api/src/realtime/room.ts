@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { CLOSE_SIGNED_OUT } from '@goodcheck/contracts/close-codes';
 import type { Roster } from '@goodcheck/contracts/roster';
 import { channelAccess, findMember } from '@goodcheck/rules/access';
 import type { Cancel } from '@goodcheck/rules/clock';
+import { sessionHasEnded } from '@goodcheck/rules/passes';
 import type { Context } from '../context';
 import type { Connection } from './connection';
 import { followRoster, readRosterOrEmpty } from './live-roster';
@@ -85,8 +87,12 @@ export async function openRoom(
   function enforce() {
     for (const connection of connections) connection.hears = audible(connection);
     air.enforce();
-    for (const connection of connections)
-      if (!findMember(state.roster, connection.caller.userId)) dismiss(connection);
+    for (const connection of connections) {
+      const { caller, wire } = connection;
+      if (!findMember(state.roster, caller.userId)) dismiss(connection);
+      // Makes up for a sign-out whose announcement was lost.
+      if (sessionHasEnded(state.roster, caller)) wire.close(CLOSE_SIGNED_OUT, 'Signed out');
+    }
     seats.report();
     announce();
   }
