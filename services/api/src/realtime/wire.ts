@@ -38,6 +38,8 @@ export function openWire(
   let framesSincePing = 0;
   let bestRoundTripMs: number | undefined;
 
+  const isClogged = () => socket.bufferedAmount > UNSENT_BYTES;
+
   function ping() {
     pingedAt = clock.now();
     framesSincePing = 0;
@@ -63,6 +65,8 @@ export function openWire(
   });
   socket.on('ping', afford);
   socket.on('pong', (message) => {
+    // Each pong lets more frames out, and a client that reads nothing can still send one.
+    if (isClogged()) socket.terminate();
     if (!afford(message) || pingedAt === undefined) return;
     bestRoundTripMs = Math.min(bestRoundTripMs ?? Infinity, Math.max(0, clock.now() - pingedAt));
     pingedAt = undefined;
@@ -71,7 +75,7 @@ export function openWire(
 
   return {
     sendText(text) {
-      if (socket.bufferedAmount > UNSENT_BYTES) socket.terminate();
+      if (isClogged()) socket.terminate();
       else socket.send(text, { binary: false });
     },
     // The kernel would queue minutes of speech before `bufferedAmount` showed any. A ping waits in

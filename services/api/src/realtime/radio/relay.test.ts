@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MAX_FRAME_BYTES, writeFrame } from '@goodcheck/contracts/frame';
+import { removeMember } from '@goodcheck/contracts/members';
 import { startCluster } from '@goodcheck/test/support/cluster';
 import { addCrew } from '@goodcheck/test/support/crew';
 import { startProxy } from '@goodcheck/test/support/proxy';
@@ -147,6 +148,45 @@ test('a listener’s spare socket is sent speech, and no news', async (t) => {
     spare.events.map(({ type }) => type),
     ['ready', 'pong'],
   );
+});
+
+test('a member who is removed neither speaks nor hears through a spare socket', async (t) => {
+  const { hub, a, b, c, channels } = await tuneIn(t);
+  const spare = await openSpare(far, b, hub, b);
+  const press = b.press(channels[0]);
+  press.burst(1);
+  await until(() => c.frames.length);
+
+  await a.api.call(removeMember, { params: { id: hub.id, userId: b.id } });
+  await Promise.all([b.next('floor.cut'), freed(c)]);
+  spare.ws.send(numbered(press, 7));
+  await spare.flush();
+  a.press(channels[0]).burst(2);
+  await until(() => c.frames.length > 2);
+  await spare.flush();
+  assert.deepEqual([sequences(c), spare.frames], [[0, 0, 1], []]);
+});
+
+test('a spare socket that answers pings but reads nothing is dropped', async () => {
+  const { hub, owner, members } = await addCrew(near, ['Key Grip']);
+  const main = await openSocket(near, members[0], hub.id);
+  const spare = await openSpare(near, members[0], hub, main);
+  spare.ws.pause();
+
+  // Each burst is half a megabyte, and the kernel takes the first few megabytes.
+  for (let bursts = 0; spare.ws.readyState === spare.ws.OPEN; bursts++) {
+    assert.ok(bursts < 100, 'The server goes on queueing speech for it');
+    const talker = await openSocket(near, owner, hub.id);
+    const press = talker.press(hub.channels[0].id);
+    await press.verdict();
+    spare.ws.pong();
+    talker.tcp.cork();
+    for (let sent = 0; sent < 1000; sent++) press.speak(new Uint8Array(500), sent * 20_000);
+    talker.tcp.uncork();
+    await talker.flush();
+    await talker.close();
+  }
+  await main.close();
 });
 
 test('nobody can be the spare of another member’s socket', async (t) => {
