@@ -41,6 +41,17 @@ test('mentions and direct messages notify, lead to their thread, and go when the
   assert.deepEqual(notifier.shown(), []);
 });
 
+test('a message only vibrates while a camera records', async (t) => {
+  const { grip, say, station, vibrations, chimes, audio } = await setUp(t);
+  const camera = { cameraId: crypto.randomUUID(), label: 'A Cam', channelId: null };
+  station.link.send({ type: 'tally.report', ...camera, status: 'recording' });
+  await until(() => station.tally.state.getState().recording);
+  vibrations.length = 0;
+  await say({ toUserId: grip.id, text: 'Got a minute?' });
+  await until(() => vibrations.length);
+  assert.ok(![...chimes, ...audio.speaker.tones].includes('message'));
+});
+
 test('an app that starts out of sight notifies, and takes that back with a restricted channel', async (t) => {
   const { owner, grip, channelId, say, notifier, station } = await setUp(t, {
     isInFront: () => false,
