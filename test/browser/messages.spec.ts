@@ -21,7 +21,14 @@ async function setUp(server) {
   const { hub, owner, members } = await addCrew(server, ['Key Grip']);
   const channelId = hub.channels[1].id;
   const inThread = { hubId: hub.id, path: `/messages/${channelId}` };
-  return { hubId: hub.id, owner, grip: members[0], channelId, inThread };
+  return {
+    hubId: hub.id,
+    owner,
+    grip: members[0],
+    channelId,
+    otherId: hub.channels[0].id,
+    inThread,
+  };
 }
 
 test('check 7: a text sent offline shows queued, then sent, with one copy on the other device', async ({
@@ -173,8 +180,12 @@ test('a profile picture is set and removed in Settings', async ({ server, open }
 });
 
 test('a search hit opens deep in its thread, which pages both ways', async ({ server, open }) => {
-  const { hubId, owner, grip, channelId } = await setUp(server);
+  const { hubId, owner, grip, channelId, otherId } = await setUp(server);
   await fillThread(server, await post(owner, hubId, { channelId, text: 'Grúa for sc.24B' }), 900);
+  await post(grip, hubId, {
+    channelId: otherId,
+    text: `${'Shot\n'.repeat(60)}https://example.com/end`,
+  });
   const page = await open({ as: grip, hubId, path: '/search' });
   await page.getByRole('textbox', { name: 'Search messages' }).fill('grua');
   await page.getByText('Grúa', { exact: true }).click();
@@ -197,4 +208,11 @@ test('a search hit opens deep in its thread, which pages both ways', async ({ se
   await page.goto(`${server.url}/messages/${channelId}?seq=260`);
   await expect(bubble(page, 'Take 260')).toBeInViewport();
   await scrollUntil(-1500, /Take 1\d\d/);
+
+  await test.step('a read thread opens at the end of a long last message', async () => {
+    await button(page, 'Back').click();
+    await page.getByRole('tab', { name: 'Messages' }).click();
+    await page.getByRole('button', { name: /Production.*Shot/ }).click();
+    await expect(bubble(page, 'Shot').getByRole('link')).toBeInViewport();
+  });
 });

@@ -1,7 +1,7 @@
 import type { Conversation } from '@goodcheck/client/messages/conversations';
 import type { Row } from '@goodcheck/client/messages/rows';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import {
   CountBadge,
@@ -18,6 +18,15 @@ import { useThread } from './use-thread';
 
 /** Within this share of the screen from the bottom, the list follows new messages. */
 const FOLLOWING = 0.25;
+
+/** The list opens at the top of its last item, so that item is a hairline and not a long message. */
+const FOOT = 'foot';
+type Item = Row | typeof FOOT;
+
+function typeOf(item: Item) {
+  if (item === FOOT) return FOOT;
+  return item.imageSize ? 'photo' : 'text';
+}
 
 const isAway = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
   contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + FOLLOWING);
@@ -42,7 +51,8 @@ export function MessageList({ conversation, seq, ref }: Props) {
     seq,
     away,
   );
-  const list = useRef<FlashListRef<Row>>(null);
+  const items = useMemo((): Item[] => [...rows, FOOT], [rows]);
+  const list = useRef<FlashListRef<Item>>(null);
   const [opened, setOpened] = useState<Opened>();
 
   function showNewest() {
@@ -77,12 +87,16 @@ export function MessageList({ conversation, seq, ref }: Props) {
         ref={list}
         role="group"
         aria-label={`Messages in ${title}`}
-        data={rows}
-        keyExtractor={({ key }) => key}
-        getItemType={({ imageSize }) => (imageSize ? 'photo' : 'text')}
-        renderItem={({ item }) => (
-          <MessageRow row={item} sought={isSought(item)} onOpen={setOpened} />
-        )}
+        data={items}
+        keyExtractor={(item) => (item === FOOT ? FOOT : item.key)}
+        getItemType={typeOf}
+        renderItem={({ item }) =>
+          item === FOOT ? (
+            <View style={styles.foot} />
+          ) : (
+            <MessageRow row={item} sought={isSought(item)} onOpen={setOpened} />
+          )
+        }
         initialScrollIndex={thread.at && first >= 0 ? first : undefined}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
@@ -123,6 +137,7 @@ export function MessageList({ conversation, seq, ref }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, paddingTop: space.xs },
+  foot: { height: 1 },
   corner: { position: 'absolute', right: space.xs, bottom: space.sm },
   jump: { borderWidth: 1 },
   count: { position: 'absolute', top: -space.sm, right: -space.xs, pointerEvents: 'none' },
