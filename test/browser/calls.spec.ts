@@ -96,10 +96,12 @@ test('Live-Sight carries sound and picture both ways, through a mute, a flip and
   await expect(a.getByText(/^\d+ (sec|min) · /)).toBeVisible();
   expect([await camerasOn(a), await camerasOn(b)]).toEqual([0, 0]);
 
-  await test.step('a reload hangs up', async () => {
+  await test.step('a second Enter on Accept does not hang up, and a reload does', async () => {
     await a.getByRole('tab', { name: 'People' }).click();
     await button(a, 'Whisper Key Grip').click();
-    await button(b, 'Accept').click();
+    await button(b, 'Accept').press('Enter');
+    await expect(b.locator(':focus')).toContainText('Whisper · Harbor Lights');
+    await b.keyboard.press('Enter');
     await expect(a.getByRole('timer')).toBeVisible();
     b.once('dialog', (question) => question.accept());
     await b.reload();

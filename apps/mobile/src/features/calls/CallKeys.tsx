@@ -4,8 +4,14 @@ import { useStation } from '../../shell/context';
 import { CallKey } from './CallKey';
 import { SpeakerKey } from './SpeakerKey';
 
+/** Which keys a call shows. They stay the same from dialling or accepting until it is over. */
+export const keySetOf = ({ phase }: CurrentCall) =>
+  phase === 'incoming' || phase === 'noCamera' || phase === 'over' ? phase : 'underWay';
+
 /** The way out is always on the left, so that a second tap on Accept cannot hang up. */
-export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: CurrentCall }) {
+export function CallKeys({ call }: { call: CurrentCall }) {
+  const { phase, kind, peer, outcome } = call;
+  const keySet = keySetOf(call);
   const { calls, link } = useStation();
   const { muted, ownPicture } = useStore(calls.media);
   const { mode } = useStore(link.state);
@@ -14,7 +20,7 @@ export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: Curre
     <CallKey key={label} label={label} icon="hang-up" accent="danger" onPress={calls.hangUp} />
   );
 
-  if (phase === 'incoming') {
+  if (keySet === 'incoming') {
     return (
       <>
         {endKey('Decline')}
@@ -22,7 +28,7 @@ export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: Curre
       </>
     );
   }
-  if (phase === 'noCamera') {
+  if (keySet === 'noCamera') {
     return (
       <>
         {endKey('Hang up')}
@@ -30,7 +36,7 @@ export function CallKeys({ call: { phase, kind, peer, outcome } }: { call: Curre
       </>
     );
   }
-  if (phase === 'over') {
+  if (keySet === 'over') {
     return (
       <>
         <CallKey label="Close" icon="close" onPress={calls.hangUp} />

@@ -1,21 +1,25 @@
 import { callNames } from '@goodcheck/client/calls/ringer';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Screen, space, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Cover } from '../../shell/Cover';
 import { AlertBanner } from '../alerts/AlertModal';
-import { CallKeys } from './CallKeys';
+import { CallKeys, keySetOf } from './CallKeys';
 import { Stage } from './Stage';
 
 export function CallScreen() {
   const { call } = useStore(useStation().calls.state);
   const { compact } = useTheme();
+  // The header takes the focus whenever the keys change, so that a stray Enter presses none of them.
+  const top = useRef<View>(null);
+  const keySet = call && keySetOf(call);
+  useEffect(() => top.current?.focus(), [keySet]);
   if (!call) return null;
 
   const header = (
-    // Takes the first focus, so that a key pressed for something else does not decline the call.
-    <View tabIndex={0} style={styles.header}>
+    <View ref={top} tabIndex={0} style={styles.header}>
       <Icon name="lock-closed" colour="quiet" size={14} />
       <Text variant="label" colour="quiet" numberOfLines={1} style={styles.title}>
         {[callNames[call.kind], call.hubName].filter(Boolean).join(' · ')}
