@@ -66,6 +66,7 @@ test('every screen fits 320 wide with the longest names, passes axe and logs not
     as: owner,
     hubId: hub.id,
     viewport: sizes.compact,
+    reducedMotion: 'reduce',
     prepare: async (opening) =>
       opening.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
@@ -86,6 +87,14 @@ test('every screen fits 320 wide with the longest names, passes axe and logs not
     expect.soft(await page.evaluate(overflowing), name).toEqual([]);
     expect.soft(logged.splice(0), name).toEqual([]);
   }
+
+  await test.step('with reduced motion, nothing spins', async () => {
+    await page.route('**/v1/**', () => undefined);
+    await page.evaluate(visit, '/search');
+    await page.getByRole('textbox', { name: 'Search messages' }).fill('marks');
+    await expect(page.getByText('Searching…')).toBeVisible();
+    expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+  });
 });
 
 test('the talk button keeps its name and passes axe, whatever it shows', async ({

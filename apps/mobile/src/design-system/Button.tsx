@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Disc, Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { InlineError } from './TextField';
@@ -46,11 +47,7 @@ export function Button({
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colours[ink]} />
-      ) : (
-        icon && <Icon name={icon} colour={ink} />
-      )}
+      {busy ? <Spinner colour={ink} /> : icon && <Icon name={icon} colour={ink} />}
       <Text variant="strong" colour={ink} centred style={styles.label}>
         {label}
       </Text>

@@ -1,15 +1,15 @@
 import type { PropsWithChildren } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Disc, Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, type Colour } from './tokens';
 
 export function Loading({ label }: { label: string }) {
-  const { colours } = useTheme();
   return (
     <View role="status" style={styles.centre}>
-      <ActivityIndicator aria-hidden size="large" color={colours.action} />
+      <Spinner large />
       <Text colour="quiet">{label}</Text>
     </View>
   );

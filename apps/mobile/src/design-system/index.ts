@@ -10,6 +10,7 @@ export { Modal } from './Modal';
 export { OptionRow, Row, SwitchRow } from './Row';
 export { Header, Screen, type HeaderProps, type ScreenProps } from './Screen';
 export { Confirm, Sheet } from './Sheet';
+export { Spinner } from './Spinner';
 export { EmptyState, Loading } from './States';
 export { Tap, TapOver } from './Tap';
 export { Text } from './Text';

@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Banner, target, Text, useTheme } from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Spinner, target, Text } from '../../../design-system';
 
 interface Props {
   more: boolean;
@@ -8,7 +8,6 @@ interface Props {
 }
 
 function Content({ more, error, onLoad }: Props) {
-  const { colours } = useTheme();
   if (!more) {
     return (
       <Text variant="small" colour="quiet" centred>
@@ -16,8 +15,13 @@ function Content({ more, error, onLoad }: Props) {
       </Text>
     );
   }
-  if (!error)
-    return <ActivityIndicator aria-label="Loading more messages" color={colours.action} />;
+  if (!error) {
+    return (
+      <View accessible role="progressbar" aria-label="Loading more messages">
+        <Spinner />
+      </View>
+    );
+  }
   return (
     <Banner
       tone="warning"
