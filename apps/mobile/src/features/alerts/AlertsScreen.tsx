@@ -32,8 +32,8 @@ function useTrouble(status?: WeatherStatus): string | undefined {
 
   if (mode === 'local')
     return `Weather can’t refresh in Local mode: it needs the internet.${stale}`;
-  if (mode === 'offline' || unreachable)
-    return `Weather can’t refresh while you are offline.${stale}`;
+  if (mode === 'offline') return `Weather can’t refresh while you are offline.${stale}`;
+  if (unreachable) return `Weather can’t refresh: the server is not answering.${stale}`;
   return status?.staleSince ? `The weather service is not answering.${stale}` : undefined;
 }
 
