@@ -22,19 +22,21 @@ interface Props {
 }
 
 export function Banner({ tone, text, icon = icons[tone], action }: Props) {
-  const { colours } = useTheme();
+  const { colours, crowded } = useTheme();
   const style = [styles.banner, { backgroundColor: colours.raised, borderColor: colours[tone] }];
   const content = (
     <>
-      <Icon name={icon} colour={tone} size={20} />
-      <Text variant="small" style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Text variant="smallStrong" colour={tone}>
-          {action.label}
+      {!(crowded && action) && <Icon name={icon} colour={tone} size={20} />}
+      <View style={styles.words}>
+        <Text variant="small" style={styles.text}>
+          {text}
         </Text>
-      )}
+        {action && (
+          <Text variant="smallStrong" colour={tone}>
+            {action.label}
+          </Text>
+        )}
+      </View>
     </>
   );
   return action ? (
@@ -59,5 +61,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.field,
   },
-  text: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  // An action that would leave the text less than this goes under it.
+  text: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useId } from 'react';
 import { Modal as SystemModal, type ModalProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import { FULL_SCALE, LargestScale } from './Confined';
 import { useBackGesture } from './use-back-gesture';
 
 /** The topmost first. */
@@ -16,7 +17,7 @@ function useIsCovered(): boolean {
 }
 
 /** Reaches under the status bar, and turns with an iPhone, which would otherwise be forced upright. */
-export function Modal(props: ModalProps & { onRequestClose: () => void }) {
+export function Modal({ children, ...props }: ModalProps & { onRequestClose: () => void }) {
   useBackGesture(props.onRequestClose);
   return (
     <SystemModal
@@ -24,6 +25,8 @@ export function Modal(props: ModalProps & { onRequestClose: () => void }) {
       statusBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       {...props}
-    />
+    >
+      <LargestScale value={FULL_SCALE}>{children}</LargestScale>
+    </SystemModal>
   );
 }

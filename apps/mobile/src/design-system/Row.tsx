@@ -20,11 +20,11 @@ interface RowProps extends Omit<TapProps, 'children' | 'style'> {
 }
 
 export function Row({ title, detail, icon, colour, leading, value, trailing, ...tap }: RowProps) {
-  const { compact } = useTheme();
+  const { compact, crowded } = useTheme();
   const content = (
     <>
       {leading}
-      {icon && <IconDisc icon={icon} colour={colour} size={compact ? 36 : 44} />}
+      {icon && !crowded && <IconDisc icon={icon} colour={colour} size={compact ? 36 : 44} />}
       <View style={styles.words}>
         <Text variant="strong" colour={colour}>
           {title}

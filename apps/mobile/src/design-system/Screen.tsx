@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Confined } from './Confined';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { CONTENT_WIDTH, space } from './tokens';
@@ -55,7 +56,9 @@ export function Screen({ header, footer, scroll = true, inTab, children }: Scree
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ? (
-          <View style={[column, { paddingTop: margin, paddingBottom: margin / 2 }]}>{header}</View>
+          <View style={[column, { paddingTop: margin, paddingBottom: margin / 2 }]}>
+            <Confined>{header}</Confined>
+          </View>
         ) : null}
         {scroll ? (
           <ScrollView
@@ -68,7 +71,9 @@ export function Screen({ header, footer, scroll = true, inTab, children }: Scree
           <View style={[column, styles.fill]}>{children}</View>
         )}
         {footer ? (
-          <View style={[column, styles.footer, { paddingBottom: margin }]}>{footer}</View>
+          <View style={[column, styles.footer, { paddingBottom: margin }]}>
+            <Confined>{footer}</Confined>
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>

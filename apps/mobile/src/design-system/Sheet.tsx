@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, Button, IconButton, type Action } from './Button';
+import { Confined } from './Confined';
 import { Modal } from './Modal';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -40,15 +41,17 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>) {
           ]}
         >
           <View style={styles.header}>
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              numberOfLines={4}
-              style={styles.title}
-            >
-              {title}
-            </Text>
+            <Confined>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={4}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            </Confined>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Disc, Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -10,7 +10,9 @@ export function Loading({ label }: { label: string }) {
   return (
     <View role="status" style={styles.centre}>
       <Spinner large />
-      <Text colour="quiet">{label}</Text>
+      <Text colour="quiet" centred>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -21,6 +23,8 @@ interface Props {
   title: string;
   /** What to do next. */
   text: string;
+  /** For a screen that does not scroll by itself. */
+  scroll?: boolean;
 }
 
 /** Stands where content would be, when there is none. Its children are the buttons. */
@@ -29,11 +33,13 @@ export function EmptyState({
   colour = 'action',
   title,
   text,
+  scroll,
   children,
 }: PropsWithChildren<Props>) {
   const { compact } = useTheme();
-  return (
-    <View style={[styles.centre, compact && styles.tight]}>
+  const content = (
+    // With no button to take the focus, a keyboard could not scroll to its end.
+    <View tabIndex={children ? undefined : 0} style={[styles.centre, compact && styles.tight]}>
       <Disc fill="card" size={compact ? 56 : 88}>
         <Icon name={icon} colour={colour} size={compact ? 28 : 40} />
       </Disc>
@@ -48,6 +54,8 @@ export function EmptyState({
       {children ? <View style={styles.column}>{children}</View> : null}
     </View>
   );
+  if (!scroll) return content;
+  return <ScrollView contentContainerStyle={styles.scrolled}>{content}</ScrollView>;
 }
 
 const styles = StyleSheet.create({
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
+  scrolled: { flexGrow: 1, paddingVertical: space.sm },
   tight: { gap: space.sm + space.xs, paddingVertical: 0, paddingHorizontal: space.sm },
   column: { width: '100%', maxWidth: 360, gap: space.sm },
 });

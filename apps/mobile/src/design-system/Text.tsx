@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { LargestScale } from './Confined';
 import { useTheme } from './theme';
 import { typeScale, type Colour } from './tokens';
 
-/** Text follows the system's size up to double, and large type stops sooner, so that words still fit. */
-const LARGEST = { scale: 2, points: 40 };
+/** Large type stops following the system's size here, so that words still fit. */
+const LARGEST_POINTS = 40;
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -11,12 +13,24 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', colour = 'text', centred, style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  centred,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: Props) {
   const { colours } = useTheme();
+  const largest = Math.min(
+    use(LargestScale),
+    LARGEST_POINTS / typeScale[variant].fontSize,
+    maxFontSizeMultiplier ?? Infinity,
+  );
   return (
     <NativeText
       aria-level={rest.role === 'heading' ? 1 : undefined}
-      maxFontSizeMultiplier={Math.min(LARGEST.scale, LARGEST.points / typeScale[variant].fontSize)}
+      maxFontSizeMultiplier={largest}
       {...rest}
       style={[
         typeScale[variant],

@@ -3,6 +3,7 @@ export { ActionButton, Button, IconButton, type Action } from './Button';
 export { Card, Section } from './Card';
 export { Chip } from './Chip';
 export { Choice } from './Choice';
+export { Confined } from './Confined';
 export { CountBadge } from './CountBadge';
 export { Disc, Icon, IconDisc, type IconName } from './Icon';
 export { Logo } from './Logo';

@@ -11,11 +11,17 @@ import { palettes, type Palette } from './tokens';
 
 const WIDE_FROM = 900;
 const COMPACT_BELOW = { width: 350, height: 640 };
+/** In points of text at its usual size. */
+const CROWDED_BELOW = 295;
 
 interface Theme {
   colours: Palette;
   dark: boolean;
-  /** A small rugged screen, large text, or the user's choice. */
+  /** A rugged screen, or a phone on its side. */
+  small: boolean;
+  /** Large text leaves a line few words, so decoration gives way and neighbours stack. */
+  crowded: boolean;
+  /** A small screen, large text, or the user's choice. */
   compact: boolean;
   /** Room for the radio beside another screen. */
   wide: boolean;
@@ -24,6 +30,8 @@ interface Theme {
 const ThemeContext = createContext<Theme>({
   colours: palettes.dark,
   dark: true,
+  small: false,
+  crowded: false,
   compact: false,
   wide: false,
 });
@@ -46,14 +54,13 @@ export function ThemeProvider({
   // Measured, since the window of a phone's browser shrinks whenever the keyboard opens.
   const [{ width, height }, setSize] = useState<typeof COMPACT_BELOW>(Dimensions.get('window'));
   const dark = (theme === 'system' ? system : theme) !== 'light';
-  const compact =
-    layout === 'compact' ||
-    width < COMPACT_BELOW.width ||
-    height < COMPACT_BELOW.height * fontScale;
+  const small = width < COMPACT_BELOW.width || height < COMPACT_BELOW.height;
+  const crowded = width < CROWDED_BELOW * fontScale;
+  const compact = layout === 'compact' || small || height < COMPACT_BELOW.height * fontScale;
   const wide = width >= WIDE_FROM;
   const value = useMemo(
-    () => ({ colours: palettes[dark ? 'dark' : 'light'], dark, compact, wide }),
-    [dark, compact, wide],
+    () => ({ colours: palettes[dark ? 'dark' : 'light'], dark, small, crowded, compact, wide }),
+    [dark, small, crowded, compact, wide],
   );
 
   return (

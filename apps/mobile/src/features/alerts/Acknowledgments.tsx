@@ -8,7 +8,7 @@ import { Avatar } from '../people/Avatar';
 import { useLocalTime } from './use-local-time';
 
 function Roll({ acks }: { acks: { userId: string; ackedAt: string }[] }) {
-  const { colours } = useTheme();
+  const { colours, crowded } = useTheme();
   const localTime = useLocalTime();
   const roll = useHub()
     .members.map((member) => ({
@@ -25,12 +25,14 @@ function Roll({ acks }: { acks: { userId: string; ackedAt: string }[] }) {
         {roll.map(({ member, at }) => (
           <View key={member.userId} role="listitem" style={styles.line}>
             <Avatar person={member} size={36} />
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {member.displayName}
-            </Text>
-            <Text variant="small" colour={at ? 'quiet' : 'warning'}>
-              {at ? localTime(at) : 'Not yet'}
-            </Text>
+            <View style={[styles.fill, !crowded && styles.line]}>
+              <Text variant="strong" numberOfLines={2} style={!crowded && styles.fill}>
+                {member.displayName}
+              </Text>
+              <Text variant="small" colour={at ? 'quiet' : 'warning'}>
+                {at ? localTime(at) : 'Not yet'}
+              </Text>
+            </View>
             <Icon
               name={at ? 'checkmark-circle' : 'time-outline'}
               colour={at ? 'good' : 'warning'}
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
   roll: { gap: space.sm + space.xs, paddingTop: space.md, borderTopWidth: 1 },
   list: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -30,14 +30,14 @@ const looks: Record<Severity, { word: string; accent: Accent; icon: IconName }> 
 
 export function AlertCard({ alert }: { alert: ActiveAlert }) {
   const { role } = useHub();
-  const { compact } = useTheme();
+  const { compact, crowded } = useTheme();
   const [open, setOpen] = useState(false);
   const span = useSpan(alert);
   const { word, accent, icon } = looks[alert.severity];
   return (
     <Card role="article" aria-label={alert.event}>
       <Tap aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
-        <IconDisc icon={icon} accent={accent} size={compact ? 36 : 44} />
+        {!crowded && <IconDisc icon={icon} accent={accent} size={compact ? 36 : 44} />}
         <View style={styles.words}>
           <Text variant="label" colour={accent}>
             {word}

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import {
   Banner,
   Button,
+  Confined,
   CONTENT_WIDTH,
   Icon,
   space,
@@ -104,12 +105,16 @@ export function AlertModal() {
       >
         {/* Takes the first focus, and lets the keyboard scroll a long bulletin. */}
         <ScrollView key={key} tabIndex={0} style={styles.scroller}>
-          <Heading alert={alert} others={others.length} />
+          <Confined>
+            <Heading alert={alert} others={others.length} />
+          </Confined>
           <Bulletin alert={alert} />
         </ScrollView>
         <View style={[styles.column, { gap: space.sm, padding: compact ? space.sm : space.md }]}>
           <TalkBar />
-          <AcknowledgeButton key={key} alert={alert} />
+          <Confined>
+            <AcknowledgeButton key={key} alert={alert} />
+          </Confined>
         </View>
       </SafeAreaView>
       <OnAirFrame />

@@ -8,8 +8,14 @@ import { Button, EmptyState } from '../../design-system';
 import { useHub } from '../../shell/context';
 import { useSite } from '../map/use-site';
 
+interface Props {
+  /** For a screen that does not scroll by itself. */
+  scroll?: boolean;
+  children: (site: Place) => ReactNode;
+}
+
 /** Shows weather once the hub has the plan and the location for it, and else what is missing. */
-export function WeatherGate({ children }: { children: (site: Place) => ReactNode }) {
+export function WeatherGate({ scroll, children }: Props) {
   const navigation = useNavigation();
   const { plan, role } = useHub();
   const site = useSite();
@@ -18,6 +24,7 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
     const next = role === 'owner' ? '' : ' Ask the hub’s owner to upgrade.';
     return (
       <EmptyState
+        scroll={scroll}
         icon="thunderstorm-outline"
         title="Weather alerts come with Pro"
         text={`Storm warnings reach the whole crew at once, with live radar.${next}`}
@@ -34,6 +41,7 @@ export function WeatherGate({ children }: { children: (site: Place) => ReactNode
   if (site) return children(site);
   return (
     <EmptyState
+      scroll={scroll}
       icon="location-outline"
       title="Set hub location"
       text={`Alerts and radar need to know where the site is.${isAdmin(role) ? '' : ' Ask an admin to set it.'}`}

@@ -41,7 +41,7 @@ export function CallKey({ label, icon, accent, on, ...tap }: Props) {
           />
         </View>
       </Disc>
-      <Text variant="smallStrong" centred>
+      <Text variant="smallStrong" centred maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Tap>

@@ -2,7 +2,7 @@ import { callNames } from '@goodcheck/client/calls/ringer';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Screen, space, Text, useTheme } from '../../design-system';
+import { Confined, Icon, Screen, space, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { Cover } from '../../shell/Cover';
 import { AlertBanner } from '../alerts/AlertModal';
@@ -34,8 +34,10 @@ export function CallScreen() {
   return (
     <Cover label="Call">
       <Screen scroll={false} header={header} footer={footer}>
-        <AlertBanner />
-        <Stage call={call} />
+        <Confined>
+          <AlertBanner />
+          <Stage call={call} />
+        </Confined>
       </Screen>
     </Cover>
   );

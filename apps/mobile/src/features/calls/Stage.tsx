@@ -32,12 +32,17 @@ interface Props {
 const accentOf = ({ phase, outcome }: CurrentCall) =>
   outcome && outcome !== 'ended' ? 'warning' : accents[phase];
 
-function Caption({ call, large }: Props & { large: boolean }) {
+function Caption({ call, large, nameLines }: Props & { large?: boolean; nameLines?: number }) {
   const { status, advice } = wordsFor(call, useNow(SECOND / 2));
   useAnnouncement(`${call.peer.displayName}: ${isSteady(call) ? 'Connected' : status}`);
   return (
-    <View style={styles.caption}>
-      <Text role="heading" variant={large ? 'display' : 'heading'} centred numberOfLines={3}>
+    <View tabIndex={advice ? 0 : undefined} style={styles.caption}>
+      <Text
+        role="heading"
+        variant={large ? 'display' : 'heading'}
+        centred
+        numberOfLines={nameLines}
+      >
         {call.peer.displayName}
       </Text>
       <Text
@@ -95,7 +100,7 @@ export function Stage({ call }: Props) {
           </View>
         )}
       </View>
-      {peerPicture && <Caption call={call} large={false} />}
+      {peerPicture && <Caption call={call} nameLines={compact ? 1 : 2} />}
     </>
   );
 }

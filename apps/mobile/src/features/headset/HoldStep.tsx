@@ -32,7 +32,7 @@ export function HoldStep({ wizard, state: { button, press, levelsUp } }: StepPro
       {microphone !== 'ready' && (
         <Banner tone="warning" text="The microphone is off, so only the button is checked." />
       )}
-      <Card rows aria-live="polite">
+      <Card rows tabIndex={0} aria-live="polite">
         <Row
           leading={<StageMark icon="mic" stage={heard ? 'done' : 'waiting'} />}
           title={heard ? 'The microphone hears you' : 'Start counting'}

@@ -1,7 +1,15 @@
 import { getHub, type HubSummary } from '@goodcheck/contracts/hubs';
 import { use } from 'react';
 import { View } from 'react-native';
-import { CountBadge, Icon, IconDisc, InlineError, Row, TapOver } from '../../design-system';
+import {
+  CountBadge,
+  Icon,
+  IconDisc,
+  InlineError,
+  Row,
+  TapOver,
+  useTheme,
+} from '../../design-system';
 import { HubContext, useStation } from '../../shell/context';
 import { useAction } from '../../shell/use-action';
 import { counted } from '../../shell/words';
@@ -11,6 +19,7 @@ import { planNames, roleNames } from './words';
 
 export function HubRow({ hub }: { hub: HubSummary }) {
   const { queries } = useStation();
+  const { crowded } = useTheme();
   const enter = useEnterHub();
   const live = use(HubContext)?.id === hub.id;
   const hubQuery = queries.of(getHub, { params: { id: hub.id } });
@@ -27,7 +36,9 @@ export function HubRow({ hub }: { hub: HubSummary }) {
         title={hub.name}
         detail={live ? `Live · ${facts}` : facts}
         leading={
-          <IconDisc icon={templateIcon(hub.templateId)} accent={live ? 'action' : undefined} />
+          !crowded && (
+            <IconDisc icon={templateIcon(hub.templateId)} accent={live ? 'action' : undefined} />
+          )
         }
         trailing={
           hub.unread > 0 ? (

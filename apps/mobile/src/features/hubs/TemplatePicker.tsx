@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function TemplatePicker({ value, onChange }: Props) {
-  const { colours } = useTheme();
+  const { colours, crowded } = useTheme();
   return (
     <View role="radiogroup" aria-label="Template" style={styles.grid}>
       {templateId.options.map((id) => {
@@ -20,14 +20,18 @@ export function TemplatePicker({ value, onChange }: Props) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(id)}
-            style={[styles.tile, { backgroundColor: chosen ? colours.text : colours.card }]}
+            style={[
+              styles.tile,
+              crowded && styles.half,
+              { backgroundColor: chosen ? colours.text : colours.card },
+            ]}
           >
             <Icon name={templateIcon(id)} colour={chosen ? 'page' : 'action'} size={24} />
             <Text
               variant="smallStrong"
               colour={chosen ? 'page' : 'text'}
               centred
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={crowded ? 1.5 : 1.15}
             >
               {templates[id].name}
             </Text>
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     minHeight: 72,
     borderRadius: radius.field,
   },
+  half: { flexBasis: '45%' },
 });

@@ -1,7 +1,7 @@
 import { Suspense, useState, type PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { Loading, radius, space, Text, useTheme } from '../../design-system';
+import { Confined, Loading, radius, space, Text, useTheme } from '../../design-system';
 import { Canvas } from './Canvas';
 import type { CanvasProps } from './canvas-props';
 
@@ -12,7 +12,8 @@ type Props = PropsWithChildren<Omit<CanvasProps, 'onLoaded'>>;
 /** A map that fills its parent, with its children laid over it. Its failure takes nothing else down. */
 export function MapCard({ children, ...canvas }: Props) {
   const { colours, dark } = useTheme();
-  const [loaded, setLoaded] = useState(false);
+  const theme = dark ? 'dark' : 'light';
+  const [loadedIn, setLoadedIn] = useState<typeof theme>();
   const failure = (
     <Text variant="small" colour="quiet" centred>
       The map can’t be drawn on this device.
@@ -20,18 +21,20 @@ export function MapCard({ children, ...canvas }: Props) {
   );
   return (
     <View style={[styles.card, { backgroundColor: colours.card }]}>
-      <ErrorBoundary fallback={failure}>
-        <Suspense>
-          <Canvas key={String(dark)} {...canvas} onLoaded={() => setLoaded(true)} />
-        </Suspense>
-        {/* Until its land has loaded, a map is all sea. */}
-        {!loaded && (
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: colours.card }]}>
-            <Loading label="Loading the map…" />
-          </View>
-        )}
-        <View style={styles.chips}>{children}</View>
-      </ErrorBoundary>
+      <Confined>
+        <ErrorBoundary fallback={failure}>
+          <Suspense>
+            <Canvas key={theme} {...canvas} onLoaded={() => setLoadedIn(theme)} />
+          </Suspense>
+          {/* Until its land has loaded, a map is all sea. */}
+          {loadedIn !== theme && (
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: colours.card }]}>
+              <Loading label="Loading the map…" />
+            </View>
+          )}
+          <View style={styles.chips}>{children}</View>
+        </ErrorBoundary>
+      </Confined>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Place } from '@goodcheck/contracts/weather';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { IconButton, space, Text, useTheme } from '../../design-system';
+import { Confined, IconButton, space, Text, useTheme } from '../../design-system';
 import { useHub, usePlatform } from '../../shell/context';
 import { Page } from '../../shell/Page';
 import { useHubAlerts } from '../alerts/use-hub-alerts';
@@ -76,7 +76,13 @@ export function RadarScreen() {
       hasTalkBar={!compact}
       footer={!compact && !wide && <TalkBar />}
     >
-      <WeatherGate>{(site) => <Loop site={site} />}</WeatherGate>
+      <WeatherGate scroll>
+        {(site) => (
+          <Confined>
+            <Loop site={site} />
+          </Confined>
+        )}
+      </WeatherGate>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { MINUTE } from '@goodcheck/rules/clock';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, space, Tap, Text } from '../../design-system';
+import { Icon, radius, space, Tap, Text, useTheme } from '../../design-system';
 import { useNow } from '../../shell/use-now';
 import { timeOrDay } from '../../shell/words';
 import { ChannelNumber } from '../hubs/ChannelNumber';
@@ -22,6 +22,12 @@ export function ConversationRow({ conversation, at, seq, children }: PropsWithCh
   const navigation = useNavigation();
   const now = useNow(MINUTE);
   const { threadId, title, channel, peer } = conversation;
+  const { crowded } = useTheme();
+  const time = at !== undefined && (
+    <Text variant="small" colour="quiet" style={!crowded && styles.time}>
+      {timeOrDay(at, now)}
+    </Text>
+  );
   return (
     <Tap onPress={() => navigation.navigate('Thread', { threadId, seq })} style={styles.row}>
       {channel ? (
@@ -35,13 +41,10 @@ export function ConversationRow({ conversation, at, seq, children }: PropsWithCh
             {title}
           </Text>
           {channel?.restricted && <Icon name="lock-closed" colour="quiet" size={14} />}
-          {at !== undefined && (
-            <Text variant="small" colour="quiet" style={styles.time}>
-              {timeOrDay(at, now)}
-            </Text>
-          )}
+          {!crowded && time}
         </View>
         <View style={styles.line}>{children}</View>
+        {crowded && time}
       </View>
     </Tap>
   );

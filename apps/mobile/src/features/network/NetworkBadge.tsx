@@ -6,17 +6,18 @@ import { NetworkSheet } from './NetworkSheet';
 import { useNetwork } from './use-network';
 
 export function NetworkBadge() {
-  const { colours, compact } = useTheme();
+  const { colours, compact, crowded } = useTheme();
   const { mode, inReach, alone } = useNetwork();
   const { label, icon, colour } = modeLooks[mode];
   const reach = mode === 'local' ? `, ${inReach.length} in reach` : '';
+  const wordOnly = crowded || (compact && mode === 'local');
   return (
     <Chip
       aria-label={`Network: ${label}${reach}`}
       aria-live="polite"
       onPress={() => showLastingSheet(NetworkSheet)}
     >
-      {!(compact && mode === 'local') && <Icon name={icon} colour={colour} size={18} />}
+      {!wordOnly && <Icon name={icon} colour={colour} size={18} />}
       <Text variant="smallStrong" colour={colour}>
         {label}
       </Text>

@@ -1,10 +1,11 @@
 import { useStore } from 'zustand';
-import { Chip, Icon, Text } from '../../design-system';
+import { Chip, Icon, Text, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 
 export function BusySwitch() {
   const { presence } = useStation();
   const { busy } = useStore(presence.choice);
+  const { crowded } = useTheme();
   const ink = busy ? 'onAccent' : 'text';
   return (
     <Chip
@@ -13,7 +14,9 @@ export function BusySwitch() {
       onPress={() => presence.setBusy(!busy)}
       fill={busy ? 'warning' : 'card'}
     >
-      <Icon name={busy ? 'remove-circle' : 'remove-circle-outline'} colour={ink} size={20} />
+      {!crowded && (
+        <Icon name={busy ? 'remove-circle' : 'remove-circle-outline'} colour={ink} size={20} />
+      )}
       <Text variant="smallStrong" colour={ink}>
         {busy ? 'Busy' : 'Set busy'}
       </Text>

@@ -1,6 +1,7 @@
 import type { Member } from '@goodcheck/contracts/members';
 import type { Presence } from '@goodcheck/contracts/presence';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { ago } from '../../shell/words';
@@ -35,6 +36,7 @@ interface Props {
 
 export function PersonRow({ member, presence, now }: Props) {
   const navigation = useNavigation();
+  const { crowded } = useTheme();
   const own = member.userId === useStation().userId;
   const tags = [
     own && 'You',
@@ -42,7 +44,7 @@ export function PersonRow({ member, presence, now }: Props) {
     member.shared && 'Shared',
   ];
   const buttons = !own && (
-    <>
+    <View style={styles.buttons}>
       <RowButton
         icon="chatbubble-outline"
         label={`Message ${member.displayName}`}
@@ -50,20 +52,25 @@ export function PersonRow({ member, presence, now }: Props) {
       />
       <CallButton peer={member} kind="voice" />
       <CallButton peer={member} kind="video" />
-    </>
+    </View>
   );
   return (
     <PersonLine
       person={member}
       tag={tags.filter(Boolean).join(' · ')}
       dot={presence && dots[presence.state]}
-      buttons={buttons}
+      buttons={!crowded && buttons}
     >
       {presence && (
         <Text variant="small" colour="quiet" numberOfLines={2}>
           <Status presence={presence} now={now} />
         </Text>
       )}
+      {crowded && buttons}
     </PersonLine>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+});

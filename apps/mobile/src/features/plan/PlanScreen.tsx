@@ -3,7 +3,7 @@ import type { Hub } from '@goodcheck/contracts/hubs';
 import { findMember } from '@goodcheck/rules/access';
 import { TRIAL_DAYS } from '@goodcheck/rules/plans';
 import { use, useState } from 'react';
-import { ActionButton, Banner } from '../../design-system';
+import { ActionButton, Banner, Confined } from '../../design-system';
 import type { RouteProps } from '../../navigation/routes';
 import { HubContext, usePlatform, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
@@ -80,7 +80,9 @@ export function PlanScreen({ route }: RouteProps<'Plan'>) {
         }
       </Loaded>
       {hub?.role === 'owner' && <CutChannelsCard />}
-      <PlanTable />
+      <Confined>
+        <PlanTable />
+      </Confined>
       {own && billing && (hubId !== undefined || isSubscribed(own)) && (
         <Store billing={billing} hubId={hubId} subscribed={isSubscribed(own)} />
       )}

@@ -1,6 +1,6 @@
 import { planLimits, type PlanLimits } from '@goodcheck/rules/plans';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, space, Text, useTheme, type Colour } from '../../design-system';
+import { Card, Icon, space, Text, useTheme } from '../../design-system';
 
 const features: [label: string, limit: keyof PlanLimits][] = [
   ['Hubs you own', 'ownedHubs'],
@@ -11,23 +11,18 @@ const features: [label: string, limit: keyof PlanLimits][] = [
   ['Weather alerts', 'weather'],
 ];
 
-function Cell({ value, colour }: { value: number | boolean; colour: Colour }) {
+function Cell({ plan, limit }: { plan: 'free' | 'pro'; limit: keyof PlanLimits }) {
+  const value = planLimits[plan][limit];
+  const colour = plan === 'pro' ? 'action' : 'quiet';
   if (typeof value === 'boolean') {
     return (
-      <View role="cell" accessible aria-label={value ? 'Yes' : 'No'} style={styles.cell}>
+      <View role="cell" accessible aria-label={value ? 'Yes' : 'No'} style={styles[plan]}>
         <Icon name={value ? 'checkmark-circle' : 'remove'} colour={colour} />
       </View>
     );
   }
   return (
-    <Text
-      role="cell"
-      variant="strong"
-      colour={colour}
-      centred
-      maxFontSizeMultiplier={1.15}
-      style={styles.cell}
-    >
+    <Text role="cell" variant="strong" colour={colour} centred style={styles[plan]}>
       {value === Infinity ? 'Unlimited' : value}
     </Text>
   );
@@ -41,10 +36,10 @@ export function PlanTable() {
         <Text role="columnheader" variant="label" colour="quiet" style={styles.feature}>
           Compare
         </Text>
-        <Text role="columnheader" variant="heading" centred style={styles.cell}>
+        <Text role="columnheader" variant="heading" centred style={styles.free}>
           Free
         </Text>
-        <Text role="columnheader" variant="heading" colour="action" centred style={styles.cell}>
+        <Text role="columnheader" variant="heading" colour="action" centred style={styles.pro}>
           Pro
         </Text>
       </View>
@@ -57,8 +52,8 @@ export function PlanTable() {
           <Text role="rowheader" style={styles.feature}>
             {label}
           </Text>
-          <Cell value={planLimits.free[limit]} colour="quiet" />
-          <Cell value={planLimits.pro[limit]} colour="action" />
+          <Cell plan="free" limit={limit} />
+          <Cell plan="pro" limit={limit} />
         </View>
       ))}
     </Card>
@@ -69,6 +64,7 @@ const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 44 },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  feature: { flex: 3 },
-  cell: { flex: 2, alignItems: 'center' },
+  feature: { flex: 6 },
+  free: { flex: 3, alignItems: 'center' },
+  pro: { flex: 5, alignItems: 'center' },
 });

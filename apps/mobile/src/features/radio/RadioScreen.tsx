@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_WIDTH, Screen, space, useTheme } from '../../design-system';
+import { Confined, CONTENT_WIDTH, Screen, space, useTheme } from '../../design-system';
 import { usePlatform } from '../../shell/context';
 import { HubHeader } from '../../shell/HubHeader';
 import { RoutePicker } from '../phone/RoutePicker';
@@ -20,38 +20,42 @@ export function RadioScreen() {
   const { audioRoutes } = usePlatform();
   return compact ? (
     <Screen inTab scroll={false} header={<CompactHeader />}>
-      <View style={[styles.fill, styles.tight, sideways && styles.row]}>
-        {!sideways && <RadioBanner />}
-        <View style={styles.fill}>
-          <Dial />
-          <PowerSwitch style={[styles.top, styles.left]} />
-          <MoreMenu style={[styles.top, styles.right]} />
-          <ArmSwitch kind="latch" style={[styles.bottom, styles.left]} />
-          <ArmSwitch kind="allCall" style={[styles.bottom, styles.right]} />
+      <Confined>
+        <View style={[styles.fill, styles.tight, sideways && styles.row]}>
+          {!sideways && <RadioBanner />}
+          <View style={styles.fill}>
+            <Dial />
+            <PowerSwitch style={[styles.top, styles.left]} />
+            <MoreMenu style={[styles.top, styles.right]} />
+            <ArmSwitch kind="latch" style={[styles.bottom, styles.left]} />
+            <ArmSwitch kind="allCall" style={[styles.bottom, styles.right]} />
+          </View>
+          <View style={sideways && styles.aside}>
+            {sideways && <RadioBanner />}
+            <MonitorChips />
+          </View>
         </View>
-        <View style={sideways && styles.aside}>
-          {sideways && <RadioBanner />}
-          <MonitorChips />
-        </View>
-      </View>
+      </Confined>
     </Screen>
   ) : (
     <Screen inTab scroll={false} header={<HubHeader />}>
-      <View style={[styles.fill, styles.roomy]}>
-        <StatusCard />
-        <RadioBanner />
-        <MonitorChips />
-        <View style={styles.fill}>
-          <Dial />
-          <TallyLamp style={[styles.top, styles.left]} />
-          <PowerSwitch style={[styles.top, styles.right]} />
+      <Confined>
+        <View style={[styles.fill, styles.roomy]}>
+          <StatusCard />
+          <RadioBanner />
+          <MonitorChips />
+          <View style={styles.fill}>
+            <Dial />
+            <TallyLamp style={[styles.top, styles.left]} />
+            <PowerSwitch style={[styles.top, styles.right]} />
+          </View>
+          <View style={styles.row}>
+            <ArmSwitch kind="latch" style={styles.fill} />
+            {audioRoutes && <RoutePicker audioRoutes={audioRoutes} />}
+            <ArmSwitch kind="allCall" style={styles.fill} />
+          </View>
         </View>
-        <View style={styles.row}>
-          <ArmSwitch kind="latch" style={styles.fill} />
-          {audioRoutes && <RoutePicker audioRoutes={audioRoutes} />}
-          <ArmSwitch kind="allCall" style={styles.fill} />
-        </View>
-      </View>
+      </Confined>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Disc, Icon, radius, space, target, useTheme } from '../../design-system';
+import { Confined, Disc, Icon, radius, space, target, useTheme } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { LevelMeter } from './LevelMeter';
 import { useRadioStatus } from './status';
@@ -18,12 +18,14 @@ export function TalkBar() {
   return (
     <View style={[styles.bar, !compact && styles.roomy, { backgroundColor: colours.raised }]}>
       <Disc size={10} fill={status.accent ?? channel?.colour} />
-      <StatusLines small status={status} />
-      {transmission ? (
-        <TimeLeft key={transmission.id} of={transmission} colour={status.accent} />
-      ) : (
-        <LevelMeter status={status} />
-      )}
+      <Confined>
+        <StatusLines small status={status} />
+        {transmission ? (
+          <TimeLeft key={transmission.id} of={transmission} colour={status.accent} />
+        ) : (
+          <LevelMeter status={status} />
+        )}
+      </Confined>
       <TalkKey style={[styles.key, paint]}>
         <Icon name={icon} colour={ink} />
       </TalkKey>

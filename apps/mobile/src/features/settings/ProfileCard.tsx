@@ -1,6 +1,6 @@
 import { getMe, updateMe } from '@goodcheck/contracts/accounts';
 import { useState } from 'react';
-import { ActionButton, Card, IconButton, Row, Sheet } from '../../design-system';
+import { ActionButton, Card, Confined, IconButton, Row, Sheet } from '../../design-system';
 import { useStation } from '../../shell/context';
 import { useCheckedForm } from '../../shell/use-checked-form';
 import { useMe } from '../../shell/use-endpoint';
@@ -27,21 +27,23 @@ export function ProfileCard() {
   const [renaming, setRenaming] = useState(false);
   return (
     <Card rows>
-      <Row
-        leading={<ProfilePicture />}
-        title={me.displayName}
-        detail={me.email ?? 'Shared device'}
-        trailing={
-          !me.shared && (
-            <IconButton
-              look="raised"
-              icon="pencil"
-              label="Change name"
-              onPress={() => setRenaming(true)}
-            />
-          )
-        }
-      />
+      <Confined>
+        <Row
+          leading={<ProfilePicture />}
+          title={me.displayName}
+          detail={me.email ?? 'Shared device'}
+          trailing={
+            !me.shared && (
+              <IconButton
+                look="raised"
+                icon="pencil"
+                label="Change name"
+                onPress={() => setRenaming(true)}
+              />
+            )
+          }
+        />
+      </Confined>
       {renaming && <RenameSheet onClose={() => setRenaming(false)} />}
     </Card>
   );

@@ -24,7 +24,7 @@ export function Composer({
   conversation: Conversation;
   onSent: () => void;
 }) {
-  const { colours } = useTheme();
+  const { colours, crowded } = useTheme();
   const { title } = conversation;
   const draft = useDraft(conversation);
   const input = useRef<TextInput>(null);
@@ -70,7 +70,7 @@ export function Composer({
         <IconButton icon="camera-outline" label="Add photo" onPress={() => setChoosing(true)} />
         <MessageInput
           ref={input}
-          placeholder={title.length > NAMED_UP_TO ? 'Message' : `Message ${title}`}
+          placeholder={crowded || title.length > NAMED_UP_TO ? 'Message' : `Message ${title}`}
           value={draft.text}
           onChangeText={draft.setText}
           onSelectionChange={({ nativeEvent }) => draft.setCaret(nativeEvent.selection.end)}

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { Banner, EmptyState, Loading } from '../../../design-system';
+import { Banner, Confined, EmptyState, Loading } from '../../../design-system';
 import { useHub, usePlatform, useStation } from '../../../shell/context';
 import { SearchHit } from './SearchHit';
 
@@ -32,11 +32,13 @@ export function SearchResults({ q }: { q: string }) {
   const { data, error, refetch, fetchNextPage } = useSearch(q);
   const [first] = data?.pages ?? [];
   const failure = error && (
-    <Banner
-      tone="danger"
-      text={explain(error)}
-      action={{ label: 'Retry', onPress: () => void refetch() }}
-    />
+    <Confined>
+      <Banner
+        tone="danger"
+        text={explain(error)}
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
+    </Confined>
   );
   if (!first) return failure ?? <Loading label="Searching…" />;
 
@@ -45,14 +47,17 @@ export function SearchResults({ q }: { q: string }) {
     <>
       {failure}
       {first.cachedOnly && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          text="Offline. Only messages saved on this device are searched."
-        />
+        <Confined>
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            text="Offline. Only messages saved on this device are searched."
+          />
+        </Confined>
       )}
       {first.items.length === 0 ? (
         <EmptyState
+          scroll
           icon="search-outline"
           colour="quiet"
           title="No matches"

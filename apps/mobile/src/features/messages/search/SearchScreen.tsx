@@ -25,6 +25,7 @@ export function SearchScreen() {
           <SearchResults q={typed.trim()} />
         ) : (
           <EmptyState
+            scroll
             icon="search-outline"
             title="Find any message"
             text="Try a word, a name, or a code such as 24B. Your channels and direct messages are all searched."

@@ -66,6 +66,7 @@ export function MessageList({ conversation, seq, ref }: Props) {
   if (rows.length === 0) {
     return (
       <EmptyState
+        scroll
         icon="chatbubbles-outline"
         title="No messages yet"
         text={
