@@ -20,17 +20,19 @@ interface RowProps extends Omit<TapProps, 'children' | 'style'> {
 }
 
 export function Row({ title, detail, icon, colour, leading, value, trailing, ...tap }: RowProps) {
-  const { compact, crowded } = useTheme();
+  const { small, crowded, compact } = useTheme();
+  // Any larger, and a name beside its picture would break inside a word.
+  const largest = small && leading ? 1.5 : undefined;
   const content = (
     <>
       {leading}
       {icon && !crowded && <IconDisc icon={icon} colour={colour} size={compact ? 36 : 44} />}
       <View style={styles.words}>
-        <Text variant="strong" colour={colour}>
+        <Text variant="strong" colour={colour} maxFontSizeMultiplier={largest}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" colour="quiet">
+          <Text variant="small" colour="quiet" maxFontSizeMultiplier={largest}>
             {detail}
           </Text>
         ) : null}

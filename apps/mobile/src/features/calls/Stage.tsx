@@ -32,7 +32,7 @@ interface Props {
 const accentOf = ({ phase, outcome }: CurrentCall) =>
   outcome && outcome !== 'ended' ? 'warning' : accents[phase];
 
-function Caption({ call, large, nameLines }: Props & { large?: boolean; nameLines?: number }) {
+function Caption({ call, large, nameLines }: Props & { large?: boolean; nameLines: number }) {
   const { status, advice } = wordsFor(call, useNow(SECOND / 2));
   useAnnouncement(`${call.peer.displayName}: ${isSteady(call) ? 'Connected' : status}`);
   return (
@@ -77,7 +77,7 @@ function Portrait({ call }: Props) {
           />
         </View>
       </View>
-      <Caption call={call} large={!compact} />
+      <Caption call={call} large={!compact} nameLines={4} />
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_MONITORED } from '@goodcheck/contracts/floor';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Card, Sheet, space, SwitchRow, Text } from '../../design-system';
+import { Card, Confined, Sheet, space, SwitchRow, Text } from '../../design-system';
 import { useHub, useStation } from '../../shell/context';
 import { ChannelNumber } from '../hubs/ChannelNumber';
 import { Volume } from './Volume';
@@ -22,15 +22,19 @@ export function MonitorSheet({ onClose }: { onClose: () => void }) {
           const on = volume !== undefined;
           return (
             <Card key={id} style={styles.card}>
-              <SwitchRow
-                title={name}
-                detail={readOnly ? 'Read-only' : id === active?.id ? 'On the dial' : undefined}
-                leading={<ChannelNumber order={order} colour={colour} size={32} />}
-                on={on}
-                disabled={readOnly || (full && !on)}
-                onChange={(wanted) => (wanted ? radio.monitor(id) : radio.unmonitor(id))}
-              />
-              {on && <Volume of={name} volume={volume} onChange={(to) => radio.monitor(id, to)} />}
+              <Confined>
+                <SwitchRow
+                  title={name}
+                  detail={readOnly ? 'Read-only' : id === active?.id ? 'On the dial' : undefined}
+                  leading={<ChannelNumber order={order} colour={colour} size={32} />}
+                  on={on}
+                  disabled={readOnly || (full && !on)}
+                  onChange={(wanted) => (wanted ? radio.monitor(id) : radio.unmonitor(id))}
+                />
+                {on && (
+                  <Volume of={name} volume={volume} onChange={(to) => radio.monitor(id, to)} />
+                )}
+              </Confined>
             </Card>
           );
         })}

@@ -15,7 +15,7 @@ import { oneLine } from '../words';
 const LEAD_IN = 28;
 
 export function SearchHit({ message, query }: { message: Message; query: Query }) {
-  const { colours } = useTheme();
+  const { colours, crowded } = useTheme();
   const { leadOf } = useNames();
   const all = useStore(useStation().messages.history);
   const conversation = conversationOf(useHub(), all, threadIdOf(message, all.userId));
@@ -39,7 +39,7 @@ export function SearchHit({ message, query }: { message: Message; query: Query }
         at={Date.parse(message.sentAt)}
         seq={message.seq}
       >
-        <Text variant="small" numberOfLines={3} style={styles.text}>
+        <Text variant="small" numberOfLines={crowded ? 7 : 3} style={styles.text}>
           <Text variant="small" colour="quiet">
             {leadOf(message) + (cut > 0 ? '…' : '')}
           </Text>
