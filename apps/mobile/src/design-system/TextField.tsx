@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FULL_SCALE } from './Confined';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -28,7 +29,7 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, error, style, ...input }: Props) {
-  const { colours, compact } = useTheme();
+  const { colours, compact, crowded } = useTheme();
   const [focused, setFocused] = useState(false);
   const outline = focused ? colours.action : colours.divider;
   return (
@@ -40,6 +41,8 @@ export function TextField({ label, error, style, ...input }: Props) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colours.quiet}
+        // A field cannot wrap, so any larger would cut off even a short address.
+        maxFontSizeMultiplier={crowded ? 1.5 : FULL_SCALE}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

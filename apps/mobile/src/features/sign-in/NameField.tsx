@@ -12,7 +12,7 @@ export function NameField({ control, onDone }: Props) {
       control={control}
       name="displayName"
       label="Your name"
-      placeholder="A name or a role, like Key Grip"
+      placeholder="A name or a role"
       autoFocus
       autoComplete="name"
       autoCapitalize="words"
