@@ -18,13 +18,13 @@ export function MemberList() {
       <Card rows>
         {byName(hub.members).map((member) => {
           const self = member.userId === userId;
+          const role = member.shared ? 'Shared device' : roleNames[member.role];
           return (
             <Row
               key={member.userId}
               leading={<Avatar person={member} />}
               title={member.displayName}
-              detail={member.shared ? 'Shared device' : roleNames[member.role]}
-              value={self ? 'You' : undefined}
+              detail={self ? `You · ${role}` : role}
               onPress={
                 self || member.role === 'owner' ? undefined : () => setChosenId(member.userId)
               }

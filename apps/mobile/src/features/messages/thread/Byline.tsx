@@ -3,7 +3,7 @@ import type { Unsent } from '@goodcheck/client/messages/queue';
 import type { Row } from '@goodcheck/client/messages/rows';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, space, Text, type Colour } from '../../../design-system';
+import { Icon, space, Text, useTheme, type Colour } from '../../../design-system';
 import { useHub, useStation } from '../../../shell/context';
 import { clockTime } from '../../../shell/words';
 import { useNames } from '../use-names';
@@ -46,12 +46,13 @@ function Progress({ message }: { message: Unsent }) {
 
 /** Who sent a run of messages and when, or how far the user's own has got. */
 export function Byline({ row, own }: { row: Row; own: boolean }) {
+  const { crowded } = useTheme();
   const { members } = useHub();
   const { senderOf } = useNames();
   if ('unsent' in row) return <Progress message={row.unsent} />;
   const seat = members.findIndex(({ userId }) => userId === row.senderId);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, crowded && styles.wrapped]}>
       {!own && (
         <Text
           variant="label"
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });
