@@ -3,7 +3,9 @@ import type { Row } from '@goodcheck/client/messages/rows';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useStore } from 'zustand';
 import {
+  Button,
   CountBadge,
   EmptyState,
   IconButton,
@@ -11,6 +13,7 @@ import {
   space,
   useTheme,
 } from '../../../design-system';
+import { useStation } from '../../../shell/context';
 import { MessageDialog, type Opened } from './MessageDialog';
 import { MessageRow } from './MessageRow';
 import { ThreadEnd } from './ThreadEnd';
@@ -44,6 +47,8 @@ interface Props {
 
 export function MessageList({ conversation, seq, ref }: Props) {
   const { colours } = useTheme();
+  const { history, inbox } = useStation().messages;
+  const listed = useStore(history, (all) => all.listed);
   const { threadId, title, channel, closed } = conversation;
   const [away, setAway] = useState(false);
   const { rows, error, hasOlder, hasNewer, loadOlder, loadNewer, ...thread } = useThread(
@@ -63,6 +68,19 @@ export function MessageList({ conversation, seq, ref }: Props) {
   useImperativeHandle(ref, () => ({ showNewest }));
 
   if (thread.opening) return <Loading label="Loading messages…" />;
+  if (rows.length === 0 && !listed) {
+    return (
+      <EmptyState
+        scroll
+        icon="cloud-offline-outline"
+        colour="warning"
+        title="Can’t load messages"
+        text="You can still write. What you send goes as soon as it can."
+      >
+        <Button label="Try again" onPress={inbox.catchUp} />
+      </EmptyState>
+    );
+  }
   if (rows.length === 0) {
     return (
       <EmptyState
