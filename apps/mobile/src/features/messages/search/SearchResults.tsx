@@ -30,14 +30,12 @@ function useSearch(typed: string) {
 
 export function SearchResults({ q }: { q: string }) {
   const { data, error, refetch, fetchNextPage } = useSearch(q);
+  const { mode } = useStore(useStation().link.state);
+  const retry = { label: 'Retry', onPress: () => void refetch() };
   const [first] = data?.pages ?? [];
   const failure = error && (
     <Confined>
-      <Banner
-        tone="danger"
-        text={explain(error)}
-        action={{ label: 'Retry', onPress: () => void refetch() }}
-      />
+      <Banner tone="danger" text={explain(error)} action={retry} />
     </Confined>
   );
   if (!first) return failure ?? <Loading label="Searching…" />;
@@ -51,7 +49,8 @@ export function SearchResults({ q }: { q: string }) {
           <Banner
             tone="warning"
             icon="cloud-offline"
-            text="Offline. Only messages saved on this device are searched."
+            text={`${mode === 'cloud' ? 'No answer' : 'Offline'}. Only messages saved on this device are searched.`}
+            action={mode === 'cloud' ? retry : undefined}
           />
         </Confined>
       )}
