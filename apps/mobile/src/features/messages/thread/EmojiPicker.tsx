@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, radius, space, Tap, target, Text, useTheme } from '../../../design-system';
 
@@ -13,10 +13,15 @@ interface Props {
 export function EmojiPicker({ chosen, onToggle }: Props) {
   const { colours, compact } = useTheme();
   const [whole, setWhole] = useState(false);
+  // The button that shows the rest goes when pressed, and would take the focus with it.
+  const grid = useRef<View>(null);
+  useEffect(() => {
+    if (whole) grid.current?.focus();
+  }, [whole]);
   const perLine = compact ? 5 : 6;
   const cell = [styles.cell, { width: `${100 / perLine}%` } as const];
   return (
-    <View style={styles.grid}>
+    <View ref={grid} tabIndex={whole ? -1 : undefined} style={styles.grid}>
       {(whole ? [...usual, ...further] : usual.slice(0, perLine - 1)).map((emoji) => (
         <View key={emoji} style={cell}>
           <Tap
