@@ -147,9 +147,17 @@ test('a photo is made upright, small and untagged on the device, and outlives a 
   await expect.poll(async () => (await picture.boundingBox()).x).toBeLessThan(-390 / 2);
 });
 
-test('a photo that fails to load says so, and can be tried again', async ({ server, open }) => {
+test('a thread or photo that fails to load says so, and recovers', async ({ server, open }) => {
   const { hubId, owner, grip, channelId, inThread } = await setUp(server);
-  const page = await open({ as: grip, ...inThread });
+  const page = await open({
+    as: grip,
+    ...inThread,
+    prepare: (opening) => opening.route('**/threads', (route) => route.abort()),
+  });
+  await expect(page.getByText('Can’t load messages')).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+
   await page.route('**/v1/media/**', (route) => route.abort());
   await post(owner, hubId, {
     channelId,
