@@ -1,5 +1,5 @@
 import { Suspense, useState, type PropsWithChildren } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { Confined, Loading, radius, space, Text, useTheme } from '../../design-system';
 import { Canvas } from './Canvas';
@@ -9,20 +9,26 @@ export const MAP_CREDIT = 'US Census · Natural Earth · © GeoNames, CC BY';
 
 type Props = PropsWithChildren<Omit<CanvasProps, 'onLoaded'>>;
 
+function Failure({ error }: FallbackProps) {
+  const unfetched = error instanceof Error && error.name === 'AsyncRequireError';
+  return (
+    <Text variant="small" colour="quiet" centred style={styles.failure}>
+      {unfetched
+        ? 'The map didn’t download. Reload the page once you are online.'
+        : 'The map can’t be drawn on this device.'}
+    </Text>
+  );
+}
+
 /** A map that fills its parent, with its children laid over it. Its failure takes nothing else down. */
 export function MapCard({ children, ...canvas }: Props) {
   const { colours, dark } = useTheme();
   const theme = dark ? 'dark' : 'light';
   const [loadedIn, setLoadedIn] = useState<typeof theme>();
-  const failure = (
-    <Text variant="small" colour="quiet" centred>
-      The map can’t be drawn on this device.
-    </Text>
-  );
   return (
     <View style={[styles.card, { backgroundColor: colours.card }]}>
       <Confined>
-        <ErrorBoundary fallback={failure}>
+        <ErrorBoundary FallbackComponent={Failure}>
           <Suspense>
             <Canvas key={theme} {...canvas} onLoaded={() => setLoadedIn(theme)} />
           </Suspense>
@@ -41,6 +47,7 @@ export function MapCard({ children, ...canvas }: Props) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'center', borderRadius: radius.card, overflow: 'hidden' },
+  failure: { padding: space.md },
   chips: {
     position: 'absolute',
     inset: space.sm + space.xs,

@@ -1,5 +1,6 @@
 /// <reference types="web-bluetooth" />
 import type { Bluetooth } from '@goodcheck/client/bluetooth/port';
+import { Refusal } from '@goodcheck/contracts/refusals';
 
 /** A browser hands over a device only when the user picks it, so after a reload they pick it again. */
 const picked = new Map<string, BluetoothDevice>();
@@ -19,7 +20,11 @@ const webBluetooth: Bluetooth = {
       onFound({ id: device.id, name: device.name ?? 'Unnamed' });
     } catch (error) {
       const pickedNone = error instanceof DOMException && error.name === 'NotFoundError';
-      if (!pickedNone) throw error;
+      if (pickedNone) return;
+      throw new Refusal(
+        'forbidden',
+        'The browser refused to scan. Allow Bluetooth for this site, then scan again.',
+      );
     }
   },
 
