@@ -56,7 +56,7 @@ export function Byline({ row, own }: { row: Row; own: boolean }) {
       {!own && (
         <Text
           variant="label"
-          colour={senderColours[seat % senderColours.length] ?? 'quiet'}
+          colour={senderColours[seat % senderColours.length] ?? 'text'}
           numberOfLines={1}
           style={styles.name}
         >
