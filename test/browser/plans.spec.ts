@@ -15,8 +15,8 @@ test('check 10: 15 days into a trial the open app shows Free limits, and Latch i
   await latch.click();
   await button(page, 'Start 14-day free trial').click();
   await expect(page.getByText('14 days left')).toBeVisible();
-  await button(page, 'Add the rest of the template').click();
-  await expect(button(page, 'Add the rest of the template')).toBeHidden();
+  await button(page, 'Add the other channels').click();
+  await expect(button(page, 'Add the other channels')).toBeHidden();
   await button(page, 'Back').click();
   await latch.click();
   await expect(latch).toBeChecked();

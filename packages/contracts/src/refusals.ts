@@ -25,7 +25,7 @@ const catalogue = {
   shared_device: [403, 'A shared device can’t do that.'],
   invite_unknown: [404, 'No invite has that code. Check it and try again.'],
   invite_expired: [410, 'Invite expired. Ask an admin for a new one.'],
-  hub_full: [409, 'Hub full. Ask an admin to free a seat or upgrade.'],
+  hub_full: [409, 'Hub full. Ask an admin to make room.'],
   in_call: [409, 'You are already in a call.'],
   no_radar: [404, 'There is no radar for this place.'],
   radar_down: [502, 'The weather service’s radar is not answering.'],

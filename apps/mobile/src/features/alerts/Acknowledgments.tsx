@@ -1,7 +1,8 @@
 import { listAcks } from '@goodcheck/contracts/weather';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, space, Text, useTheme } from '../../design-system';
-import { useHub } from '../../shell/context';
+import { useHub, useStation } from '../../shell/context';
 import { Loaded } from '../../shell/Loaded';
 import { useEndpoint } from '../../shell/use-endpoint';
 import { Avatar } from '../people/Avatar';
@@ -10,6 +11,7 @@ import { useLocalTime } from './use-local-time';
 function Roll({ acks }: { acks: { userId: string; ackedAt: string }[] }) {
   const { colours, crowded } = useTheme();
   const localTime = useLocalTime();
+  const { mode } = useStore(useStation().link.state);
   const roll = useHub()
     .members.map((member) => ({
       member,
@@ -21,6 +23,11 @@ function Roll({ acks }: { acks: { userId: string; ackedAt: string }[] }) {
       <Text role="status" variant="label" colour={acks.length < roll.length ? 'warning' : 'good'}>
         {acks.length} of {roll.length} acknowledged
       </Text>
+      {mode !== 'cloud' && acks.length < roll.length && (
+        <Text variant="small" colour="quiet">
+          More may have answered. They show once you are back online.
+        </Text>
+      )}
       <View role="list" aria-label="Acknowledgments" style={styles.list}>
         {roll.map(({ member, at }) => (
           <View key={member.userId} role="listitem" style={styles.line}>

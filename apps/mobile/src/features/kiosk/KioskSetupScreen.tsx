@@ -70,7 +70,7 @@ export function KioskSetupScreen() {
         <Card rows>
           <Row
             icon="log-out-outline"
-            title="You are signed out here"
+            title="You will be signed out here"
             detail="The device takes a seat of its own, with no restricted channels."
           />
           <Row icon="keypad-outline" title="Only the PIN ends it" detail={lockOutlook} />

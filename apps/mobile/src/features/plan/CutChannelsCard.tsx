@@ -24,7 +24,7 @@ export function CutChannelsCard() {
       <Row
         icon="sparkles"
         colour="action"
-        title="Add the rest of the template"
+        title="Add the other channels"
         detail={names.join(', ')}
         disabled={add.busy}
         onPress={() => add.run()}
