@@ -129,6 +129,19 @@ test('a deleted channel takes its photos along, unless they are used elsewhere',
   assert.deepEqual([await sees(owner, alone), await sees(owner, twice)], [false, true]);
 });
 
+test('a photo that is deleted while it is being fetched is not found', async (t) => {
+  const person = await addPerson(server, 'Locations');
+  const key = await upload(person, small);
+  const { rows } = server.ctx.db;
+  t.mock.method(server.ctx.db, 'rows', async (text, values) => {
+    const found = await rows(text, values);
+    if (values?.includes(key)) await rows('delete from photos where key = $1', [key]);
+    return found;
+  });
+  const headers = { authorization: `Bearer ${person.token}` };
+  assert.equal((await fetch(`${server.url}/v1/media/${key}`, { headers })).status, 404);
+});
+
 test('uploads have a daily quota, and unused ones are cleared away', async () => {
   const { hub, owner } = await addCrew(server);
   const [sent, avatar, unused] = await Promise.all([1, 2, 3].map(() => upload(owner, small)));

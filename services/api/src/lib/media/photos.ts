@@ -78,11 +78,12 @@ export async function readPhoto(
   size: PhotoSize,
 ): Promise<Buffer> {
   if (!(await maySee(ctx, userId, key))) throw new Refusal('not_found');
-  const { jpeg } = await ctx.db.one<{ jpeg: Buffer }>(
+  const [photo] = await ctx.db.rows<{ jpeg: Buffer }>(
     `select ${size === 'full' ? 'full_jpeg' : 'thumbnail_jpeg'} as jpeg from photos where key = $1`,
     [key],
   );
-  return jpeg;
+  if (!photo) throw new Refusal('not_found');
+  return photo.jpeg;
 }
 
 export const clearUnusedPhotos = (ctx: Context): Promise<unknown> =>
